@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import test from 'node:test';
+import fc from 'fast-check';
+import * as rules from '../index.js';
+
+fc.configureGlobal({ seed: 1981 });
+const cases = JSON.parse(readFileSync(new URL('cases/vin-input.json', import.meta.url)));
+
+for (const { typed, number } of cases) {
+  test(`${JSON.stringify(typed)} reads as ${number}`, () => {
+    assert.equal(rules.readNumber(typed), number);
+  });
+}
+
+test('a number reads the same bare, padded, as JSON or at the end of a VIN', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: rules.HIGHEST_NUMBER }), (number) => {
+      const padded = String(number).padStart(5, '0');
+      for (const input of [number, `${number}`, `#${padded}`, `vin: scedt26t6cd0-${padded}`]) {
+        assert.equal(rules.readNumber(input), number);
+      }
+    }),
+  );
+});
+
+test('a JSON number must be an integer in range', () => {
+  for (const input of [5.25, -5, 0, 20106, NaN, null, [525], true]) {
+    assert.equal(rules.readNumber(input), null);
+  }
+});
+
+test('check digits agree with known VINs', () => {
+  for (const vin of ['SCEDT26T6CD010234', 'SCEDT26T2BD000525', '1M8GDM9AXKP042788']) {
+    assert.equal(rules.checkDigit(vin), vin[8]);
+  }
+  assert.equal(rules.checkDigit('SCEDT26T2BDO00525'), null);
+});
+
+test('characters are code points, after NFC and trimming', () => {
+  assert.equal(rules.countCharacters('  e\u0301🚗\n'), 2);
+  assert.equal(rules.checkMessage('🚗'.repeat(250)), null);
+  assert.equal(rules.checkMessage('🚗'.repeat(251)), 'too_long');
+  assert.equal(rules.checkMessage(' \n'), 'required');
+  assert.equal(rules.checkMessage('two\nlines'), null);
+  assert.equal(rules.checkMessage('half \ud83d'), 'bad_characters');
+  assert.equal(rules.checkName('two\nlines'), 'bad_characters');
+});
+
+test('dates keep their precision and must exist', () => {
+  for (const date of ['1981', '1981-03', '1984-02-29']) assert.equal(rules.checkDate(date), null);
+  for (const date of ['1981-13', '1981-02-29', '1981-00', '1981-03-00', '81', '17.03.1981']) {
+    assert.equal(rules.checkDate(date), 'invalid_date', date);
+  }
+  assert.equal(rules.checkDate('2981'), 'future_date');
+});
+
+test('a view holds name, VINs and released fields, and nothing else', () => {
+  const member = { id: 'x', first_name: 'A', last_name: 'B', vins: [5], login_id: 'secret' };
+  for (const field of rules.RELEASABLE_FIELDS) member[field] = field;
+  fc.assert(
+    fc.property(fc.subarray(rules.RELEASABLE_FIELDS), fc.boolean(), (released, viewerIsBlocked) => {
+      const shown = released.filter((f) => !viewerIsBlocked || !['email', 'phone'].includes(f));
+      assert.deepEqual(
+        Object.keys(rules.releasedView({ ...member, released }, { viewerIsBlocked })),
+        ['id', 'first_name', 'last_name', 'vins', ...shown],
+      );
+    }),
+  );
+});

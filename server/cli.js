@@ -1,0 +1,67 @@
+#!/usr/bin/env node
+import { createRequire } from 'node:module';
+import { Option, program } from 'commander';
+import { readSettings } from './settings.js';
+
+// All that this program writes is people's data: for its owner's eyes only.
+process.umask(0o077);
+
+/** Each command loads only the code it needs. */
+const run =
+  (module, name) =>
+  async (...input) =>
+    (await import(`./commands/${module}.js`))[name](readSettings(process.env), ...input);
+
+const { name, description, version } = createRequire(import.meta.url)('../package.json');
+program.name(name).description(description).version(version);
+
+program
+  .command('serve')
+  .description('serve the API, the app at / and the back office at /office')
+  .action(run('serving', 'serveClub'));
+program
+  .command('demo')
+  .description('the same on made-up data, in a folder of its own')
+  .action(run('serving', 'serveDemo'));
+
+const admin = program.command('admin').description('manage administrators');
+admin
+  .command('add <id>')
+  .description('create an administrator; the password is asked for, or read from piped input')
+  .action(run('admin', 'add'));
+admin
+  .command('reset <id>')
+  .description('set a new password for an administrator')
+  .action(run('admin', 'reset'));
+
+program
+  .command('import <file>')
+  .description('load vehicles from CSV, TSV or XLSX, all or nothing')
+  .option('--dry-run', 'show what would change, and save nothing')
+  .addOption(new Option('--date-order <order>', 'how to read 03/04/1981').choices(['dmy', 'mdy']))
+  .action(run('files', 'importFile'));
+program
+  .command('export <file>')
+  .description('write the vehicles as CSV')
+  .action(run('files', 'exportFile'));
+program
+  .command('backup <file>')
+  .description('copy the whole database, also while the server runs')
+  .action(run('files', 'backUpTo'));
+program
+  .command('restore <file>')
+  .description('put a backup in place of the database; the server must be stopped')
+  .action(run('files', 'restoreFrom'));
+
+program.addHelpText(
+  'after',
+  '\nSettings, from the environment:\n' +
+    '  PORT, HOST, DATA_DIR, TRUST_PROXY, CORS_ORIGINS, JOIN_LIMIT, DIRECTORY_LIMIT',
+);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // Exits once the message is out, whatever a failed start has left open.
+  process.stderr.write(`${error.message}\n`, () => process.exit(1));
+}

@@ -1,0 +1,49 @@
+import { Memory } from './memory/memory.js';
+import { stopWaitingForLocks, transact } from './models/database.js';
+import { Sockets } from './realtime/sockets.js';
+import { Throttles } from './services/throttles.js';
+
+const FOLLOW_MS = 250;
+
+/** One running club: what controllers and services get as their first argument. */
+export const openClub = async ({ db, file, settings, log }) => {
+  await stopWaitingForLocks(db);
+  const memory = new Memory(db);
+  await memory.load();
+  const sockets = new Sockets(memory, log);
+  const catchUp = () => memory.catchUp().catch((error) => log.error(error, 'Catching up failed'));
+  const following = setInterval(catchUp, FOLLOW_MS).unref();
+
+  return {
+    db,
+    file,
+    settings,
+    log,
+    memory,
+    sockets,
+    throttles: new Throttles(settings),
+    /** Set if the server started with no administrator. */
+    setupTokenHash: null,
+    /** Set while an import runs. */
+    importStep: null,
+
+    /**
+     * Runs `work(trx, tell)` as one transaction. Once it commits, memory catches up and the events
+     * given to `tell(memberId, event)` go out, both before the caller answers.
+     */
+    async write(work) {
+      const events = [];
+      const result = await transact(db, (trx) => work(trx, (...told) => events.push(told)));
+      await catchUp();
+      for (const [memberId, event] of events) await sockets.send(memberId, event);
+      return result;
+    },
+
+    async close() {
+      clearInterval(following);
+      sockets.close();
+      await catchUp();
+      await db.destroy();
+    },
+  };
+};

@@ -1,0 +1,35 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { DEMO_ACCOUNTS, DEMO_ADMINISTRATOR, DEMO_PASSWORD } from '../demo/accounts.js';
+import { serve } from '../serve.js';
+import { inWorker } from '../worker.js';
+
+const addresses = (address) => `App:         ${address}\nBack office: ${address}/office\n`;
+
+export const serveClub = async (settings) => {
+  const { address, setupLink } = await serve(settings);
+  const firstRun = `\nThere is no administrator yet. Create one with this link, which works once:\n${setupLink}\n`;
+  process.stdout.write(addresses(address) + (setupLink ? firstRun : ''));
+};
+
+export const serveDemo = async (settings) => {
+  const folder = join(settings.DATA_DIR, 'demo');
+  const prepare = (file) =>
+    existsSync(file) || inWorker(new URL('../demo/seed.js', import.meta.url), 'seedDemo', file);
+  const { address } = await serve(settings, { folder, demo: true, prepare });
+  const accounts = [
+    ...DEMO_ACCOUNTS.map(({ login_id, status, vins }) => [
+      login_id,
+      `${status}, No. ${vins.join(', ')}`,
+    ]),
+    [DEMO_ADMINISTRATOR, 'administrator, for the back office'],
+  ];
+  console.log(
+    [
+      addresses(address),
+      `Demo accounts, all with the password ${DEMO_PASSWORD}`,
+      ...accounts.map(([id, role]) => `  ${id.padEnd(10)} ${role}`),
+      `\nThe data is made up. To start afresh, delete ${folder}`,
+    ].join('\n'),
+  );
+};

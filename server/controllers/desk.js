@@ -1,0 +1,40 @@
+import { fullName, readFullVin, readNumber } from '#rules';
+import * as members from '../models/members.js';
+import * as messages from '../models/messages.js';
+import { found } from '../refusal.js';
+import { fold } from '../search/fold.js';
+
+/** Adds what a decision needs for each car: its record, its other claimants and waiting messages. */
+const withCars = async ({ db, memory }, listed) => {
+  const numbers = listed.flatMap(({ vins }) => vins);
+  const people = await members.withNumbers(db, numbers);
+  const waiting = await messages.countHeldByVin(db, numbers);
+
+  const carOf = (member, vin_number) => {
+    const others = people
+      .filter((other) => other.vin_number === vin_number && other.id !== member.id)
+      .map((other) => ({ id: other.id, name: fullName(other), status: other.status }));
+    return {
+      vin_number,
+      vehicle: memory.register.find(vin_number) ?? null,
+      held_messages: waiting.find(({ target_vin }) => target_vin === vin_number)?.held ?? 0,
+      holder: others.find(({ status }) => status !== 'pending') ?? null,
+      claimants: others.filter(({ status }) => status === 'pending'),
+    };
+  };
+  return listed.map((member) => ({ ...member, cars: member.vins.map((n) => carOf(member, n)) }));
+};
+
+/** The car that a search box names. A member ID has digits too, but is no number. */
+export const numberSearchedFor = (search) =>
+  /^[#\d\s,.]+$/.test(search) || readFullVin(search) ? readNumber(search) : null;
+
+export const listMembers = async (club, { query: { search = '', ...query } }) => {
+  const vin_number = !search.includes('@') && numberSearchedFor(search);
+  const words = vin_number ? [] : search.split(/\s+/).map(fold).filter(Boolean);
+  const { items, next } = await members.list(club.db, { ...query, vin_number, words });
+  return { items: await withCars(club, items), next };
+};
+
+export const showMember = async (club, { params }) =>
+  (await withCars(club, [found(await members.find(club.db, params.id))]))[0];

@@ -1,0 +1,24 @@
+import { releasedView } from '#rules';
+import * as blocks from '../models/blocks.js';
+import * as members from '../models/members.js';
+import { found, Refusal } from '../refusal.js';
+
+export const search = async ({ memory, throttles }, { query, session }) => {
+  const { last_name, vin, cursor } = query;
+  if (!last_name === !vin) {
+    throw new Refusal('invalid_input', { message: 'Give either last_name or vin.' });
+  }
+  await throttles.directory(session.member_id);
+  if (last_name) return memory.directory.search(last_name, cursor);
+  const items = [memory.directory.ownerOf(vin)].filter(Boolean);
+  const has_record = Boolean(memory.register.find(vin));
+  return { items, total: items.length, next: null, suggestions: [], has_record };
+};
+
+export const showProfile = async ({ db, throttles }, { params, session }) => {
+  await throttles.directory(session.member_id);
+  const member = await members.find(db, params.id);
+  found(member?.status === 'verified');
+  const viewerIsBlocked = await blocks.exists(db, member.id, session.member_id);
+  return releasedView(member, { viewerIsBlocked });
+};

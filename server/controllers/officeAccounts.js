@@ -1,0 +1,73 @@
+import * as administrators from '../models/administrators.js';
+import { readClub, updateClub } from '../models/club.js';
+import * as history from '../models/history.js';
+import { found, Refusal } from '../refusal.js';
+import {
+  addAdministrator,
+  setAdministratorPassword,
+  startAdministratorSession,
+} from '../services/administrators.js';
+import { hashChosenPassword, passwordMatches } from '../services/passwords.js';
+import { digest } from '../tokens.js';
+
+const findByPassword = (club, address, login_id, password) =>
+  club.throttles.guess(`office ${login_id}`, address, async () => {
+    const administrator = await administrators.find(club.db, { login_id });
+    return (await passwordMatches(administrator, password)) && administrator;
+  });
+
+export const signIn = async (club, { body: { login_id, password }, address }) => {
+  const { id, password_hash } = await findByPassword(club, address, login_id, password);
+  if (!id) throw new Refusal('wrong_credentials');
+  return club.write(async (trx) => {
+    const unchanged = await administrators.find(trx, { id, password_hash });
+    if (!unchanged) throw new Refusal('wrong_credentials');
+    return startAdministratorSession(trx, id);
+  });
+};
+
+export const signOut = (club, { administrator }) =>
+  club.write((trx) => administrators.endSession(trx, administrator.token_hash));
+
+export const setUp = async (club, { body: { token, login_id, password } }) => {
+  if (digest(token) !== club.setupTokenHash) throw new Refusal('wrong_link');
+  const password_hash = await hashChosenPassword(password);
+  return club.write(async (trx) => {
+    if ((await administrators.all(trx)).length > 0) throw new Refusal('wrong_link');
+    const { id } = await addAdministrator(trx, login_id, { login_id, password_hash });
+    return startAdministratorSession(trx, id);
+  });
+};
+
+export const changePassword = async (club, { body, administrator, address }) => {
+  const { login_id } = administrator;
+  if (!(await findByPassword(club, address, login_id, body.current_password))) {
+    throw new Refusal('wrong_password');
+  }
+  const passwordHash = await hashChosenPassword(body.password);
+  await club.write((trx) => setAdministratorPassword(trx, login_id, administrator, passwordHash));
+};
+
+export const add = async (club, { body: { login_id, password }, administrator }) => {
+  const newcomer = { login_id, password_hash: await hashChosenPassword(password) };
+  return club.write((trx) => addAdministrator(trx, administrator.login_id, newcomer));
+};
+
+export const remove = (club, { params, administrator }) =>
+  club.write(async (trx) => {
+    const all = await administrators.all(trx);
+    const { id, login_id } = found(all.find((one) => one.id === params.id));
+    if (all.length === 1) throw new Refusal('last_administrator');
+    await administrators.remove(trx, id);
+    const entry = { action: 'remove_administrator', before: { login_id } };
+    await history.record(trx, administrator.login_id, entry);
+  });
+
+export const editClub = (club, { body, administrator }) =>
+  club.write(async (trx) => {
+    const before = await readClub(trx);
+    await updateClub(trx, body);
+    const entry = { action: 'edit_club', ...history.difference(before, body) };
+    await history.record(trx, administrator.login_id, entry);
+    return { ...before, ...body };
+  });

@@ -1,0 +1,62 @@
+import { createReadStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import { now } from '../clock.js';
+import { exportVehicles, importVehicles } from '../import/index.js';
+import * as members from '../models/members.js';
+import * as messages from '../models/messages.js';
+import * as updates from '../models/updates.js';
+import { Refusal } from '../refusal.js';
+import { backUp, backupPath } from '../storage/backups.js';
+import { randomId } from '../tokens.js';
+import { numberSearchedFor } from './desk.js';
+
+export const showOverview = async ({ db, memory: { register } }) => ({
+  cars: register.size,
+  members: await members.count(db, 'verified'),
+  waiting_requests: await members.count(db, 'pending'),
+  open_updates: await updates.countOpen(db),
+  held_messages: await messages.countHeld(db),
+  countries: register.locations([]),
+});
+
+export const listVehicles = ({ memory: { register } }, { query: { search = '', cursor } }) => {
+  const number = numberSearchedFor(search);
+  if (!number) return register.search(search, cursor);
+  const items = [register.find(number)].filter(Boolean);
+  return { items, next: null, total: items.length };
+};
+
+export const importFile = async (club, { body, query, administrator }) => {
+  if (club.importStep) throw new Refusal('import_running');
+  club.importStep = 'reading';
+  try {
+    const job = {
+      file: club.file,
+      bytes: body,
+      actor: administrator.login_id,
+      dryRun: query.dry_run,
+      dateOrder: query.date_order,
+      previewedPlan: query.plan,
+    };
+    const report = await importVehicles(job, (step) => (club.importStep = step));
+    await club.memory.catchUp();
+    return report;
+  } finally {
+    club.importStep = null;
+  }
+};
+
+const today = () => now().slice(0, 10);
+
+export const exportFile = async ({ file }) => ({
+  name: `vehicles-${today()}.csv`,
+  stream: Readable.from(await exportVehicles(file)),
+});
+
+export const downloadBackup = async ({ file, log }) => {
+  const copy = backupPath(file, `${randomId()}-download`);
+  await backUp(file, copy);
+  const remove = () => rm(copy).catch((error) => log.error(error, 'A download was left behind'));
+  return { name: `club-${today()}.sqlite`, stream: createReadStream(copy).on('close', remove) };
+};

@@ -1,0 +1,14 @@
+import { PLACE_LEVELS } from '#rules';
+import { Refusal } from '../refusal.js';
+
+export const showVehicle = async ({ memory, throttles }, { params: { vin_number }, session }) => {
+  const vehicle = memory.register.find(vin_number);
+  if (!vehicle) throw new Refusal('no_record');
+  const owner = session?.status === 'verified' && memory.directory.ownerOf(vin_number);
+  if (!owner) return vehicle;
+  await throttles.directory(session.member_id);
+  return { ...vehicle, owner };
+};
+
+export const listLocations = ({ memory }, { query }) =>
+  memory.register.locationsJson(PLACE_LEVELS.map((level) => query[level]).filter(Boolean));

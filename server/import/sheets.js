@@ -1,0 +1,47 @@
+// From a file's bytes to sheets. A sheet's `read(most)` gives its rows, with every cell as text.
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import Papa from 'papaparse';
+import { LIMITS } from '#rules';
+import { requireRowCount, unreadable } from './index.js';
+
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'cp1252'];
+const SEPARATORS = [',', ';', '\t', '|'];
+const NOT_A_TABLE =
+  'The file is not CSV, TSV or XLSX. Save it as one of those from your spreadsheet program.';
+
+const startsWith = (bytes, hex) => bytes.toString('hex', 0, hex.length / 2) === hex;
+
+/**
+ * Title rows mislead the library's guess at the separator, so each reading is offered as a sheet,
+ * and the one whose header names the register's columns is taken.
+ */
+const readText = (bytes) => {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length,
+  });
+  if (!encoding) throw unreadable(NOT_A_TABLE);
+  // iconv-lite drops a byte order mark by itself, and has no separate name for UTF-8 with one.
+  const text = iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
+  return SEPARATORS.map((delimiter) => ({
+    read: (most = LIMITS.importRows + 2) => {
+      const options = { delimiter, newline: '\n', preview: most, fastMode: false };
+      const { data, errors } = Papa.parse(text.replace(/\n$/, ''), options);
+      requireRowCount(data.length);
+      return { rows: data, brokenRow: errors[0]?.row };
+    },
+  }));
+};
+
+export const readSheets = async (bytes) => {
+  if (bytes.length === 0) throw unreadable('The file is empty.');
+  if (startsWith(bytes, 'd0cf11e0')) {
+    throw unreadable(
+      'This is an old XLS workbook, or one with a password. Save it as plain XLSX or CSV.',
+    );
+  }
+  if (!startsWith(bytes, '504b')) return readText(bytes);
+  const { readWorkbook } = await import('./workbook.js');
+  return readWorkbook(bytes);
+};

@@ -1,0 +1,62 @@
+import { EventEmitter } from 'node:events';
+import pLimit from 'p-limit';
+import { changesAfter, latestChange } from '../models/changes.js';
+import * as members from '../models/members.js';
+import { inBatches } from '../models/queries.js';
+import * as vehicles from '../models/vehicles.js';
+import { Directory } from './directory.js';
+import { Register } from './register.js';
+import { Sessions } from './sessions.js';
+
+/**
+ * What the server answers from without a query. It follows the `changes` table, and emits
+ * `members` with the ids of those who changed.
+ */
+export class Memory extends EventEmitter {
+  #db;
+  #inTurn = pLimit(1);
+  /** The last change that is reflected here. */
+  seen = 0;
+
+  constructor(db) {
+    super();
+    this.#db = db;
+    this.sessions = new Sessions(db);
+  }
+
+  async load() {
+    this.seen = await latestChange(this.#db);
+    this.register = new Register(await vehicles.all(this.#db));
+    const rows = [];
+    await inBatches(await members.verifiedIds(this.#db), async (ids) => {
+      rows.push(...(await members.findAll(this.#db, ids)).map(Directory.rowFor));
+    });
+    this.directory = new Directory(rows);
+  }
+
+  catchUp() {
+    return this.#inTurn(async () => {
+      const changes = await changesAfter(this.#db, this.seen);
+      if (changes.length === 0) return;
+      const keysOf = (wanted) =>
+        new Set(changes.filter(({ kind }) => kind === wanted).map(({ key }) => key));
+
+      if (keysOf('register').size > 0) this.register = new Register(await vehicles.all(this.#db));
+      for (const number of [...keysOf('vehicle')].map(Number)) {
+        this.register.refresh(number, await vehicles.find(this.#db, number));
+      }
+      await this.#refreshMembers(keysOf('member'));
+      this.seen = changes.at(-1).seq;
+    });
+  }
+
+  async #refreshMembers(changed) {
+    if (changed.size === 0) return;
+    this.sessions.forget(changed);
+    await inBatches([...changed], async (ids) => {
+      const current = new Map((await members.findAll(this.#db, ids)).map((one) => [one.id, one]));
+      for (const id of ids) this.directory.refresh(id, current.get(id));
+    });
+    this.emit('members', changed);
+  }
+}

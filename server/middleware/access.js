@@ -1,0 +1,32 @@
+// Who may make a call. Each gate takes the bearer token, if any, and gives the caller.
+import * as administrators from '../models/administrators.js';
+import { Refusal } from '../refusal.js';
+import { requireVetted } from '../services/standing.js';
+import { digest } from '../tokens.js';
+
+const live = async (authorization, find) => {
+  if (!authorization) throw new Refusal('sign_in_required');
+  const session = await find(digest(authorization.replace(/^bearer +/i, '')));
+  if (!session) throw new Refusal('session_expired');
+  return session;
+};
+
+const member = async ({ memory }, authorization) => ({
+  session: await live(authorization, (hash) => memory.sessions.find(hash)),
+});
+
+export const gates = {
+  /** Anyone; a token is ignored. */
+  open: () => ({}),
+  /** Anyone; but a token that is sent must be a member's live one. */
+  public: (club, authorization) => (authorization ? member(club, authorization) : {}),
+  member,
+  verified: async (club, authorization) => {
+    const caller = await member(club, authorization);
+    requireVetted(caller.session);
+    return caller;
+  },
+  administrator: async ({ db }, authorization) => ({
+    administrator: await live(authorization, (hash) => administrators.findSession(db, hash)),
+  }),
+};

@@ -1,0 +1,48 @@
+// Answers are written straight to the socket: Express's own helpers cost more than a lookup does.
+import { pipeline } from 'node:stream';
+import { Refusal } from '../refusal.js';
+
+const SAFE = {
+  'Content-Security-Policy': "default-src 'none'; frame-ancestors 'none'",
+  'X-Content-Type-Options': 'nosniff',
+  'Cache-Control': 'no-store',
+};
+
+/** `answer` is a value, JSON that is already written, or nothing for a 204. */
+export const sendJson = (response, status, answer, headers) => {
+  if (status === 204) return void response.writeHead(status, SAFE).end();
+  const json = typeof answer === 'string' ? answer : JSON.stringify(answer);
+  response.writeHead(status, {
+    ...SAFE,
+    'Content-Type': 'application/json; charset=utf-8',
+    'Content-Length': Buffer.byteLength(json),
+    Vary: 'Authorization',
+    ...headers,
+  });
+  response.end(json);
+};
+
+export const sendDownload = (response, type, { name, stream }) => {
+  const disposition = `attachment; filename="${name}"`;
+  response.writeHead(200, { ...SAFE, 'Content-Type': type, 'Content-Disposition': disposition });
+  // A broken download closes both ends, and there is nobody left to tell.
+  pipeline(stream, response, () => {});
+};
+
+const asRefusal = (error) => {
+  if (error instanceof Refusal) return error;
+  // Express's own: a body that is too large or not JSON, or a path that cannot be decoded.
+  if (error.status === 413) return new Refusal('too_large');
+  if (error.status >= 400 && error.status < 500) return new Refusal('invalid_input');
+  return new Refusal('server_error');
+};
+
+export const answerErrors = (log) => (error, request, response, _next) => {
+  const { status, code, message, fields, retryAfter } = asRefusal(error);
+  if (status >= 500) log.error(error, `${request.method} ${request.route?.path ?? 'page'} failed`);
+  if (response.headersSent) return void response.destroy();
+  // Set by now if a compressed file failed part-way.
+  response.removeHeader('Content-Encoding');
+  const headers = retryAfter && { 'Retry-After': retryAfter };
+  sendJson(response, status, { error: { code, message, fields } }, headers);
+};

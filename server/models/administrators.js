@@ -1,0 +1,34 @@
+import { now } from '../clock.js';
+
+export const all = (db) =>
+  db('administrators').select('id', 'login_id', 'created_at').orderBy('login_id');
+
+export const find = (db, match) => db('administrators').where(match).first();
+
+export const add = (db, administrator) => db('administrators').insert(administrator);
+
+export const remove = (db, id) => db('administrators').where({ id }).delete();
+
+/** Also ends their sessions, but for the one in `except`. */
+export const setPassword = async (db, id, password_hash, { except = '' } = {}) => {
+  await db('administrators').where({ id }).update({ password_hash });
+  await db('administrator_sessions')
+    .where({ administrator_id: id })
+    .whereNot('token_hash', except)
+    .delete();
+};
+
+export const addSession = (db, session) => db('administrator_sessions').insert(session);
+
+export const findSession = (db, token_hash) =>
+  db('administrator_sessions')
+    .join('administrators', 'id', 'administrator_id')
+    .where({ token_hash })
+    .where('expires_at', '>', now())
+    .first('id', 'login_id', 'token_hash');
+
+export const endSession = (db, token_hash) =>
+  db('administrator_sessions').where({ token_hash }).delete();
+
+export const clearExpired = (db) =>
+  db('administrator_sessions').where('expires_at', '<=', now()).delete();

@@ -1,0 +1,63 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import knex from 'knex';
+import { MIGRATIONS } from '../migrations/index.js';
+
+const LOCK_WAIT_MS = 20_000;
+
+const prepareConnection = (connection, done) => {
+  try {
+    // secure_delete: an erased member must not linger in the file's free pages.
+    for (const pragma of ['synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
+      connection.pragma(pragma);
+    }
+    done(null, connection);
+  } catch (error) {
+    done(error, connection);
+  }
+};
+
+export const connect = (filename) =>
+  knex({
+    client: 'better-sqlite3',
+    connection: { filename },
+    useNullAsDefault: true,
+    // Errors reach the log, and bound values are people's data.
+    compileSqlOnError: false,
+    pool: { min: 1, max: 1, afterCreate: prepareConnection },
+    log: { warn() {}, error() {} },
+  });
+
+export const migrate = async (db, migrations = MIGRATIONS) => {
+  await db.raw('pragma journal_mode = WAL');
+  const migrationSource = {
+    getMigrations: async () => migrations,
+    getMigrationName: ({ name }) => name,
+    getMigration: async (migration) => migration,
+  };
+  await db.migrate.latest({ migrationSource });
+};
+
+/**
+ * Runs `work` as one transaction. The write lock is taken first, so what `work` reads stays true
+ * until it commits. While another process has the lock it waits here, not inside SQLite, where
+ * waiting would stop the event loop.
+ */
+export const transact = async (db, work) => {
+  const deadline = Date.now() + LOCK_WAIT_MS;
+  for (;;) {
+    let locked = false;
+    try {
+      return await db.transaction(async (trx) => {
+        await trx('club').update({ demo: trx.ref('demo') });
+        locked = true;
+        return work(trx);
+      });
+    } catch (error) {
+      if (locked || !error.code?.startsWith('SQLITE_BUSY') || Date.now() > deadline) throw error;
+      await sleep(20);
+    }
+  }
+};
+
+/** For the server's connection: hands a busy database back to `transact` almost at once. */
+export const stopWaitingForLocks = (db) => db.raw('pragma busy_timeout = 2');

@@ -1,0 +1,65 @@
+import { isDeepStrictEqual } from 'node:util';
+import { fullName } from '#rules';
+import { now } from '../clock.js';
+import { insertAll, readPage } from './queries.js';
+
+// A list shows this many of an entry's cars: renaming a country can touch thousands.
+const NUMBERS_SHOWN = 10;
+
+/** The fields of `after` that differ from `before`, as `{before, after}`. */
+export const difference = (before, after, fields = Object.keys(after)) => {
+  const changed = fields.filter((field) => !isDeepStrictEqual(before[field], after[field]));
+  const pick = (record) => Object.fromEntries(changed.map((field) => [field, record[field]]));
+  return { before: pick(before), after: pick(after) };
+};
+
+/** An entry is `{action, member_id?, vins?, before?, after?, note?}`. */
+export const recordAll = async (db, actor, entries) => {
+  const last = (await db('history').max({ seq: 'seq' }))[0].seq ?? 0;
+  const created_at = now();
+  const rows = entries.map(({ action, member_id = null, before, after, note }, at) => ({
+    ...{ seq: last + 1 + at, actor, action, member_id, created_at },
+    before: before ? JSON.stringify(before) : null,
+    after: after ? JSON.stringify(after) : null,
+    note: note ?? null,
+  }));
+  const links = entries.flatMap(({ vins = [] }, at) =>
+    [...new Set(vins)].map((vin_number) => ({ vin_number, history_seq: rows[at].seq })),
+  );
+  await insertAll(db, 'history', rows);
+  await insertAll(db, 'history_vins', links);
+};
+
+export const record = (db, actor, entry) => recordAll(db, actor, [entry]);
+
+/** Keeps that something was done, by whom and when, but nothing about the person. */
+export const eraseMember = (db, member_id) =>
+  db('history')
+    .where({ member_id })
+    .update({ member_id: null, before: null, after: null, note: null });
+
+export const list = async (db, { member_id, vin_number, cursor }) => {
+  const query = db('history')
+    .leftJoin('members', 'members.id', 'member_id')
+    .select('history.*', 'first_name', 'last_name');
+  if (member_id) query.where({ member_id });
+  if (vin_number) {
+    query.whereIn('history.seq', db('history_vins').select('history_seq').where({ vin_number }));
+  }
+  const { rows, next } = await readPage(query, { column: 'history.seq', descending: true, cursor });
+  const items = [];
+  for (const row of rows) {
+    const { seq, actor, action, note, created_at } = row;
+    items.push({
+      ...{ id: seq, actor, action, note, created_at },
+      member: row.member_id && { id: row.member_id, name: fullName(row) },
+      before: JSON.parse(row.before),
+      after: JSON.parse(row.after),
+      vins: await db('history_vins')
+        .where('history_seq', seq)
+        .limit(NUMBERS_SHOWN)
+        .pluck('vin_number'),
+    });
+  }
+  return { items, next };
+};

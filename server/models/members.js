@@ -1,0 +1,125 @@
+import { fold, sortKey } from '../search/fold.js';
+import { noteChange } from './changes.js';
+import { countRows, insertAll, readPage } from './queries.js';
+
+const OWN_COLUMNS = [
+  'id',
+  'login_id',
+  'first_name',
+  'last_name',
+  'status',
+  'released',
+  'email',
+  'phone',
+  'city',
+  'club',
+  'preferences',
+  'created_at',
+];
+
+const toRow = ({ vins, ...member }) => ({
+  ...member,
+  released: JSON.stringify(member.released),
+  preferences: JSON.stringify(member.preferences),
+  email_key: member.email?.toLowerCase() ?? null,
+  sort_key: sortKey(member),
+  search_text: [member.first_name, member.last_name, member.login_id, member.email ?? '']
+    .map(fold)
+    .join(' '),
+});
+
+const withVins = (rows, vinRows) => {
+  const members = new Map();
+  for (const row of rows) {
+    row.released = JSON.parse(row.released);
+    row.preferences = JSON.parse(row.preferences);
+    row.vins = [];
+    members.set(row.id, row);
+  }
+  for (const { member_id, vin_number } of vinRows) members.get(member_id)?.vins.push(vin_number);
+  return members;
+};
+
+const vinsInOrder = (db) =>
+  db('member_vins').select('member_id', 'vin_number').orderBy('vin_number');
+
+/** Member records in the order of `ids`. They never include the password hash. */
+export const findAll = async (db, ids) => {
+  const members = withVins(
+    await db('members').select(OWN_COLUMNS).whereIn('id', ids),
+    await vinsInOrder(db).whereIn('member_id', ids),
+  );
+  return ids.map((id) => members.get(id)).filter(Boolean);
+};
+
+export const find = async (db, id) => (await findAll(db, [id]))[0];
+
+export const verifiedIds = (db) => db('members').where({ status: 'verified' }).pluck('id');
+
+export const addAll = async (db, members) => {
+  await insertAll(db, 'members', members.map(toRow));
+  const vinRows = members.flatMap(({ id, vins, status }) =>
+    vins.map((vin_number) => ({ member_id: id, vin_number, listed: status !== 'pending' })),
+  );
+  await insertAll(db, 'member_vins', vinRows);
+  await insertAll(
+    db,
+    'changes',
+    members.map(({ id }) => ({ kind: 'member', key: id })),
+  );
+};
+
+/** Saves `changes` over `member`, as read in this transaction, and gives the new record. */
+export const update = async (db, member, changes) => {
+  const changed = { ...member, ...changes };
+  const { id, ...row } = toRow(changed);
+  await db('members').where({ id }).update(row);
+  if (changes.vins || changes.status) {
+    const listed = changed.status !== 'pending';
+    await db('member_vins').where({ member_id: id }).delete();
+    const vinRows = changed.vins.map((vin_number) => ({ member_id: id, vin_number, listed }));
+    await insertAll(db, 'member_vins', vinRows);
+  }
+  await noteChange(db, 'member', id);
+  return changed;
+};
+
+export const remove = async (db, id) => {
+  await db('members').where({ id }).delete();
+  await noteChange(db, 'member', id);
+};
+
+/** Everyone who holds or claims one of `numbers`. Only a pending member's is a mere claim. */
+export const withNumbers = (db, numbers) =>
+  db('member_vins')
+    .join('members', 'members.id', 'member_id')
+    .whereIn('vin_number', numbers)
+    .select('vin_number', 'id', 'first_name', 'last_name', 'status');
+
+export const holdersOf = (db, numbers) => withNumbers(db, numbers).whereNot('status', 'pending');
+
+export const verifiedOwnersOf = (db, numbers) =>
+  withNumbers(db, numbers).where('status', 'verified');
+
+export const count = (db, status) => countRows(db('members').where({ status }));
+
+/** The back office's list: waiting requests oldest first, anyone else by name. */
+export const list = async (db, { status, words = [], vin_number, without_car, cursor }) => {
+  const query = db('members').select('id');
+  if (without_car) query.whereNotIn('id', db('member_vins').select('member_id'));
+  if (vin_number) query.whereIn('id', db('member_vins').select('member_id').where({ vin_number }));
+  for (const word of words) {
+    query.whereRaw("search_text like ? escape '!'", [`%${word.replace(/[!%_]/g, '!$&')}%`]);
+  }
+  const column = status === 'pending' ? 'seq' : 'sort_key';
+  // As an expression, the status cannot draw SQLite away from the index that gives the order.
+  if (status) query.whereRaw(column === 'seq' ? 'status = ?' : "status || '' = ?", [status]);
+  const { rows, next } = await readPage(query, { column, cursor });
+  return {
+    items: await findAll(
+      db,
+      rows.map(({ id }) => id),
+    ),
+    next,
+  };
+};

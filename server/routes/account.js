@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { checkEmail, checkPhone, LIMITS, PREFERENCES, RELEASABLE_FIELDS } from '#rules';
+import * as account from '../controllers/account.js';
+import { requestToJoin } from '../services/joining.js';
+import { changePassword, resetPassword, signIn, signOut } from '../services/signIn.js';
+import * as answers from './answers.js';
+import * as inputs from './inputs.js';
+
+const { clearable, loginId, name, newPassword, optionalName, someOf, typedPassword } = inputs;
+
+export const accountRoutes = [
+  {
+    call: 'POST /members/join-requests',
+    summary: 'Asks to join. The account stays pending until the administrator verifies it',
+    access: 'open',
+    body: z.strictObject({
+      first_name: name,
+      last_name: name,
+      vins: inputs.vinNumbers(1),
+      email: inputs.text(checkEmail, LIMITS.email),
+      password: newPassword,
+    }),
+    retries: true,
+    status: 201,
+    answer: answers.joinRequest,
+    refusals: ['key_reused'],
+    handle: requestToJoin,
+  },
+  {
+    call: 'POST /auth/login',
+    summary: 'Signs in with a member ID or an e-mail address',
+    access: 'open',
+    body: z.strictObject({ login_id: loginId, password: typedPassword }),
+    answer: answers.session,
+    refusals: ['wrong_credentials', 'suspended'],
+    handle: signIn,
+  },
+  {
+    call: 'POST /auth/reset',
+    summary: 'Sets a new password with a one-time code, and ends every session',
+    access: 'open',
+    body: z.strictObject({ login_id: loginId, code: name, password: newPassword }),
+    refusals: ['wrong_code'],
+    handle: resetPassword,
+  },
+  { call: 'POST /auth/logout', summary: 'Ends this session', access: 'member', handle: signOut },
+  {
+    call: 'GET /me',
+    summary: 'The member’s own record, unreleased fields included',
+    access: 'member',
+    answer: answers.member,
+    handle: account.show,
+  },
+  {
+    call: 'PATCH /me',
+    summary: 'Changes contact details',
+    access: 'member',
+    body: z.strictObject({
+      email: clearable(checkEmail, LIMITS.email),
+      phone: clearable(checkPhone, LIMITS.phone),
+      city: optionalName,
+      club: optionalName,
+      preferences: someOf(PREFERENCES).optional(),
+    }),
+    answer: answers.member,
+    handle: account.edit,
+  },
+  {
+    call: 'PATCH /me/released',
+    summary: 'Replaces the list of fields that other members see',
+    access: 'member',
+    body: z.strictObject({ released: someOf(RELEASABLE_FIELDS) }),
+    answer: answers.member,
+    handle: account.edit,
+  },
+  {
+    call: 'POST /me/password',
+    summary: 'Changes the password, and ends the other sessions',
+    access: 'member',
+    body: z.strictObject({ current_password: typedPassword, password: newPassword }),
+    refusals: ['wrong_password'],
+    handle: changePassword,
+  },
+  {
+    call: 'DELETE /me',
+    summary: 'Erases the account and the messages it sent',
+    access: 'member',
+    body: z.strictObject({ password: typedPassword }),
+    refusals: ['wrong_password'],
+    handle: account.erase,
+  },
+  {
+    call: 'DELETE /me/vins/:vin_number',
+    summary: 'Gives a car up: "I sold this car"',
+    access: 'member',
+    params: inputs.vinParam,
+    answer: answers.member,
+    refusals: ['invalid_number'],
+    handle: account.giveUpCar,
+  },
+];

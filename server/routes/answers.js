@@ -1,0 +1,130 @@
+// The shapes of answers, for the OpenAPI file. The tests hold every answer to them.
+import { z } from 'zod';
+import * as rules from '#rules';
+
+const shape = z.strictObject;
+const string = z.string();
+const maybe = string.nullable();
+const time = z.string().meta({ format: 'date-time' });
+const count = z.number();
+const numbers = z.array(count);
+const status = z.enum(rules.MEMBER_STATUSES);
+const preferences = z.array(z.enum(rules.PREFERENCES));
+
+export const list = (item, more) => shape({ items: z.array(item), ...more });
+export const page = (item, more) => list(item, { next: maybe, ...more });
+
+export const club = shape({ name: string, contact: string, rules: string, demo: z.boolean() });
+export const person = shape({ id: string, name: string });
+export const receipt = shape({ reference: string });
+export const token = shape({ access_token: string, expires_at: time });
+export const session = token.extend({ member_id: string, status });
+export const joinRequest = shape({ member_id: string, login_id: string, status });
+export const resetCode = shape({ login_id: string, code: string, expires_at: time });
+export const administrator = shape({ id: string, login_id: string, created_at: time });
+
+const listed = shape({ id: string, first_name: string, last_name: string, vins: numbers });
+const directoryRow = listed.extend({ city: string.optional() });
+
+export const directory = page(directoryRow.extend({ matched: numbers.optional() }), {
+  total: count,
+  suggestions: z.array(string),
+  has_record: z.boolean().optional(),
+});
+
+export const profile = directoryRow.extend({
+  email: string.optional(),
+  phone: string.optional(),
+  club: string.optional(),
+  preferences: preferences.optional(),
+});
+
+export const member = listed.extend({
+  ...{ login_id: string, status, email: maybe, phone: maybe, city: maybe, club: maybe },
+  preferences,
+  released: z.array(z.enum(rules.RELEASABLE_FIELDS)),
+  created_at: time,
+});
+
+export const vehicle = shape({
+  ...Object.fromEntries(rules.VEHICLE_FIELDS.map((field) => [field, maybe])),
+  vin_number: count,
+  transmission: z.enum(rules.TRANSMISSIONS).nullable(),
+  options: z.array(string),
+  updated_at: time,
+});
+
+export const vehicleWithOwner = vehicle.extend({ owner: directoryRow.optional() });
+
+const locationCount = shape({
+  ...{ level: z.enum(rules.PLACE_LEVELS), country: string, region: maybe, city: maybe },
+  count,
+});
+
+export const locations = list(z.union([locationCount, count]));
+
+export const message = shape({
+  ...{ id: string, sender_member_id: string, sender_vin: count.nullable(), target_vin: count },
+  ...{ body: string, state: z.enum(['delivered', 'held']) },
+  ...{ created_at: time, read_at: time.nullable() },
+  ...{ received: z.boolean(), can_reply: z.boolean(), other_party: person.nullable() },
+});
+
+export const messageBox = page(message, {
+  unread: count,
+  sends_left: count,
+  limit_lifts_at: time.nullable(),
+});
+
+const personWithStatus = person.extend({ status });
+
+export const memberAtDesk = member.extend({
+  cars: z.array(
+    shape({
+      vin_number: count,
+      vehicle: vehicle.nullable(),
+      held_messages: count,
+      holder: personWithStatus.nullable(),
+      claimants: z.array(personWithStatus),
+    }),
+  ),
+});
+
+export const update = shape({
+  ...{ id: string, reference: string, member_id: maybe, member_name: maybe },
+  type: z.enum([...rules.UPDATE_TYPES, 'add_car', 'report']),
+  ...{ vin_number: count.nullable(), text: string, status: z.enum(['open', 'resolved']) },
+  ...{ reported_text: maybe, reported_member: personWithStatus.nullable(), created_at: time },
+});
+
+const values = z.record(string, z.unknown());
+
+export const historyEntry = shape({
+  ...{ id: count, actor: string, action: string, member: person.nullable(), vins: numbers },
+  ...{ before: values.nullable(), after: values.nullable(), note: maybe, created_at: time },
+});
+
+export const overview = shape({
+  ...{ cars: count, members: count, waiting_requests: count },
+  ...{ open_updates: count, held_messages: count, countries: z.array(locationCount) },
+});
+
+export const renamedPlace = shape({ name: string, cars: count });
+
+export const importReport = shape({
+  saved: z.boolean(),
+  counts: shape({ added: count, changed: count, unchanged: count, bad: count }),
+  added: z.array(values),
+  changed: z.array(shape({ vin_number: count, before: values, after: values })),
+  bad: z.array(shape({ line: count, cause: string })),
+  ignored_columns: z.array(string),
+  ignored_sheets: z.array(string),
+  date_question: maybe,
+  plan: string,
+});
+
+export const importProgress = shape({ step: z.enum(['reading', 'checking', 'saving']).nullable() });
+
+export const refusal = shape({
+  error: shape({ code: string, message: string, fields: z.record(string, string).optional() }),
+});

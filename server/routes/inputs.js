@@ -1,0 +1,75 @@
+// The pieces that request schemas are made of. An issue's message is the code of its problem.
+import { z } from 'zod';
+import * as rules from '#rules';
+
+const { LIMITS } = rules;
+
+const obeying = (check) => (typed, context) => {
+  const problem = check(typed);
+  if (problem) context.addIssue({ code: 'custom', message: problem });
+};
+
+export const text = (check, maxLength) =>
+  z.string().superRefine(obeying(check)).meta({ maxLength }).overwrite(rules.tidy);
+
+/** Text that may be left out, or cleared with null or "". */
+export const clearable = (check, maxLength) =>
+  text(rules.optional(check), maxLength)
+    .transform((value) => value || null)
+    .nullish();
+
+/** In a query, an empty value is the same as none. */
+export const blankAsAbsent = (schema) =>
+  z.preprocess((value) => (value === '' ? undefined : value), schema.optional());
+
+export const name = text(rules.checkName, LIMITS.name);
+export const optionalName = clearable(rules.checkName, LIMITS.name);
+export const note = clearable(rules.checkUpdate, LIMITS.update);
+export const loginId = text(rules.checkLoginId, LIMITS.email).toLowerCase();
+export const typedPassword = z.string().max(1024);
+export const newPassword = z
+  .string()
+  .superRefine(obeying(rules.checkPassword))
+  .meta({ minLength: LIMITS.passwordMin, maxLength: LIMITS.passwordMax });
+
+export const vinNumber = z
+  .union([z.number(), z.string()])
+  .superRefine(obeying(rules.checkNumber))
+  .meta({ description: `1 to ${rules.HIGHEST_NUMBER}, or text such as "#00525" or a full VIN` })
+  .transform(rules.readNumber);
+
+export const vinNumbers = (least) =>
+  z
+    .array(vinNumber)
+    .min(least, 'required')
+    .max(LIMITS.vinsPerMember, 'too_many')
+    .transform((numbers) => [...new Set(numbers)].sort((a, b) => a - b));
+
+export const someOf = (choices) =>
+  z.array(z.enum(choices)).transform((chosen) => choices.filter((one) => chosen.includes(one)));
+
+export const idParam = z.object({ id: z.string() });
+export const vinParam = z.object({ vin_number: vinNumber });
+
+export const writeCursor = (position) =>
+  Buffer.from(JSON.stringify(position)).toString('base64url');
+
+const readCursor = (cursor) => {
+  try {
+    return JSON.parse(Buffer.from(cursor, 'base64url'));
+  } catch {
+    return null;
+  }
+};
+
+/** The `next` of an earlier page, which stands for a value of the schema `position`. */
+export const cursor = (position = z.int()) =>
+  blankAsAbsent(z.string().transform(readCursor).pipe(position));
+
+/** Refuses a place with a gap above it, such as a city with no region. */
+export const withoutGaps = (place, context) =>
+  rules.PLACE_LEVELS.forEach((level, depth) => {
+    if (!place[level] && rules.PLACE_LEVELS.slice(depth).some((below) => place[below])) {
+      context.addIssue({ code: 'custom', message: 'required', path: [level] });
+    }
+  });

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { checkMessage, checkUpdate, LIMITS, UPDATE_TYPES } from '#rules';
+import * as messages from '../controllers/messages.js';
+import { sendMessage } from '../services/delivery.js';
+import { reportMessage, submitUpdate } from '../services/submissions.js';
+import * as answers from './answers.js';
+import { cursor, idParam, note, text, vinNumber } from './inputs.js';
+
+const blockParam = z.object({ member_id: z.string() });
+
+export const messageRoutes = [
+  {
+    call: 'GET /messages',
+    summary: 'The inbox or the sent messages, newest first',
+    query: z.object({ box: z.enum(['inbox', 'sent']).default('inbox'), cursor: cursor() }),
+    answer: answers.messageBox,
+    handle: messages.listBox,
+  },
+  {
+    call: 'POST /messages',
+    summary: 'Sends a message to a VIN: delivered at once, or held until its owner is verified',
+    body: z.strictObject({
+      target_vin: vinNumber,
+      body: text(checkMessage, LIMITS.message),
+      sender_vin: vinNumber.nullish(),
+    }),
+    retries: true,
+    status: 201,
+    answer: answers.message,
+    refusals: ['invalid_number', 'own_vin', 'blocked', 'key_reused', 'daily_limit', 'not_found'],
+    handle: sendMessage,
+  },
+  {
+    call: 'GET /messages/:id',
+    summary: 'A message that the member sent or received',
+    params: idParam,
+    answer: answers.message,
+    refusals: ['not_found'],
+    handle: messages.show,
+  },
+  {
+    call: 'POST /messages/:id/read',
+    summary: 'Marks a received message as read; the first time stands',
+    params: idParam,
+    answer: answers.message,
+    refusals: ['not_found'],
+    handle: messages.markRead,
+  },
+  {
+    call: 'POST /messages/:id/report',
+    summary: 'Puts a copy of a received message in the update queue',
+    params: idParam,
+    body: z.strictObject({ reason: note }),
+    status: 201,
+    answer: answers.receipt,
+    refusals: ['not_found'],
+    handle: reportMessage,
+  },
+  {
+    call: 'GET /me/blocks',
+    summary: 'The members whom this member has blocked',
+    answer: answers.list(answers.person),
+    handle: messages.listBlocks,
+  },
+  {
+    call: 'PUT /me/blocks/:member_id',
+    summary: 'Blocks a member',
+    params: blockParam,
+    refusals: ['not_found'],
+    handle: messages.block,
+  },
+  {
+    call: 'DELETE /me/blocks/:member_id',
+    summary: 'Unblocks a member',
+    params: blockParam,
+    handle: messages.unblock,
+  },
+  {
+    call: 'POST /updates',
+    summary: 'Sends the administrator a correction, comment, suggestion or "Add a car" request',
+    body: z
+      .strictObject({
+        type: z.enum([...UPDATE_TYPES, 'add_car']),
+        vin_number: vinNumber.nullish(),
+        text: text(checkUpdate, LIMITS.update),
+      })
+      .refine(({ type, vin_number }) => type !== 'add_car' || vin_number, {
+        error: 'required',
+        path: ['vin_number'],
+      }),
+    retries: true,
+    status: 201,
+    answer: answers.receipt,
+    refusals: ['key_reused'],
+    handle: submitUpdate,
+  },
+].map((route) => ({ access: 'verified', ...route }));

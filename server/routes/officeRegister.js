@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import * as rules from '#rules';
+import * as office from '../controllers/officeRegister.js';
+import * as register from '../controllers/register.js';
+import { deleteVehicle, renamePlace, saveVehicle } from '../services/registerEdits.js';
+import * as answers from './answers.js';
+import * as inputs from './inputs.js';
+
+const { blankAsAbsent, clearable, name, optionalName, vinParam } = inputs;
+const date = clearable(rules.checkDate, 10);
+
+const vehicleBody = z.strictObject({
+  vin_number: inputs.vinNumber.optional(),
+  full_vin: clearable(rules.checkFullVin, rules.LIMITS.name)
+    .transform((typed) => (typed ? rules.readFullVin(typed) : null))
+    .optional(),
+  build_date: date,
+  exterior: optionalName,
+  interior: optionalName,
+  transmission: z.enum(rules.TRANSMISSIONS).nullish(),
+  options: z
+    .array(name)
+    // Split as an import would, so that an export reads back the same.
+    .transform((options) => rules.splitOptions(options.join(';')))
+    .refine((options) => options.length <= rules.LIMITS.options, 'too_many')
+    .optional(),
+  original_market: optionalName,
+  country: optionalName,
+  region: optionalName,
+  city: optionalName,
+  last_seen: date,
+  updated_at: z
+    .string()
+    .nullish()
+    .meta({ description: 'The version being edited, or null for a new car' }),
+});
+
+export const officeRegisterRoutes = [
+  {
+    call: 'GET /admin/overview',
+    summary: 'The counts on the back office’s first page',
+    answer: answers.overview,
+    handle: office.showOverview,
+  },
+  {
+    call: 'GET /admin/vehicles',
+    summary: 'Cars by number or by any words in their record',
+    query: z.object({ search: blankAsAbsent(name), cursor: inputs.cursor() }),
+    answer: answers.page(answers.vehicle, { total: z.number() }),
+    handle: office.listVehicles,
+  },
+  {
+    call: 'GET /admin/vehicles/:vin_number',
+    summary: 'A car’s record',
+    params: vinParam,
+    answer: answers.vehicle,
+    refusals: ['invalid_number', 'no_record'],
+    handle: register.showVehicle,
+  },
+  {
+    call: 'PUT /admin/vehicles/:vin_number',
+    summary: 'Creates or replaces a car’s record',
+    params: vinParam,
+    body: vehicleBody,
+    answer: answers.vehicle,
+    refusals: ['invalid_number', 'edit_conflict'],
+    handle: saveVehicle,
+  },
+  {
+    call: 'DELETE /admin/vehicles/:vin_number',
+    summary: 'Deletes a car’s record. Its owner and messages stay',
+    params: vinParam,
+    refusals: ['invalid_number', 'not_found'],
+    handle: deleteVehicle,
+  },
+  {
+    call: 'POST /admin/places/rename',
+    summary: 'Renames or merges a country, region or city across all its cars',
+    body: z
+      .strictObject({ country: name, region: optionalName, city: optionalName, name })
+      .superRefine(inputs.withoutGaps),
+    answer: answers.renamedPlace,
+    refusals: ['not_found'],
+    handle: renamePlace,
+  },
+  {
+    call: 'POST /admin/import',
+    summary: 'Previews or saves a CSV, TSV or XLSX file. With any bad row, nothing is saved',
+    upload: true,
+    query: z.object({
+      dry_run: z.stringbool().default(false),
+      date_order: blankAsAbsent(z.enum(['dmy', 'mdy'])),
+      plan: blankAsAbsent(name).meta({ description: 'A preview’s `plan`: saves only that' }),
+    }),
+    answer: answers.importReport,
+    refusals: ['unreadable_file', 'import_running', 'edit_conflict'],
+    handle: office.importFile,
+  },
+  {
+    call: 'GET /admin/import',
+    summary: 'The step that a running import has reached',
+    answer: answers.importProgress,
+    handle: (club) => ({ step: club.importStep }),
+  },
+  {
+    call: 'GET /admin/export',
+    summary: 'Every car, as CSV',
+    download: 'text/csv',
+    handle: office.exportFile,
+  },
+  {
+    call: 'GET /admin/backup',
+    summary: 'A fresh copy of the whole database',
+    download: 'application/vnd.sqlite3',
+    handle: office.downloadBackup,
+  },
+].map((route) => ({ access: 'administrator', ...route }));

@@ -1,0 +1,12 @@
+const BY_ACCESS = {
+  open: [],
+  public: ['session_expired'],
+  member: ['sign_in_required', 'session_expired'],
+  verified: ['sign_in_required', 'session_expired', 'awaiting_verification'],
+  administrator: ['sign_in_required', 'session_expired'],
+};
+
+const ANY_CALL = ['invalid_input', 'too_large', 'too_many_requests', 'server_error'];
+
+/** Every error code that a route can answer with. */
+export const refusalsOf = (route) => [...ANY_CALL, ...BY_ACCESS[route.access], ...route.refusals];

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import * as register from '../controllers/register.js';
+import { readClub } from '../models/club.js';
+import * as answers from './answers.js';
+import { blankAsAbsent, name, vinParam, withoutGaps } from './inputs.js';
+
+const part = blankAsAbsent(name);
+
+export const registerRoutes = [
+  {
+    call: 'GET /vehicles/:vin_number',
+    summary: 'A car’s record, with its owner card for a verified member',
+    access: 'public',
+    params: vinParam,
+    answer: answers.vehicleWithOwner,
+    refusals: ['invalid_number', 'no_record'],
+    handle: register.showVehicle,
+  },
+  {
+    call: 'GET /locations',
+    summary: 'Car counts one level below a place, or a city’s vehicle numbers',
+    access: 'public',
+    query: z.object({ country: part, region: part, city: part }).superRefine(withoutGaps),
+    answer: answers.locations,
+    handle: register.listLocations,
+  },
+  {
+    call: 'GET /club',
+    summary: 'The club’s name, contact and rules',
+    access: 'open',
+    answer: answers.club,
+    handle: ({ db }) => readClub(db),
+  },
+  {
+    call: 'GET /health',
+    summary: 'Whether the database answers',
+    access: 'open',
+    answer: z.strictObject({ ok: z.boolean() }),
+    handle: async ({ db }) => ({ ok: Boolean(await readClub(db)) }),
+  },
+];

@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import { isIPv6 } from 'node:net';
+import { openClub } from './club.js';
+import { createHttpServer } from './http.js';
+import { createLog } from './log.js';
+import * as administrators from './models/administrators.js';
+import { startUpkeep } from './services/upkeep.js';
+import { clearLeftovers } from './storage/backups.js';
+import { claimFolder, databaseIn, openDatabase } from './storage/dataFolder.js';
+import { digest, randomToken } from './tokens.js';
+
+const FINISH_WAIT_MS = 30_000;
+
+const listen = async (server, { PORT, HOST }) => {
+  try {
+    await once(server.listen(PORT, HOST), 'listening');
+  } catch (error) {
+    throw new Error(`Cannot listen on ${HOST} port ${PORT} (${error.code}): set HOST or PORT.`);
+  }
+  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`;
+};
+
+/** Stops taking requests, and waits for the open ones. */
+const drain = async (server, club) => {
+  const closed = new Promise((resolve) => server.close(resolve));
+  club.sockets.close();
+  // A kept-alive connection would otherwise go on bringing new requests.
+  server.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const patience = setTimeout(() => server.closeAllConnections(), FINISH_WAIT_MS);
+  await closed;
+  clearInterval(sweep);
+  clearTimeout(patience);
+};
+
+/** Serves the club in `folder` until SIGTERM or SIGINT. `prepare(file)` runs before it opens. */
+export const serve = async (settings, { folder = settings.DATA_DIR, demo, prepare } = {}) => {
+  const release = claimFolder(folder);
+  const file = databaseIn(folder);
+  await prepare?.(file);
+  const db = await openDatabase(file, { demo });
+  clearLeftovers(file);
+  const club = await openClub({ db, file, settings, log: createLog() });
+  const setupToken = (await administrators.all(db)).length === 0 && randomToken();
+  if (setupToken) club.setupTokenHash = digest(setupToken);
+  const server = createHttpServer(club);
+  const address = await listen(server, settings);
+  const stopUpkeep = startUpkeep(club);
+
+  let stopping;
+  const stop = async () => {
+    await drain(server, club);
+    await stopUpkeep();
+    await club.close();
+    release();
+  };
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (stopping ??= stop()));
+  return { address, setupLink: setupToken && `${address}/office/setup#${setupToken}` };
+};

@@ -1,0 +1,33 @@
+import { fromNow, HOUR, now } from '../clock.js';
+import * as administrators from '../models/administrators.js';
+import * as history from '../models/history.js';
+import { refuseFields } from '../refusal.js';
+import { digest, randomId, randomToken } from '../tokens.js';
+
+const SESSION_LENGTH = 12 * HOUR;
+
+/** Who the history names for a command typed on the server. */
+export const COMMAND_LINE = '(command line)';
+
+export const addAdministrator = async (trx, actor, { login_id, password_hash }) => {
+  if (await administrators.find(trx, { login_id })) throw refuseFields({ login_id: 'taken' });
+  const administrator = { id: randomId(), login_id, created_at: now() };
+  await administrators.add(trx, { ...administrator, password_hash });
+  await history.record(trx, actor, { action: 'add_administrator', after: { login_id } });
+  return administrator;
+};
+
+/** Ends their sessions, but for the one they are using. */
+export const setAdministratorPassword = async (trx, actor, administrator, passwordHash) => {
+  const { id, login_id, token_hash } = administrator;
+  await administrators.setPassword(trx, id, passwordHash, { except: token_hash });
+  await history.record(trx, actor, { action: 'administrator_password', note: login_id });
+};
+
+export const startAdministratorSession = async (trx, administrator_id) => {
+  const access_token = randomToken();
+  const expires_at = fromNow(SESSION_LENGTH);
+  const token_hash = digest(access_token);
+  await administrators.addSession(trx, { token_hash, administrator_id, expires_at });
+  return { access_token, expires_at };
+};

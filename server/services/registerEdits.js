@@ -1,0 +1,82 @@
+// The administrator's changes to cars and places, each with its history entry.
+import { PLACE_LEVELS, UNKNOWN, VEHICLE_FIELDS, readNumber } from '#rules';
+import { now } from '../clock.js';
+import * as history from '../models/history.js';
+import * as vehicles from '../models/vehicles.js';
+import { found, Refusal, refuseFields } from '../refusal.js';
+import { placeName } from './places.js';
+
+export const blankVehicle = (vin_number) => ({
+  ...Object.fromEntries(VEHICLE_FIELDS.map((field) => [field, null])),
+  options: [],
+  vin_number,
+});
+
+/** Always later than the stamp it replaces, since editors tell versions apart by it. */
+export const nextStamp = (stored) =>
+  new Date(Math.max(Date.now(), stored ? Date.parse(stored.updated_at) + 1 : 0)).toISOString();
+
+/** `seen` is the stamp the editor started from: null for a new car, undefined to skip the check. */
+const requireVersion = (stored, seen) => {
+  if (seen === undefined || seen === (stored?.updated_at ?? null)) return;
+  const message = seen === null ? `No. ${stored.vin_number} already has a record.` : undefined;
+  throw new Refusal('edit_conflict', { message });
+};
+
+export const saveVehicle = (club, { params: { vin_number }, body, administrator }) => {
+  const { updated_at, ...given } = body;
+  if ((given.vin_number ?? vin_number) !== vin_number)
+    throw refuseFields({ vin_number: 'invalid' });
+  if (given.full_vin && readNumber(given.full_vin) !== vin_number) {
+    throw refuseFields({ full_vin: 'vin_mismatch' });
+  }
+  const vehicle = { ...blankVehicle(vin_number), ...given };
+  for (const level of PLACE_LEVELS) vehicle[level] = placeName(level, vehicle[level]);
+
+  return club.write(async (trx) => {
+    const stored = await vehicles.find(trx, vin_number);
+    requireVersion(stored, updated_at);
+    const changes = history.difference(stored ?? blankVehicle(vin_number), vehicle);
+    if (stored && Object.keys(changes.after).length === 0) return stored;
+    vehicle.updated_at = nextStamp(stored);
+    await vehicles.saveAll(trx, [vehicle]);
+    await history.record(trx, administrator.login_id, {
+      action: stored ? 'edit_vehicle' : 'add_vehicle',
+      vins: [vin_number],
+      ...changes,
+    });
+    return vehicle;
+  });
+};
+
+export const deleteVehicle = (club, { params: { vin_number }, administrator }) =>
+  club.write(async (trx) => {
+    const { updated_at, ...before } = found(await vehicles.find(trx, vin_number));
+    await vehicles.remove(trx, vin_number);
+    const entry = { action: 'delete_vehicle', vins: [vin_number], before };
+    await history.record(trx, administrator.login_id, entry);
+  });
+
+/** Renaming a place to the name of a neighbour merges the two. */
+export const renamePlace = (club, { body: { name, ...path }, administrator }) => {
+  const level = PLACE_LEVELS.findLast((one) => path[one]);
+  const newName = placeName(level, name);
+  if (!newName) throw refuseFields({ name: 'invalid' });
+  const place = Object.fromEntries(
+    Object.entries(path)
+      .filter(([, part]) => part)
+      .map(([one, part]) => [one, part === UNKNOWN ? null : part]),
+  );
+  return club.write(async (trx) => {
+    const vins = await vehicles.updatePlace(trx, place, { [level]: newName, updated_at: now() });
+    found(vins.length);
+    await history.record(trx, administrator.login_id, {
+      action: 'rename_place',
+      vins,
+      before: { [level]: place[level] },
+      after: { [level]: newName },
+      note: vins.length === 1 ? '1 car' : `${vins.length} cars`,
+    });
+    return { name: newName, cars: vins.length };
+  });
+};

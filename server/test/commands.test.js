@@ -1,0 +1,157 @@
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import test from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { checkDigit } from '#rules';
+import { DEMO_PASSWORD } from '../demo/accounts.js';
+import {
+  casePath,
+  clientFor,
+  PASSWORD,
+  runCommand,
+  startServer,
+  temporaryFolder,
+} from './support/index.js';
+
+const CLEAN = casePath('import/clean.csv');
+
+const assertRefused = async (command, reason) => {
+  const { code, output } = await command;
+  assert.equal(code, 1, output);
+  assert.match(output, reason);
+  assert.doesNotMatch(output, /\n +at /);
+};
+
+const serverFor = async (t, folder, options) => {
+  const server = await startServer(folder, options);
+  t.after(() => server.stop());
+  return { ...server, visitor: clientFor(server.address) };
+};
+
+test('a bad setting stops the start, in one sentence', async () => {
+  const bad = {
+    PORT: 'eighty',
+    TRUST_PROXY: 'true',
+    CORS_ORIGINS: '*',
+    JOIN_LIMIT: '0',
+    DIRECTORY_LIMIT: '1.5',
+  };
+  for (const [name, value] of Object.entries(bad)) {
+    const start = runCommand(temporaryFolder(), ['serve'], { environment: { [name]: value } });
+    await assertRefused(start, new RegExp(`^${name} must be .*\\.\n$`));
+  }
+});
+
+test('a new club has no administrator until its set-up link is used, once', async (t) => {
+  const folder = temporaryFolder();
+  const { visitor, setupLink, address, stop } = await serverFor(t, folder);
+  const setUp = (token, login_id) =>
+    visitor.post('/admin/setup', { token, login_id, password: PASSWORD });
+  const token = setupLink.split('#')[1];
+  assert.equal((await setUp('guess', 'first')).code, 'wrong_link');
+  assert.equal((await setUp(token, 'first')).status, 201);
+  assert.equal((await setUp(token, 'second')).code, 'wrong_link');
+
+  await assertRefused(runCommand(folder, ['serve']), /A server is running/);
+  const environment = { PORT: new URL(address).port };
+  await assertRefused(runCommand(temporaryFolder(), ['serve'], { environment }), /EADDRINUSE/);
+  await stop();
+  assert.equal((await serverFor(t, folder)).setupLink, undefined);
+});
+
+test('admin add and admin reset read the password from piped input', async (t) => {
+  const folder = temporaryFolder();
+  const admin = (action, input) => runCommand(folder, ['admin', action, 'Registrar'], { input });
+  await assertRefused(admin('add', 'short\n'), /at least 12 characters/);
+  await assertRefused(admin('reset', PASSWORD), /no administrator registrar/);
+  assert.equal((await admin('add', `${PASSWORD}\r\n`)).code, 0);
+  await assertRefused(admin('add', PASSWORD), /already in use/);
+
+  const { visitor, address } = await serverFor(t, folder);
+  const signIn = (password) => visitor.post('/admin/login', { login_id: 'registrar', password });
+  const office = clientFor(address, (await signIn(PASSWORD)).body.access_token);
+  await admin('reset', 'another long password');
+  assert.equal((await office.get('/admin/overview')).status, 401);
+  assert.equal((await signIn('another long password')).status, 200);
+});
+
+test('an import from the command line reaches a running server', async (t) => {
+  const folder = temporaryFolder();
+  const { visitor } = await serverFor(t, folder);
+  const run = (...words) => runCommand(folder, ['import', ...words]);
+  await assertRefused(run('missing.csv'), /no file missing.csv/);
+  await assertRefused(run(casePath('import/refused-ambiguous-dates.csv')), /--date-order dmy/);
+  await assertRefused(
+    run(casePath('import/refused-bad-rows.csv')),
+    /Line 3.*Line 6.*Nothing was saved/s,
+  );
+  assert.match((await run(CLEAN, '--dry-run')).output, /nothing saved: 4 added/);
+  assert.match((await run(CLEAN)).output, /^4 added/);
+  while ((await visitor.get('/vehicles/525')).status !== 200) await sleep(50);
+  assert.equal((await visitor.read('/locations')).items.length, 4);
+});
+
+test('backup works while serving; restore checks the file and keeps what it replaces', async (t) => {
+  const [folder, elsewhere] = [temporaryFolder(), temporaryFolder()];
+  const run = (...words) => runCommand(folder, words);
+  const [backup, damaged, csv] = ['backup.sqlite', 'damaged.sqlite', 'cars.csv'].map((name) =>
+    join(elsewhere, name),
+  );
+  await assertRefused(run('backup', backup), /no club in/);
+  await run('import', CLEAN);
+  const server = await serverFor(t, folder);
+  assert.equal((await run('backup', backup)).code, 0);
+  await assertRefused(run('backup', backup), /already exists/);
+  await run('import', casePath('import/refused-ambiguous-dates.csv'), '--date-order', 'dmy');
+  await assertRefused(run('restore', backup), /stop it first/);
+  await server.stop('SIGKILL');
+
+  writeFileSync(damaged, readFileSync(backup).fill(7, 40_000, 60_000));
+  await assertRefused(run('restore', damaged), /damaged|malformed/);
+  await assertRefused(run('restore', CLEAN), /cannot be read as a database/);
+  const kept = (await run('restore', backup)).output.match(/is now (.*)/)[1];
+  await run('export', csv);
+  assert.equal(readFileSync(csv, 'utf8').replace(/\ufeff|\r/g, ''), readFileSync(CLEAN, 'utf8'));
+  await run('restore', kept);
+  assert.equal(
+    (await (await serverFor(t, folder)).visitor.read('/vehicles/526')).build_date,
+    '1981-04-05',
+  );
+
+  for (const name of readdirSync(folder, { recursive: true })) {
+    assert.equal(statSync(join(folder, name)).mode & 0o077, 0, `${name} is for its owner only`);
+  }
+});
+
+test('the demo is what it says, and can never become a club’s database', async (t) => {
+  const folder = temporaryFolder();
+  const { visitor, stop } = await serverFor(t, folder, { command: 'demo' });
+  assert.equal((await visitor.read('/club')).demo, true);
+  assert.equal((await visitor.get('/vehicles/1')).code, 'no_record');
+  for (const number of [525, 10234, 20105]) {
+    const { full_vin } = await visitor.read(`/vehicles/${number}`);
+    assert.equal(full_vin[8], checkDigit(full_vin));
+  }
+  const { items } = await visitor.read('/locations');
+  assert.deepEqual(
+    [items.reduce((sum, { count }) => sum + count, 0), items.at(-1).country],
+    [9000, 'Unknown'],
+  );
+  const signIn = async (login_id) => {
+    const { body, code } = await visitor.post('/auth/login', { login_id, password: DEMO_PASSWORD });
+    return code ?? body.status;
+  };
+  assert.deepEqual(
+    await Promise.all(['harper', 'harding', 'novak', 'hardy', 'owner1'].map(signIn)),
+    ['verified', 'verified', 'pending', 'suspended', 'wrong_credentials'],
+  );
+  await stop();
+
+  assert.ok(!existsSync(join(folder, 'club.sqlite')));
+  await assertRefused(runCommand(join(folder, 'demo'), ['serve']), /holds demo data/);
+  await assertRefused(
+    runCommand(folder, ['restore', join(folder, 'demo/club.sqlite')]),
+    /holds demo data/,
+  );
+});

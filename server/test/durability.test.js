@@ -1,0 +1,202 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import test from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import { MIGRATIONS } from '../migrations/index.js';
+import { isIntact } from '../models/files.js';
+import { backUpDaily } from '../storage/backups.js';
+import { databaseIn, openDatabase } from '../storage/dataFolder.js';
+import {
+  casePath,
+  clientFor,
+  clubFor,
+  PASSWORD,
+  readAll,
+  runCommand,
+  startServer,
+  temporaryFolder,
+  times,
+} from './support/index.js';
+
+const FIXTURE = casePath('release-1.0.0.sqlite');
+const ADMINISTRATOR = { login_id: 'registrar', password: PASSWORD };
+
+const fixtureFolder = (sql = '') => {
+  const folder = temporaryFolder();
+  copyFileSync(FIXTURE, databaseIn(folder));
+  new Database(databaseIn(folder)).exec(sql).close();
+  return folder;
+};
+
+const openOffice = async (t, folder, options) => {
+  const server = await startServer(folder, options);
+  t.after(() => server.stop());
+  const { body } = await clientFor(server.address).post('/admin/login', ADMINISTRATOR);
+  return { ...server, office: clientFor(server.address, body.access_token) };
+};
+
+const savedCars = async (office) =>
+  (await readAll(office, '/admin/vehicles?search=saved')).map(({ vin_number }) => vin_number);
+
+test('every acknowledged write survives kill -9 under load', async (t) => {
+  const folder = fixtureFolder();
+  const { office, stop } = await openOffice(t, folder);
+  const acknowledged = [];
+  let next = 1000;
+  await times(8, async () => {
+    for (;;) {
+      const number = next++;
+      const answer = await office
+        .put(`/admin/vehicles/${number}`, { exterior: 'Saved' })
+        .catch(() => null);
+      if (!answer) return;
+      assert.equal(answer.status, 200);
+      if (acknowledged.push(number) === 150) stop('SIGKILL');
+    }
+  });
+  const restarted = (await openOffice(t, folder)).office;
+  const saved = await savedCars(restarted);
+  assert.deepEqual(
+    acknowledged.filter((number) => !saved.includes(number)),
+    [],
+  );
+  const recorded = (await readAll(restarted, '/admin/history?')).filter(
+    ({ after }) => after?.exterior === 'Saved',
+  );
+  assert.equal(recorded.length, saved.length);
+  assert.ok(isIntact(databaseIn(folder)));
+});
+
+test('a failing disk gives a 5xx, saves nothing partial, and lookups go on', async (t) => {
+  const folder = fixtureFolder();
+  // The system refuses this process any write past a file's first megabyte or so.
+  const through = ['sh', '-c', 'ulimit -f 2000; exec "$0" "$@"'];
+  const { office, address, stop } = await openOffice(t, folder, { through });
+  const acknowledged = [];
+  let answer;
+  for (let number = 1000; answer?.status !== 500 && number < 3000; number++) {
+    answer = await office.put(`/admin/vehicles/${number}`, { exterior: 'Saved' });
+    if (answer.status === 200) acknowledged.push(number);
+  }
+  assert.equal(answer.code, 'server_error');
+  assert.equal(
+    (await office.post('/admin/import', Buffer.from('vin,exterior\n7,Saved'))).status,
+    500,
+  );
+  assert.equal((await clientFor(address).get('/vehicles/525')).status, 200);
+  assert.deepEqual(await savedCars(office), acknowledged);
+  await stop('SIGKILL');
+  assert.deepEqual(await savedCars((await openOffice(t, folder)).office), acknowledged);
+});
+
+test('a full disk gives a 5xx, and the server carries on once there is room', async (t) => {
+  const { db, addMember } = await clubFor(t, { onDisk: true });
+  const member = await addMember();
+  const submit = () =>
+    member.post(
+      '/updates',
+      { type: 'comment', text: '🚗'.repeat(2000) },
+      { 'Idempotency-Key': 'k' },
+    );
+  await db.raw('pragma max_page_count = 1');
+  assert.equal((await submit()).code, 'server_error');
+  assert.deepEqual([await db('updates'), await db('idempotency_keys')], [[], []]);
+  await db.raw('pragma max_page_count = 100000');
+  assert.equal((await submit()).body.reference, 'UPD-0001');
+});
+
+test('a write waits for another process’s lock, while lookups answer', async (t) => {
+  const { club, office, visitor } = await clubFor(t, { onDisk: true });
+  const other = new Database(club.file).exec('begin immediate');
+  const saving = office.put('/admin/vehicles/1', {});
+  await sleep(100);
+  assert.equal((await visitor.get('/health')).status, 200);
+  other.exec('commit').close();
+  assert.equal((await saving).status, 200);
+});
+
+test('SIGTERM finishes an open request, then exits cleanly', async (t) => {
+  const { address, stop } = await openOffice(t, fixtureFolder());
+  const open = request(`${address}/admin/login`, {
+    method: 'POST',
+    headers: { Expect: '100-continue' },
+  });
+  await once(open, 'continue');
+  const exited = stop();
+  while (await fetch(`${address}/health`).catch(() => false)) await sleep(20);
+  const [response] = await once(open.end(JSON.stringify(ADMINISTRATOR)), 'response');
+  assert.deepEqual([response.resume().statusCode, await exited], [200, 0]);
+});
+
+test('a database from a newer release, or from another program, is refused untouched', async () => {
+  for (const [sql, reason] of [
+    ["insert into knex_migrations (name) values ('999-later.js')", /newer release/],
+    ['drop table knex_migrations', /not a database of this program/],
+  ]) {
+    const folder = fixtureFolder(sql);
+    const before = readFileSync(databaseIn(folder));
+    for (const words of [['serve'], ['import', casePath('import/clean.csv')]]) {
+      assert.match((await runCommand(folder, words)).output, reason);
+    }
+    assert.ok(before.equals(readFileSync(databaseIn(folder))));
+  }
+});
+
+test('a backup is made once a day, the last 14 stay, and the office can download one', async (t) => {
+  const { club, office } = await clubFor(t, { onDisk: true });
+  const backups = join(club.file, '../backups');
+  mkdirSync(backups);
+  const old = Array.from({ length: 20 }, (_, at) => `2020-01-${10 + at}T000000000Z-daily.sqlite`);
+  for (const name of [...old, 'mine.sqlite']) writeFileSync(join(backups, name), '');
+  await backUpDaily(club.file);
+  await backUpDaily(club.file);
+  const names = readdirSync(backups).sort();
+  assert.deepEqual(names.toSpliced(13, 1), [...old.slice(7), 'mine.sqlite']);
+  assert.ok(isIntact(join(backups, names[13])));
+
+  const download = join(temporaryFolder(), 'download.sqlite');
+  writeFileSync(download, await office.read('/admin/backup'));
+  assert.equal((await runCommand(temporaryFolder(), ['restore', download])).code, 0);
+});
+
+test('a backup is made before a migration', async () => {
+  const file = databaseIn(fixtureFolder());
+  const later = { name: '999-later.js', up: (db) => db.schema.dropTable('vehicles'), down() {} };
+  await (await openDatabase(file, { migrations: [...MIGRATIONS, later] })).destroy();
+  const [name] = readdirSync(join(file, '../backups'));
+  assert.match(name, /before-migration/);
+  const backup = new Database(join(file, '../backups', name));
+  assert.equal(backup.prepare('select count(*) from vehicles').pluck().get(), 4);
+  backup.close();
+});
+
+test('a database of release 1.0.0 opens whole', async (t) => {
+  const { address, office } = await openOffice(t, fixtureFolder());
+  const { body } = await clientFor(address).post('/auth/login', {
+    login_id: 'harper',
+    password: PASSWORD,
+  });
+  const harper = clientFor(address, body.access_token);
+  const { cars, members, waiting_requests, open_updates, held_messages } =
+    await office.read('/admin/overview');
+  assert.deepEqual([cars, members, waiting_requests, open_updates, held_messages], [4, 3, 1, 2, 1]);
+  const { city, options, owner } = await harper.read('/vehicles/525');
+  assert.deepEqual(
+    [city, options, owner.city],
+    ['Köln', ['Luggage rack', 'Side stripes'], 'Austin'],
+  );
+  const { items, unread } = await harper.read('/messages');
+  assert.deepEqual(
+    [items[0].body, items[0].other_party.name, unread],
+    ['Grüße 🚗', 'Kim Härtel', 1],
+  );
+  assert.equal((await harper.read('/me/blocks')).items.length, 1);
+  assert.equal(
+    (await office.read('/admin/history?vin_number=10234')).items[0].note,
+    'Saw the title',
+  );
+});

@@ -1,0 +1,118 @@
+// The test stand-in: the real API on an in-memory database, with switches for what is hard to
+// bring about. It wraps the server, so it cannot drift from it. It is not shipped.
+import { once } from 'node:events';
+import { openClub } from '../../club.js';
+import { fromNow, now } from '../../clock.js';
+import { createHttpServer } from '../../http.js';
+import { createLog } from '../../log.js';
+import { noteChange } from '../../models/changes.js';
+import { connect, migrate } from '../../models/database.js';
+import * as members from '../../models/members.js';
+import * as vehicles from '../../models/vehicles.js';
+import { addAdministrator, startAdministratorSession } from '../../services/administrators.js';
+import { newMember } from '../../services/joining.js';
+import { hashPassword } from '../../services/passwords.js';
+import { blankVehicle } from '../../services/registerEdits.js';
+import { startSession } from '../../services/signIn.js';
+import { readSettings } from '../../settings.js';
+import { clientFor } from './client.js';
+
+export const PASSWORD = 'a long test password';
+const passwordHash = hashPassword(PASSWORD);
+
+const faultSwitch = () => {
+  let faults = [];
+  const before = (request, response, next) => {
+    const fault = faults.find(({ calls }) => calls.test(`${request.method} ${request.url}`));
+    if (!fault) return next();
+    if (--fault.times === 0) faults = faults.filter((other) => other !== fault);
+    if (fault.how === 'error') return next(new Error('Failed on purpose'));
+    if (fault.how === 'silence') return undefined;
+    // The work is done, but its answer never arrives whole.
+    response.end = () => response.write('{', () => response.destroy());
+    return next();
+  };
+  return {
+    before,
+    /** Makes the calls that match fail, by `how`: "error", "silence" or "lost answer". */
+    fail: (calls, { how = 'error', times = Infinity } = {}) => faults.push({ calls, how, times }),
+    recover: () => (faults = []),
+  };
+};
+
+/** `file` puts the database on disk, which imports and backups need. */
+export const startStandIn = async ({ file = ':memory:', environment = {} } = {}) => {
+  const db = connect(file);
+  await migrate(db);
+  const logged = [];
+  const log = createLog({ write: (line) => logged.push(line) });
+  const club = await openClub({ db, file, settings: readSettings(environment), log });
+  const { before, fail, recover } = faultSwitch();
+  const server = createHttpServer(club, { before }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const address = `http://127.0.0.1:${server.address().port}`;
+  let serial = 0;
+
+  const addMembers = async (list) => {
+    const password_hash = await passwordHash;
+    const added = list.map((details) =>
+      newMember({
+        ...{ login_id: `member${++serial}`, first_name: 'Test', last_name: 'Owner' },
+        ...{ status: 'verified', vins: [], email: `member${serial}@example.org` },
+        ...details,
+      }),
+    );
+    await club.write((trx) =>
+      members.addAll(
+        trx,
+        added.map((one) => ({ ...one, password_hash })),
+      ),
+    );
+    return added;
+  };
+
+  return {
+    ...{ club, db, address, logged, fail, recover, addMembers },
+    visitor: clientFor(address),
+
+    emit: (member, event) => club.sockets.send(member.id, event),
+    dropSockets: () => club.sockets.dropAll(),
+    expireTokens: ({ id }, inMilliseconds = -1) =>
+      club.write(async (trx) => {
+        await trx('sessions')
+          .where({ member_id: id })
+          .update({ expires_at: fromNow(inMilliseconds) });
+        await noteChange(trx, 'member', id);
+      }),
+
+    /** A signed-in member, verified unless `details` says otherwise, with their own client. */
+    async addMember(details) {
+      const [member] = await addMembers([details]);
+      const session = await club.write((trx) => startSession(trx, member.id));
+      return { ...member, session, ...clientFor(address, session.access_token) };
+    },
+
+    async addAdministrator(login_id = 'registrar') {
+      const password_hash = await passwordHash;
+      const { access_token } = await club.write(async (trx) => {
+        const { id } = await addAdministrator(trx, login_id, { login_id, password_hash });
+        return startAdministratorSession(trx, id);
+      });
+      return clientFor(address, access_token);
+    },
+
+    addCars: (cars) =>
+      club.write((trx) =>
+        vehicles.saveAll(
+          trx,
+          cars.map((car) => ({ ...blankVehicle(), updated_at: now(), ...car })),
+        ),
+      ),
+
+    async stop() {
+      server.close();
+      server.closeAllConnections();
+      await club.close();
+    },
+  };
+};

@@ -1,0 +1,25 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from './src/api/queryClient';
+import { Toasts } from './src/components/Toasts';
+import { useConnectionWatch } from './src/hooks/useConnectionWatch';
+import { useLiveUpdates } from './src/hooks/useLiveUpdates';
+import { useStartUp } from './src/hooks/useStartUp';
+import { Screens } from './src/navigation/Screens';
+
+const Started = () => {
+  useConnectionWatch();
+  useLiveUpdates();
+  return <Screens />;
+};
+
+export const App = () => (
+  <SafeAreaProvider>
+    <QueryClientProvider client={queryClient}>
+      <StatusBar style="light" />
+      {useStartUp() && <Started />}
+      <Toasts />
+    </QueryClientProvider>
+  </SafeAreaProvider>
+);

@@ -1,0 +1,40 @@
+import { client } from './client';
+
+const get = (path, params, signal) => client.get(path, { params, signal });
+const once = (key) => ({ headers: { 'Idempotency-Key': key } });
+// Ids come from links too, and must not be able to name another path.
+const part = encodeURIComponent;
+
+export const checkHealth = () => get('/health');
+export const fetchClub = () => get('/club');
+export const fetchVehicle = (number) => get(`/vehicles/${number}`);
+export const fetchLocations = (place) => get('/locations', place);
+
+export const requestToJoin = (request, key) =>
+  client.post('/members/join-requests', request, once(key));
+export const signIn = (credentials) => client.post('/auth/login', credentials);
+export const resetPassword = (reset) => client.post('/auth/reset', reset);
+export const signOut = (token) =>
+  client.post('/auth/logout', undefined, { headers: { Authorization: `Bearer ${token}` } });
+
+export const fetchMe = (signal) => get('/me', undefined, signal);
+export const saveContactDetails = (details) => client.patch('/me', details);
+export const saveReleased = (released) => client.patch('/me/released', { released });
+export const changePassword = (passwords) => client.post('/me/password', passwords);
+export const deleteAccount = (confirmation) => client.delete('/me', { data: confirmation });
+export const giveUpCar = (number) => client.delete(`/me/vins/${number}`);
+
+export const searchDirectory = (query, signal) => get('/directory', query, signal);
+export const fetchProfile = (id) => get(`/members/${part(id)}`);
+
+export const fetchMessages = (query, signal) => get('/messages', query, signal);
+export const fetchMessage = (id) => get(`/messages/${part(id)}`);
+export const sendMessage = (message, key) => client.post('/messages', message, once(key));
+export const markRead = (id) => client.post(`/messages/${part(id)}/read`);
+export const reportMessage = (id, report) => client.post(`/messages/${part(id)}/report`, report);
+
+export const fetchBlocks = () => get('/me/blocks');
+export const block = (id) => client.put(`/me/blocks/${part(id)}`);
+export const unblock = (id) => client.delete(`/me/blocks/${part(id)}`);
+
+export const sendUpdate = (update, key) => client.post('/updates', update, once(key));

@@ -1,0 +1,40 @@
+import axios from 'axios';
+import { serverAddress } from '../config/server';
+import { setOnline } from '../stores/connection';
+import { currentToken, expireSession, setStatus } from '../stores/session';
+
+export const PATIENCE_MS = 10_000;
+
+/** A failed call. Screens translate its `code`; `fields` has a code for each bad field. */
+const failure = (code, details) => Object.assign(new Error(code), { code, ...details });
+
+export const client = axios.create({ baseURL: serverAddress, timeout: PATIENCE_MS });
+
+client.interceptors.request.use((config) => {
+  const token = currentToken();
+  if (token) config.headers.Authorization = `Bearer ${token}`;
+  return { ...config, token };
+});
+
+const noConnection = () => {
+  setOnline(false);
+  return failure('no_connection');
+};
+
+client.interceptors.response.use(
+  ({ status, data }) => {
+    // Anything but JSON is a hotspot's welcome page or half an answer, not the club's server.
+    if (status !== 204 && typeof data !== 'object') throw noConnection();
+    setOnline(true);
+    return data;
+  },
+  (error) => {
+    if (axios.isCancel(error)) throw error;
+    if (!error.response) throw noConnection();
+    setOnline(true);
+    const { code = 'server_error', fields } = error.response.data?.error ?? {};
+    if (code === 'session_expired') expireSession(error.config.token);
+    if (code === 'awaiting_verification') setStatus(error.config.token, 'pending');
+    throw failure(code, { fields });
+  },
+);

@@ -1,0 +1,121 @@
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { Check } from '../constants/icons';
+import { corners, palette, softShadow, space, TOUCH_TARGET } from '../constants/theme';
+import { Grow, Row } from './Card';
+import { FieldLabel } from './Field';
+import { Hint, Type } from './Type';
+
+/** A checkbox or, by `role`, a radio button. */
+export const Choice = ({ role = 'checkbox', label, checked, onPress }) => (
+  <Pressable
+    role={role}
+    aria-checked={checked}
+    onPress={onPress}
+    // On the web, only a button answers to the space bar by itself.
+    onKeyDown={(event) => {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress();
+    }}
+    style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
+  >
+    <View style={[styles.mark, role === 'radio' && styles.round, checked && styles.checked]}>
+      {checked && <Check color={palette.white} size={16} strokeWidth={3} />}
+    </View>
+    <Type style={styles.label}>{label}</Type>
+  </Pressable>
+);
+
+/** `options` are `[value, label]`. */
+export const RadioGroup = ({ label, options, value, onChange }) => (
+  <View role="radiogroup" aria-label={label}>
+    <FieldLabel aria-hidden>{label}</FieldLabel>
+    {options.map(([option, text]) => (
+      <Choice
+        key={text}
+        role="radio"
+        label={text}
+        checked={option === value}
+        onPress={() => onChange(option)}
+      />
+    ))}
+  </View>
+);
+
+export const Tabs = ({ options, value, onChange }) => (
+  <View role="tablist" style={styles.tabs}>
+    {options.map(([option, text]) => (
+      <Pressable
+        key={option}
+        role="tab"
+        aria-selected={option === value}
+        onPress={() => onChange(option)}
+        style={({ pressed }) => [
+          styles.tab,
+          pressed && styles.pressed,
+          option === value && styles.checked,
+        ]}
+      >
+        <Type weight="medium" centred color={option === value ? palette.white : palette.charcoal}>
+          {text}
+        </Type>
+      </Pressable>
+    ))}
+  </View>
+);
+
+export const SwitchRow = ({ label, detail, value, onChange }) => (
+  <Row>
+    <Grow>
+      {/* Widens the target for a thumb. Screen readers and keyboards use the switch itself. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+        <Type weight="medium">{label}</Type>
+        <Hint>{detail}</Hint>
+      </Pressable>
+    </Grow>
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      trackColor={{ true: palette.red, false: palette.disabled }}
+      thumbColor={palette.white}
+      activeThumbColor={palette.white}
+      style={styles.switch}
+    />
+  </Row>
+);
+
+/** `list` with `item` put in or taken out. */
+export const toggled = (list, item) =>
+  list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
+
+const styles = StyleSheet.create({
+  choice: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  pressed: { opacity: 0.7 },
+  mark: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: palette.quiet,
+    borderRadius: 4,
+  },
+  round: { borderRadius: corners.round },
+  checked: { backgroundColor: palette.red, borderColor: palette.red },
+  label: { flex: 1 },
+  tabs: {
+    flexDirection: 'row',
+    padding: space.tiny,
+    borderRadius: corners.card,
+    backgroundColor: palette.white,
+    ...softShadow,
+  },
+  tab: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    borderRadius: corners.control,
+  },
+  switch: { height: 28 },
+});

@@ -1,0 +1,54 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { palette, space } from '../constants/theme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Failure } from './Notice';
+import { Heading, Type } from './Type';
+
+/** Asks before something that is hard to undo. Alert.alert does nothing on the web. */
+export const Dialog = ({ title, text, confirmLabel, onConfirm, onCancel, action, children }) => {
+  const { t } = useTranslation();
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onCancel}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+          <Card style={styles.card}>
+            <Heading>{title}</Heading>
+            <Type>{text}</Type>
+            {children}
+            <Failure error={action?.error} onRetry={onConfirm} />
+            <Button label={confirmLabel} busy={action?.busy} onPress={onConfirm} />
+            <Button kind="outline" label={t('common.cancel')} onPress={onCancel} />
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+/** Asks before going back from a form with typed text that is kept nowhere. */
+export const AskBeforeLeaving = ({ when }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  if (!leaving) return null;
+  return (
+    <Dialog
+      title={t('form.leaveTitle')}
+      text={t('form.leaveText')}
+      confirmLabel={t('form.leave')}
+      onConfirm={() => navigation.dispatch(leaving)}
+      onCancel={() => setLeaving(null)}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  centre: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.medium },
+  card: { width: '100%', maxWidth: 420, padding: space.large },
+});

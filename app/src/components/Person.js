@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { corners, palette, space } from '../constants/theme';
+import { Grow, Row } from './Card';
+import { Pill, Wrap } from './Pill';
+import { Hint, Type } from './Type';
+
+const Initials = ({ member: { first_name, last_name } }) => (
+  <View aria-hidden style={styles.circle}>
+    <Type weight="bold" color={palette.white} maxFontSizeMultiplier={1.3}>
+      {[first_name, last_name].map((name) => [...name][0].toUpperCase()).join('')}
+    </Type>
+  </View>
+);
+
+/** A member's initials and name, with the letters that a search matched picked out. */
+export const PersonRow = ({ member, detail, vins = [], onPress }) => {
+  const { first_name, last_name, matched: [start, end] = [0, 0] } = member;
+  return (
+    <Row onPress={onPress}>
+      <Initials member={member} />
+      <Grow>
+        <Type weight="medium">
+          {first_name} {last_name.slice(0, start)}
+          <Type testID="matched" weight="bold" color={palette.red}>
+            {last_name.slice(start, end)}
+          </Type>
+          {last_name.slice(end)}
+        </Type>
+        {Boolean(detail) && <Hint>{detail}</Hint>}
+        {vins.length > 0 && (
+          <Wrap style={styles.vins}>
+            {vins.map((number) => (
+              <Pill key={number} label={number} />
+            ))}
+          </Wrap>
+        )}
+      </Grow>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  circle: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.round,
+    backgroundColor: palette.red,
+  },
+  vins: { marginTop: space.tiny },
+});

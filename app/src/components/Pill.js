@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+import { space, tones } from '../constants/theme';
+import { Type } from './Type';
+
+export const Pill = ({ label, tone = 'plain' }) => (
+  <View style={[styles.pill, { backgroundColor: tones[tone].backgroundColor }]}>
+    <Type size="caption" weight="bold" color={tones[tone].color}>
+      {label}
+    </Type>
+  </View>
+);
+
+/** Small things side by side, on as many lines as they need. */
+export const Wrap = ({ style, ...more }) => <View style={[styles.wrap, style]} {...more} />;
+
+const styles = StyleSheet.create({
+  pill: { maxWidth: '100%', paddingVertical: 3, paddingHorizontal: space.small, borderRadius: 6 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.tiny },
+});

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { RELEASABLE_FIELDS } from '@owners/rules';
+import { RecordRow, Row, RowCard } from './Card';
+import { PersonRow } from './Person';
+import { showToast } from './Toasts';
+import { Hint } from './Type';
+
+const LINKS = {
+  // Encoded, so that an address cannot carry a subject or a second recipient.
+  email: (address) => `mailto:${address.split('@').map(encodeURIComponent).join('@')}`,
+  // Without the "(0)" of "+44 (0)113", or an extension after the number.
+  phone: (number) =>
+    `tel:${number
+      .replace(/^(\+.*)\(0\)/, '$1')
+      .match(/[+\d][^a-z,;]*/i)[0]
+      .replace(/[^+\d]/g, '')}`,
+};
+
+/** A contact field as text; empty when the member has not filled it in. */
+export const contactText = (t, member, field) =>
+  field === 'preferences'
+    ? (member.preferences ?? []).map((one) => t(`preferences.${one}`)).join(', ')
+    : (member[field] ?? '');
+
+/** A member as others see them. It shows whatever `profile` holds: the filtering is done before. */
+export const ProfileCard = ({ profile, isPreview }) => {
+  const { t } = useTranslation();
+  const fields = RELEASABLE_FIELDS.filter((field) => contactText(t, profile, field));
+  const open = (field) =>
+    Linking.openURL(LINKS[field](profile[field])).catch(() => showToast(t('profile.cannotOpen')));
+  return (
+    <RowCard>
+      <PersonRow member={profile} vins={profile.vins} />
+      {fields.map((field) => (
+        <RecordRow
+          key={field}
+          label={t(`fields.${field}`)}
+          value={contactText(t, profile, field)}
+          onPress={!isPreview && LINKS[field] ? () => open(field) : undefined}
+        />
+      ))}
+      {fields.length === 0 && (
+        <Row>
+          <Hint>{t('profile.nothingReleased')}</Hint>
+        </Row>
+      )}
+    </RowCard>
+  );
+};

@@ -1,0 +1,32 @@
+import { StyleSheet, Text } from 'react-native';
+import { faces, palette, typeScale } from '../constants/theme';
+
+/** All text in the app. */
+export const Type = ({
+  size = 'body',
+  weight = 'regular',
+  color = palette.text,
+  centred,
+  style,
+  ...more
+}) => (
+  <Text
+    style={[sizes[size], { fontFamily: faces[weight], color }, centred && styles.centred, style]}
+    {...more}
+  />
+);
+
+export const Heading = (props) => (
+  <Type role="heading" aria-level={2} size="lead" weight="bold" {...props} />
+);
+
+export const Hint = (props) => <Type size="small" color={palette.quiet} {...props} />;
+
+const sizes = Object.fromEntries(
+  Object.entries(typeScale).map(([name, fontSize]) => [
+    name,
+    { fontSize, lineHeight: Math.round(fontSize * 1.35) },
+  ]),
+);
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

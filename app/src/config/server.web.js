@@ -1,0 +1,2 @@
+// The web build is served by the club's server.
+export const serverAddress = location.origin;

@@ -1,0 +1,39 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { refresh } from '../api/queryClient';
+import { keepSocket } from '../api/socket';
+import { useOnline } from '../stores/connection';
+import { expireSession, setStatus, useSession } from '../stores/session';
+import { probe } from './useConnectionWatch';
+import { useMe } from './useMe';
+
+// What each event outdates. After `ready`, anything may have been missed.
+const OUTDATES = {
+  ready: ['me', 'messages'],
+  'message.new': ['messages'],
+  'message.released': ['messages'],
+  'member.vins': ['me'],
+};
+
+/** Keeps the signed-in member's status, inbox and badge current. */
+export const useLiveUpdates = () => {
+  const token = useSession(({ session }) => session?.access_token);
+  // Fetching the member's record is what brings a missed change of status.
+  useMe();
+
+  useEffect(() => {
+    if (!token) return undefined;
+    const { wake, close } = keepSocket({
+      token,
+      onDrop: probe,
+      onSessionEnded: () => expireSession(token),
+      onEvent: ({ type, status }) => {
+        if (type === 'member.status') setStatus(token, status);
+        refresh(...(OUTDATES[type] ?? []));
+      },
+    });
+    const wakeIf = (back) => back && wake();
+    const stops = [close, useOnline.subscribe(wakeIf), focusManager.subscribe(wakeIf)];
+    return () => stops.forEach((stop) => stop());
+  }, [token]);
+};

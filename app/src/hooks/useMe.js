@@ -1,0 +1,39 @@
+import { fetchMe, signOut } from '../api/calls';
+import { queryClient } from '../api/queryClient';
+import { discardAllDrafts } from '../stores/drafts';
+import { currentToken, endSession, setStatus, useSession } from '../stores/session';
+import { useServerData } from './useServerData';
+
+const fetchWithStatus = async (signal) => {
+  const token = currentToken();
+  const me = await fetchMe(signal);
+  setStatus(token, me.status);
+  return me;
+};
+
+/** The signed-in member's own record. */
+export const useMe = () =>
+  useServerData(['me'], fetchWithStatus, {
+    enabled: useSession(({ session }) => session !== null),
+  });
+
+/** Shows a record that the server has just saved, wherever the member appears. */
+export const showSavedMe = (me) => {
+  queryClient.setQueriesData({ queryKey: ['me'] }, (shown) => (shown?.id === me.id ? me : shown));
+  for (const name of ['vehicle', 'directory', 'profile']) {
+    queryClient.invalidateQueries({ queryKey: [name] });
+  }
+};
+
+/** Leaves nothing of the member on the device. */
+export const forgetMember = (id) => {
+  discardAllDrafts(id);
+  endSession();
+};
+
+/** Works with no connection too: without its token, the server's session is of use to nobody. */
+export const leave = () => {
+  const { access_token, member_id } = useSession.getState().session;
+  forgetMember(member_id);
+  signOut(access_token).catch(() => {});
+};

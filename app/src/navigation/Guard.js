@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AwaitingVerification } from '../components/AwaitingVerification';
+import { Screen } from '../components/Screen';
+import { SignInForm } from '../screens/account/SignIn';
+import { useSession } from '../stores/session';
+
+/**
+ * Decides who sees a screen. For a visitor, Sign In takes a member screen's place, so signing in,
+ * reloading and going back all leave them where they meant to be. An expired session is met the
+ * same way; on a public screen, Sign In opens on top.
+ */
+export const Guard = ({ access, navigation, children }) => {
+  const { session, expired } = useSession();
+  const focused = useIsFocused();
+  const mustSignInAgain = expired && focused && access === 'public';
+
+  useEffect(() => {
+    if (mustSignInAgain) navigation.navigate('SignIn');
+  }, [mustSignInAgain, navigation]);
+
+  if (access === 'public' || access === 'open') return children;
+  if (!session) return <SignInForm />;
+  if (access === 'member' || session.status === 'verified') return children;
+  return (
+    <Screen>
+      <AwaitingVerification />
+    </Screen>
+  );
+};

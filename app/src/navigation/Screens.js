@@ -1,0 +1,45 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { CrashFence } from '../components/CrashFence';
+import { palette } from '../constants/theme';
+import { Guard } from './Guard';
+import { SCREENS } from './screenMap';
+
+const Stack = createNativeStackNavigator();
+
+const linking = {
+  prefixes: ['ownersdirectory://'],
+  config: {
+    initialRouteName: 'Home',
+    screens: Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path])),
+  },
+};
+
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+
+const layout = ({ route, navigation, children }) => (
+  <CrashFence navigation={navigation}>
+    <Guard access={SCREENS[route.name].access} navigation={navigation}>
+      {children}
+    </Guard>
+  </CrashFence>
+);
+
+export const Screens = () => {
+  const { t } = useTranslation();
+  return (
+    <NavigationContainer linking={linking} theme={theme}>
+      <Stack.Navigator screenLayout={layout} screenOptions={{ headerShown: false }}>
+        {Object.entries(SCREENS).map(([name, { component }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title: t(`titles.${name}`) }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/States';
+import { Heading, Hint, Type } from '../../components/Type';
+import { useClub } from '../../hooks/usePublicData';
+
+export const Rules = () => {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Loaded query={useClub()}>
+        {(club) => (
+          <Card>
+            <Heading>{t('rules.rules')}</Heading>
+            {club.rules.split(/\s*\n\s*/).map((rule, at) => (
+              <Type key={at}>{rule}</Type>
+            ))}
+            <Hint selectable>{t('common.clubContact', club)}</Hint>
+          </Card>
+        )}
+      </Loaded>
+      <Card>
+        <Heading>{t('rules.privacy')}</Heading>
+        {['public', 'members', 'administrator', 'deletion'].map((topic) => (
+          <Type key={topic}>{t(`rules.${topic}`)}</Type>
+        ))}
+      </Card>
+    </Screen>
+  );
+};

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AwaitingVerification } from '../../components/AwaitingVerification';
+import { Button, IconButton } from '../../components/Button';
+import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { Notice, RefreshFailure } from '../../components/Notice';
+import { Type } from '../../components/Type';
+import { VinSearchForm } from '../../components/VinSearchForm';
+import { Clock, FilePen, Gear, LogIn, Mail, MapPin, User, Users } from '../../constants/icons';
+import { column, corners, palette, space, TOUCH_TARGET } from '../../constants/theme';
+import { useMe } from '../../hooks/useMe';
+import { useMessageBox } from '../../hooks/useMessages';
+import { useClub } from '../../hooks/usePublicData';
+import { useStanding } from '../../stores/session';
+import { Tile } from './Tile';
+
+const CHIP_ICONS = { visitor: LogIn, pending: Clock, verified: User };
+
+export const Home = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const standing = useStanding();
+  const club = useClub();
+  const me = useMe();
+  const inbox = useMessageBox('inbox');
+  const locked = standing !== 'verified';
+
+  return (
+    <View role="main" style={[styles.screen, { paddingTop: top }]}>
+      <ConnectionStrip />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        style={styles.page}
+      >
+        <View style={styles.header}>
+          <View style={styles.masthead}>
+            <View style={styles.bar}>
+              <Button
+                kind="outline"
+                icon={CHIP_ICONS[standing]}
+                label={t(`home.chip.${standing}`)}
+                onPress={() => navigation.navigate(standing === 'visitor' ? 'SignIn' : 'Settings')}
+                style={styles.chip}
+              />
+              <IconButton
+                icon={Gear}
+                label={t('titles.Settings')}
+                onPress={() => navigation.navigate('Settings')}
+              />
+            </View>
+            <Type role="heading" size="hero" weight="bold" color={palette.white}>
+              {club.data?.name ?? t('titles.Home')}
+            </Type>
+            <Type size="small" color={palette.white}>
+              {t('home.tagline')}
+            </Type>
+          </View>
+        </View>
+        <View style={[styles.body, { paddingBottom: space.large + bottom }]}>
+          <VinSearchForm />
+          <RefreshFailure query={[club, me, inbox].find(({ error }) => error) ?? club} />
+          {standing === 'pending' && <AwaitingVerification />}
+          <View style={styles.tiles}>
+            <Tile screen="Locations" icon={MapPin} red />
+            <Tile screen="DirectorySearch" icon={Users} locked={locked} />
+            <Tile screen="Messages" icon={Mail} locked={locked} badge={inbox.data?.unread} />
+            <Tile screen="SendUpdate" icon={FilePen} locked={locked} red />
+          </View>
+          {club.data?.demo && <Notice text={t('home.demo')} />}
+        </View>
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.red },
+  page: { backgroundColor: palette.page },
+  header: { backgroundColor: palette.red },
+  masthead: { ...column, padding: space.medium, paddingBottom: 48 },
+  bar: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: space.medium },
+  chip: { flexShrink: 1, minHeight: TOUCH_TARGET, borderWidth: 0, borderRadius: corners.round },
+  body: { ...column, gap: space.medium, paddingHorizontal: space.medium, marginTop: -space.large },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.medium },
+});

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Type } from '../../components/Type';
+import { Lock } from '../../constants/icons';
+import { corners, palette, softShadow, space } from '../../constants/theme';
+
+export const Tile = ({ screen, icon: Icon, red, locked, badge = 0 }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const largeText = useWindowDimensions().fontScale > 1.3;
+  const [ground, pressedGround] = red
+    ? [palette.red, palette.redPressed]
+    : [palette.charcoal, palette.charcoalPressed];
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate(screen)}
+      style={({ pressed }) => [
+        styles.tile,
+        largeText && styles.wholeRow,
+        { backgroundColor: pressed ? pressedGround : ground },
+      ]}
+    >
+      <View>
+        <Type size="lead" weight="bold" color={palette.white}>
+          {t(`titles.${screen}`)}
+        </Type>
+        <Type size="small" color={palette.white}>
+          {t(`home.tiles.${screen}`)}
+        </Type>
+      </View>
+      <View style={styles.top}>
+        <Icon color={palette.white} size={28} />
+        {locked && (
+          <View role="img" aria-label={t('home.locked')}>
+            <Lock color={palette.white} size={18} />
+          </View>
+        )}
+        {badge > 0 && (
+          <View role="img" aria-label={t('home.unread', { count: badge })} style={styles.badge}>
+            <Type size="small" weight="bold" color={palette.red} centred>
+              {badge}
+            </Type>
+          </View>
+        )}
+      </View>
+    </Pressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    minHeight: 136,
+    // The icons stand at the top, but a screen reader says the title first.
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
+    gap: space.medium,
+    padding: space.medium,
+    borderRadius: corners.card,
+    ...softShadow,
+  },
+  wholeRow: { flexBasis: '100%' },
+  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  badge: {
+    minWidth: 28,
+    paddingVertical: space.tiny,
+    paddingHorizontal: space.small,
+    borderRadius: corners.round,
+    backgroundColor: palette.white,
+  },
+});

@@ -1,0 +1,123 @@
+import { Picker } from '@react-native-picker/picker';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { checkMessage, checkNumber, fullName, LIMITS, optional } from '@owners/rules';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CountedField, fieldBox, FieldLabel, fieldText, NumberField } from '../../components/Field';
+import { Failure, Notice, RefreshFailure } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Empty } from '../../components/States';
+import { Hint } from '../../components/Type';
+import { CircleCheck, Clock, Send } from '../../constants/icons';
+import { palette, space } from '../../constants/theme';
+import { useCompose } from '../../hooks/useCompose';
+import { formatMoment } from '../../locales/formats';
+
+const outlook = (t, target) => {
+  if (!target) return null;
+  const [owner] = target.items;
+  const fate = owner ? t('compose.willDeliver', { name: fullName(owner) }) : t('compose.willHold');
+  return target.has_record ? fate : `${fate} ${t('compose.noRecord')}`;
+};
+
+const FromPicker = ({ vins, value, onChange }) => {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.from}>
+      <FieldLabel aria-hidden>{t('compose.from')}</FieldLabel>
+      <Picker
+        aria-label={t('compose.from')}
+        selectedValue={vins.includes(value) ? value : vins[0]}
+        onValueChange={(_, position) => onChange(vins[position])}
+        style={styles.picker}
+        itemStyle={styles.wheel}
+      >
+        {vins.map((number) => (
+          <Picker.Item key={number} value={number} label={t('common.number', { number })} />
+        ))}
+      </Picker>
+    </View>
+  );
+};
+
+const Sent = ({ message: { state, target_vin }, onDone }) => {
+  const { t } = useTranslation();
+  return (
+    <Empty
+      icon={state === 'held' ? Clock : CircleCheck}
+      color={state === 'held' ? palette.amber : palette.green}
+      title={t(`compose.${state}`)}
+      text={t(`compose.${state}Text`, { number: target_vin })}
+    >
+      <Button label={t('common.done')} onPress={onDone} />
+    </Empty>
+  );
+};
+
+export const Compose = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const compose = useCompose(route.params ?? {});
+  const { draft, ownVins, atLimit, allowance, sending } = compose;
+
+  if (sending.result) {
+    return (
+      <Screen>
+        <Sent message={sending.result} onDone={navigation.goBack} />
+      </Screen>
+    );
+  }
+  const showsLimit = atLimit && !sending.busy;
+  return (
+    <Screen keepsDraft>
+      {!sending.error && <RefreshFailure query={allowance} />}
+      <Card>
+        <NumberField
+          label={t('compose.to')}
+          value={draft.to}
+          onChangeText={compose.setTo}
+          readOnly={sending.busy}
+          hint={outlook(t, compose.target)}
+          problem={compose.ownVin ? 'own_vin' : optional(checkNumber)(draft.to)}
+        />
+        {ownVins.length > 1 && (
+          <FromPicker vins={ownVins} value={draft.from} onChange={compose.setFrom} />
+        )}
+        <CountedField
+          label={t('compose.body')}
+          most={LIMITS.message}
+          check={checkMessage}
+          value={draft.body}
+          onChangeText={compose.setBody}
+          readOnly={sending.busy}
+        />
+      </Card>
+      {showsLimit ? (
+        <Notice
+          tone="waiting"
+          title={t('errors.daily_limit')}
+          text={t('compose.limitLifts', { time: formatMoment(allowance.data.limit_lifts_at) })}
+        />
+      ) : (
+        sending.input?.key === draft.key && <Failure error={sending.error} onRetry={compose.send} />
+      )}
+      <Button
+        icon={Send}
+        label={t('common.send')}
+        disabled={!compose.canSend}
+        busy={sending.busy}
+        onPress={compose.send}
+      />
+      {allowance.data && !showsLimit && (
+        <Hint centred>{t('compose.sendsLeft', { count: allowance.data.sends_left })}</Hint>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  from: { gap: space.tiny },
+  picker: { ...fieldBox, ...fieldText, paddingHorizontal: space.small },
+  // iOS shows a wheel, which would otherwise take a third of the screen.
+  wheel: { ...fieldText, height: 100 },
+});

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Grow, Row } from '../../components/Card';
+import { Pill, Wrap } from '../../components/Pill';
+import { Hint, Type } from '../../components/Type';
+import { palette, space } from '../../constants/theme';
+import { formatBriefly } from '../../locales/formats';
+
+export const partyName = (t, { other_party, state }) =>
+  other_party?.name ?? t(state === 'held' ? 'messages.noOwnerYet' : 'messages.formerMember');
+
+/** Which cars a message is between, and whether it is unread or held. */
+export const MessageMarks = ({ message, unread }) => {
+  const { t } = useTranslation();
+  const { received, sender_vin, target_vin, state } = message;
+  return (
+    <Wrap>
+      {unread && <Pill tone="bad" label={t('messages.unread')} />}
+      {state === 'held' && <Pill tone="waiting" label={t('messages.held')} />}
+      {received && sender_vin !== null && (
+        <Pill label={t('messages.from', { number: sender_vin })} />
+      )}
+      <Pill label={t('messages.to', { number: target_vin })} />
+    </Wrap>
+  );
+};
+
+export const MessageRow = ({ message, onPress }) => {
+  const { t } = useTranslation();
+  const unread = message.received && !message.read_at;
+  return (
+    <Row onPress={onPress}>
+      <Grow style={styles.lines}>
+        <Wrap style={styles.top}>
+          <Type weight={unread ? 'bold' : 'medium'} style={styles.name}>
+            {partyName(t, message)}
+          </Type>
+          <Hint>{formatBriefly(message.created_at)}</Hint>
+        </Wrap>
+        <Hint numberOfLines={2} color={unread ? palette.text : palette.quiet}>
+          {message.body}
+        </Hint>
+        <MessageMarks message={message} unread={unread} />
+      </Grow>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  lines: { gap: space.tiny },
+  top: { justifyContent: 'space-between' },
+  name: { maxWidth: '100%' },
+});

@@ -1,0 +1,125 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PLACE_LEVELS, UNKNOWN } from '@owners/rules';
+import { Button } from '../../components/Button';
+import { Grow, LinkRow, Row } from '../../components/Card';
+import { Wrap } from '../../components/Pill';
+import { RowList } from '../../components/RowList';
+import { Pinned, Screen } from '../../components/Screen';
+import { Empty } from '../../components/States';
+import { Hint, Type } from '../../components/Type';
+import { ChevronRight, MapPin } from '../../constants/icons';
+import { corners, palette, space } from '../../constants/theme';
+import { useLocations } from '../../hooks/usePublicData';
+
+const pathOf = (params = {}) => {
+  const gap = PLACE_LEVELS.findIndex((level) => !params[level]);
+  return PLACE_LEVELS.slice(0, gap === -1 ? undefined : gap).map((level) => params[level]);
+};
+const placeOf = (path) =>
+  Object.fromEntries(path.map((name, depth) => [PLACE_LEVELS[depth], name]));
+const shownName = (t, name) => (name === UNKNOWN ? t('locations.unknown') : name);
+
+const Breadcrumb = ({ path, navigation }) => {
+  const { t } = useTranslation();
+  const names = [t('locations.world'), ...path.map((name) => shownName(t, name))];
+  const goUp = (depth) => {
+    const steps = path.length - depth;
+    const earlier = navigation.getState().routes.at(-1 - steps);
+    // After a link straight to a city, the levels above were never opened.
+    if (earlier?.name === 'Locations' && pathOf(earlier.params).length === depth)
+      navigation.pop(steps);
+    else navigation.replace('Locations', placeOf(path.slice(0, depth)));
+  };
+  return (
+    <Wrap role="navigation" aria-label={t('locations.breadcrumb')} style={styles.crumbs}>
+      {names
+        .slice(0, -1)
+        .flatMap((name, depth) => [
+          <Button
+            key={depth}
+            kind="link"
+            label={name}
+            onPress={() => goUp(depth)}
+            style={styles.link}
+          />,
+          <ChevronRight key={`after ${depth}`} color={palette.charcoal} size={16} />,
+        ])}
+      <Type weight="bold" style={styles.here}>
+        {names.at(-1)}
+      </Type>
+    </Wrap>
+  );
+};
+
+const PlaceRow = ({ name, count, most, onPress }) => {
+  const { t } = useTranslation();
+  return (
+    <Row onPress={onPress} aria-label={`${name}, ${t('locations.cars', { count })}`}>
+      <Grow style={styles.place}>
+        <View style={styles.line}>
+          <Type weight="medium" style={styles.name}>
+            {name}
+          </Type>
+          <Type weight="bold">{t('common.count', { count })}</Type>
+        </View>
+        <View style={styles.track}>
+          <View style={[styles.bar, { width: `${(100 * count) / most}%` }]} />
+        </View>
+      </Grow>
+    </Row>
+  );
+};
+
+export const Locations = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const path = pathOf(route.params);
+  const level = PLACE_LEVELS[path.length];
+  const query = useLocations(placeOf(path));
+  const counts = query.data?.items.map((item) => item.count ?? 1) ?? [];
+  const most = counts.reduce((a, b) => Math.max(a, b), 0);
+
+  const renderPlace = ({ [level]: name, count }) => (
+    <PlaceRow
+      name={shownName(t, name)}
+      count={count}
+      most={most}
+      onPress={() => navigation.push('Locations', placeOf([...path, name]))}
+    />
+  );
+  const renderCar = (number) => (
+    <LinkRow
+      label={t('common.number', { number })}
+      onPress={() => navigation.navigate('VehicleDetail', { number })}
+    />
+  );
+
+  return (
+    <Screen scrolls={false}>
+      <Pinned>
+        <Breadcrumb path={path} navigation={navigation} />
+      </Pinned>
+      <RowList
+        query={query}
+        renderRow={level ? renderPlace : renderCar}
+        empty={
+          <Empty icon={MapPin} title={t('locations.emptyTitle')} text={t('locations.emptyText')} />
+        }
+        footer={
+          <Hint centred>{t('locations.cars', { count: counts.reduce((a, b) => a + b, 0) })}</Hint>
+        }
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  crumbs: { gap: 0, margin: -space.small },
+  link: { maxWidth: '100%' },
+  here: { maxWidth: '100%', paddingVertical: 11, paddingHorizontal: space.small },
+  place: { gap: space.small },
+  line: { flexDirection: 'row', gap: space.medium },
+  name: { flex: 1 },
+  track: { height: 6, borderRadius: corners.round, backgroundColor: palette.faint },
+  bar: { height: 6, minWidth: 6, borderRadius: corners.round, backgroundColor: palette.red },
+});

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AwaitingVerification } from '../../components/AwaitingVerification';
+import { Button } from '../../components/Button';
+import { Card, RowCard } from '../../components/Card';
+import { PersonRow } from '../../components/Person';
+import { Type } from '../../components/Type';
+import { FilePen, Send } from '../../constants/icons';
+import { useMe } from '../../hooks/useMe';
+import { useStanding } from '../../stores/session';
+
+/** What follows a car's record. A non-member learns nothing of whether it has a listed owner. */
+export const OwnerSection = ({ number, owner }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const standing = useStanding();
+  const isOwn = useMe().data?.vins.includes(number);
+
+  if (standing === 'pending') return <AwaitingVerification />;
+  if (standing === 'visitor') {
+    return (
+      <Card>
+        <Type>{t('vehicle.membersCanMessage')}</Type>
+        <Button label={t('signIn.join')} onPress={() => navigate('JoinRequest')} />
+        <Button kind="outline" label={t('signIn.submit')} onPress={() => navigate('SignIn')} />
+      </Card>
+    );
+  }
+  return (
+    <>
+      {owner && (
+        <RowCard>
+          <PersonRow
+            member={owner}
+            detail={[t(isOwn ? 'vehicle.yourCar' : 'vehicle.listedOwner'), owner.city]
+              .filter(Boolean)
+              .join(' · ')}
+            onPress={() => navigate('MemberProfile', { id: owner.id })}
+          />
+        </RowCard>
+      )}
+      {!isOwn && (
+        <Button
+          icon={Send}
+          label={t('vehicle.message')}
+          onPress={() => navigate('Compose', { to: number })}
+        />
+      )}
+      <Button
+        kind="outline"
+        icon={FilePen}
+        label={t('vehicle.correct')}
+        onPress={() => navigate('SendUpdate', { number })}
+      />
+    </>
+  );
+};

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { readNumber } from '@owners/rules';
+import { Button, IconButton } from '../../components/Button';
+import { Card, RecordRow, RowCard } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Empty, Loaded } from '../../components/States';
+import { Type } from '../../components/Type';
+import { Search, SearchX } from '../../constants/icons';
+import { palette } from '../../constants/theme';
+import { useVehicle } from '../../hooks/usePublicData';
+import { formatCalendarDate } from '../../locales/formats';
+import { OwnerSection } from './OwnerSection';
+
+const factsOf = (t, vehicle) => ({
+  build_date: vehicle.build_date && formatCalendarDate(vehicle.build_date),
+  exterior: vehicle.exterior,
+  interior: vehicle.interior,
+  transmission: vehicle.transmission && t(`vehicle.${vehicle.transmission}`),
+  options: vehicle.options.join(', '),
+  original_market: vehicle.original_market,
+  place: [vehicle.city, vehicle.region, vehicle.country].filter(Boolean).join(', '),
+  last_seen: vehicle.last_seen && formatCalendarDate(vehicle.last_seen),
+});
+
+const Record = ({ vehicle, typedVin }) => {
+  const { t } = useTranslation();
+  const { vin_number, full_vin } = vehicle;
+  return (
+    <>
+      <Card style={styles.plate}>
+        <Type size="caption" weight="medium" color={palette.white} style={styles.stamped}>
+          {t('vehicle.number')}
+        </Type>
+        <Type
+          role="heading"
+          aria-level={2}
+          weight="bold"
+          color={palette.white}
+          style={styles.number}
+        >
+          {vin_number}
+        </Type>
+        {full_vin && (
+          <Type size="small" color={palette.white} selectable style={styles.stamped}>
+            {full_vin}
+          </Type>
+        )}
+      </Card>
+      {Boolean(typedVin && full_vin) && typedVin !== full_vin && (
+        <Notice text={t('vehicle.vinDiffers', { vin: typedVin })} />
+      )}
+      <RowCard>
+        {Object.entries(factsOf(t, vehicle)).map(([fact, value]) => (
+          <RecordRow
+            key={fact}
+            label={t(`vehicle.${fact}`)}
+            value={value || t('vehicle.notRecorded')}
+            color={value ? palette.text : palette.quiet}
+          />
+        ))}
+      </RowCard>
+    </>
+  );
+};
+
+const NothingHere = ({ problem }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Empty icon={SearchX} title={t(`problems.${problem}`)} text={t('vehicle.tryAnother')}>
+      <Button
+        kind="outline"
+        label={t('titles.VinSearch')}
+        onPress={() => navigation.navigate('VinSearch')}
+      />
+    </Empty>
+  );
+};
+
+const Vehicle = ({ number, typedVin }) => {
+  const query = useVehicle(number);
+  const noRecord = query.error?.code === 'no_record';
+  return (
+    <>
+      {noRecord ? (
+        <NothingHere problem="no_record" />
+      ) : (
+        <Loaded query={query}>
+          {(vehicle) => <Record vehicle={vehicle} typedVin={typedVin} />}
+        </Loaded>
+      )}
+      {(noRecord || query.data) && <OwnerSection number={number} owner={query.data?.owner} />}
+    </>
+  );
+};
+
+export const VehicleDetail = ({ route: { params }, navigation }) => {
+  const { t } = useTranslation();
+  const number = readNumber(params.number);
+  const search = () => navigation.navigate('VinSearch');
+  return (
+    <Screen actions={<IconButton icon={Search} label={t('titles.VinSearch')} onPress={search} />}>
+      {number ? (
+        <Vehicle number={number} typedVin={params.vin} />
+      ) : (
+        <NothingHere problem="invalid_number" />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  plate: { gap: 0, backgroundColor: palette.charcoal },
+  stamped: { letterSpacing: 1, textTransform: 'uppercase' },
+  number: { fontSize: 48, lineHeight: 56 },
+});

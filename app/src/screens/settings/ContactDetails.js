@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { checkEmail, checkName, checkPhone, optional, PREFERENCES } from '@owners/rules';
+import { saveContactDetails } from '../../api/calls';
+import { Card } from '../../components/Card';
+import { Choice, toggled } from '../../components/Choice';
+import { AskBeforeLeaving } from '../../components/Dialog';
+import { Field, FieldLabel, verbatim } from '../../components/Field';
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/States';
+import { Submit } from '../../components/Submit';
+import { showToast } from '../../components/Toasts';
+import { useForm } from '../../hooks/useForm';
+import { showSavedMe, useMe } from '../../hooks/useMe';
+import { ReleaseSwitches } from './ReleaseSwitches';
+
+const CHECKS = {
+  email: optional(checkEmail),
+  phone: optional(checkPhone),
+  city: optional(checkName),
+  club: optional(checkName),
+};
+
+const valuesOf = (me) => ({
+  ...Object.fromEntries(Object.keys(CHECKS).map((name) => [name, me[name] ?? ''])),
+  preferences: me.preferences,
+});
+
+const DetailsForm = ({ me }) => {
+  const { t } = useTranslation();
+  const form = useForm({
+    initial: valuesOf(me),
+    checks: CHECKS,
+    perform: saveContactDetails,
+    onSuccess: (saved) => {
+      showSavedMe(saved);
+      for (const [name, value] of Object.entries(valuesOf(saved))) form.set(name, value);
+      showToast(t('common.saved'));
+    },
+  });
+  const { preferences } = form.values;
+  return (
+    <>
+      <Card>
+        <Field
+          {...verbatim}
+          label={t('fields.email')}
+          inputMode="email"
+          autoComplete="email"
+          {...form.field('email')}
+        />
+        <Field
+          label={t('fields.phone')}
+          inputMode="tel"
+          autoComplete="tel"
+          {...form.field('phone')}
+        />
+        <Field label={t('fields.city')} {...form.field('city')} />
+        <Field label={t('fields.club')} {...form.field('club')} />
+        <View>
+          <FieldLabel>{t('fields.preferences')}</FieldLabel>
+          {PREFERENCES.map((one) => (
+            <Choice
+              key={one}
+              label={t(`preferences.${one}`)}
+              checked={preferences.includes(one)}
+              onPress={() => form.set('preferences', toggled(preferences, one))}
+            />
+          ))}
+        </View>
+      </Card>
+      <Submit form={form} label={t('common.save')} />
+      <AskBeforeLeaving when={form.edited} />
+    </>
+  );
+};
+
+export const ContactDetails = () => (
+  <Screen>
+    <Loaded query={useMe()}>
+      {(me) => (
+        <>
+          <DetailsForm me={me} />
+          <ReleaseSwitches me={me} />
+        </>
+      )}
+    </Loaded>
+  </Screen>
+);

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  checkNumber,
+  checkUpdate,
+  LIMITS,
+  optional,
+  readNumber,
+  UPDATE_TYPES,
+} from '@owners/rules';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { RadioGroup } from '../../components/Choice';
+import { CountedField, NumberField } from '../../components/Field';
+import { Failure } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Empty } from '../../components/States';
+import { Type } from '../../components/Type';
+import { CircleCheck, Send } from '../../constants/icons';
+import { palette } from '../../constants/theme';
+import { useUpdateDraft } from '../../hooks/useUpdateDraft';
+
+/** `children` go above the number and the text. */
+const Submission = ({ update, numberLabel, textLabel, children }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { draft, edit, sending, canSend, send } = update;
+
+  if (sending.result) {
+    return (
+      <Screen>
+        <Empty
+          icon={CircleCheck}
+          color={palette.green}
+          title={t('update.sent', sending.result)}
+          text={t('update.sentText')}
+        >
+          <Button label={t('common.done')} onPress={navigation.goBack} />
+        </Empty>
+      </Screen>
+    );
+  }
+  return (
+    <Screen keepsDraft>
+      <Card>
+        {children}
+        <NumberField
+          label={numberLabel}
+          value={draft.number}
+          onChangeText={(number) => edit({ number })}
+          readOnly={sending.busy}
+          problem={optional(checkNumber)(draft.number)}
+        />
+        <CountedField
+          label={textLabel}
+          most={LIMITS.update}
+          check={checkUpdate}
+          value={draft.text}
+          onChangeText={(text) => edit({ text })}
+          readOnly={sending.busy}
+        />
+      </Card>
+      {sending.input?.key === draft.key && <Failure error={sending.error} onRetry={send} />}
+      <Button
+        icon={Send}
+        label={t('common.send')}
+        disabled={!canSend}
+        busy={sending.busy}
+        onPress={send}
+      />
+    </Screen>
+  );
+};
+
+export const SendUpdate = ({ route }) => {
+  const { t } = useTranslation();
+  const number = String(readNumber(route.params?.number) ?? '');
+  const update = useUpdateDraft(`update ${number}`, { type: UPDATE_TYPES[0], number });
+  return (
+    <Submission update={update} numberLabel={t('update.number')} textLabel={t('update.text')}>
+      <RadioGroup
+        label={t('update.type')}
+        options={UPDATE_TYPES.map((type) => [type, t(`update.${type}`)])}
+        value={update.draft.type}
+        onChange={(type) => update.edit({ type })}
+      />
+    </Submission>
+  );
+};
+
+export const AddCar = () => {
+  const { t } = useTranslation();
+  const update = useUpdateDraft('add car', { type: 'add_car' });
+  return (
+    <Submission update={update} numberLabel={t('search.label')} textLabel={t('cars.proof')}>
+      <Type>{t('cars.addText')}</Type>
+    </Submission>
+  );
+};

@@ -1,0 +1,29 @@
+import { randomKey } from '../api/randomKey';
+import { persisted } from './persisted';
+import { useSession } from './session';
+
+// By member, so that they outlast an expired session and nobody else who signs in sees them.
+const useAllDrafts = persisted('drafts', { byMember: {} });
+const NONE = {};
+
+const memberId = () => useSession.getState().session?.member_id;
+
+/** The signed-in member's drafts, by slot. */
+export const useDrafts = () => {
+  const id = useSession(({ session }) => session?.member_id);
+  return useAllDrafts(({ byMember }) => byMember[id] ?? NONE);
+};
+
+const change = (edit, id = memberId()) =>
+  useAllDrafts.setState(({ byMember: { [id]: own = NONE, ...others } }) => {
+    const drafts = edit(own);
+    return { byMember: Object.keys(drafts).length ? { ...others, [id]: drafts } : others };
+  });
+
+/** Each version has its own `key`: sending it twice, even across a restart, stores it once. */
+export const saveDraft = (slot, fields) =>
+  change((drafts) => ({ ...drafts, [slot]: { ...fields, key: randomKey(), savedAt: Date.now() } }));
+
+export const discardDraft = (slot) => change(({ [slot]: discarded, ...rest }) => rest);
+
+export const discardAllDrafts = (id) => change(() => NONE, id);

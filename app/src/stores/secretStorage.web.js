@@ -1,0 +1,2 @@
+// A browser has no keychain. On the web, AsyncStorage is localStorage.
+export { default as secretStorage } from '@react-native-async-storage/async-storage';

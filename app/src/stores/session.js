@@ -1,0 +1,37 @@
+import { persisted } from './persisted';
+import { secretStorage } from './secretStorage';
+
+/**
+ * `session` is the server's answer to signing in. `loginId` prefills Sign In. `expired` is set when
+ * the server ended the session, until the user has been told.
+ */
+export const useSession = persisted(
+  'session',
+  { session: null, loginId: '', expired: false },
+  { storage: secretStorage, partialize: ({ session, loginId }) => ({ session, loginId }) },
+);
+
+const { getState, setState } = useSession;
+
+export const currentToken = () => getState().session?.access_token;
+
+export const startSession = (session, loginId) => setState({ session, loginId, expired: false });
+export const endSession = () => setState({ session: null, loginId: '', expired: false });
+export const rememberLoginId = (loginId) => setState({ loginId });
+export const dismissExpiry = () => setState({ expired: false });
+
+// These two name the token they are about, since a slow answer can outlive its session.
+
+export const expireSession = (token) => {
+  if (token && token === currentToken()) setState({ session: null, expired: true });
+};
+
+export const setStatus = (token, status) => {
+  const { session } = getState();
+  if (token && token === session?.access_token && status !== session.status) {
+    setState({ session: { ...session, status } });
+  }
+};
+
+/** "visitor", "pending" or "verified". */
+export const useStanding = () => useSession(({ session }) => session?.status ?? 'visitor');

@@ -1,0 +1,179 @@
+// The whole app under a phone's preset, against the demo server.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import * as keychain from 'expo-secure-store';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
+import { App } from '../App';
+import { client } from '../src/api/client';
+import { queryClient } from '../src/api/queryClient';
+import { SCREENS } from '../src/navigation/screenMap';
+import { setOnline } from '../src/stores/connection';
+import { useSession } from '../src/stores/session';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const see = (words) => screen.findByText(words);
+const onDevice = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+const start = async (path) => {
+  Linking.getInitialURL.mockResolvedValue(path ? `ownersdirectory://${path}` : null);
+  render(<App />);
+  await screen.findAllByRole('heading');
+};
+
+/** Ends the app, leaving only what the device has stored. */
+const quit = async () => {
+  cleanup();
+  const stored = await keychain.getItemAsync('session');
+  useSession.setState({ session: null });
+  await keychain.setItemAsync('session', stored);
+  queryClient.clear();
+};
+
+const signIn = async (id) => {
+  await type('Member ID or e-mail', id);
+  await type('Password', 'gullwing-doors');
+  await press('Sign in');
+};
+
+const lookUp = async (typed) => {
+  await type('Vehicle number or VIN', typed);
+  await press('Search');
+};
+
+afterEach(async () => {
+  await quit();
+  await keychain.deleteItemAsync('session');
+  await AsyncStorage.clear();
+  client.defaults.adapter = 'http';
+  setOnline(true);
+});
+
+test('a visitor looks a car up, and sees no owner', async () => {
+  await start();
+  await see(/This is a demo/);
+  await lookUp('20106');
+  await see('Not a valid number');
+  await lookUp('#00525');
+  await see('March 1981');
+  expect(screen.queryByText(/Harper/)).toBeNull();
+});
+
+test('Sign In leads on to the directory, and a profile can be called', async () => {
+  await start();
+  await press(/Directory/);
+  await signIn('harper');
+  await type('Last name or vehicle number', 'harding');
+  await see('1 member');
+  if (Platform.OS === 'ios')
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1 member');
+  await press(/Sam Harding/);
+  Linking.openURL.mockResolvedValue(true);
+  fireEvent.press(await screen.findByRole('link', { name: /Phone/ }));
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+441134960123');
+  expect(screen.queryByText('E-mail')).toBeNull();
+
+  const { access_token } = useSession.getState().session;
+  expect(await keychain.getItemAsync('session')).toContain(access_token);
+  expect(await onDevice()).not.toMatch(new RegExp(`${access_token}|Harding`));
+});
+
+test('a pending member is told so, and the directory stays locked', async () => {
+  await start('owners');
+  await signIn('novak');
+  await see(/awaiting verification/);
+  expect(screen.queryByLabelText('Last name or vehicle number')).toBeNull();
+});
+
+test('a message is counted, sent and listed', async () => {
+  const words = `Sent from ${Platform.OS}`;
+  await start('inbox?box=sent');
+  await signIn('harper');
+  await press('New message');
+  await type('To vehicle number', '4410');
+  await type('Message', 'x'.repeat(251));
+  expect(await see('251/250')).toHaveStyle({ color: '#DC2626' });
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  await type('Message', words);
+  await press('Send');
+  await see(/delivered to member/);
+  await press('Done');
+  await press(new RegExp(words));
+  await screen.findByRole('button', { name: 'See profile' });
+});
+
+test('starting offline keeps the member signed in, with viewed cars and drafts', async () => {
+  await start('sign-in');
+  await signIn('harper');
+  await lookUp('4410');
+  await see(/Listed owner/);
+  await press('Message this VIN');
+  await type('Message', 'Kept for later');
+  await quit();
+
+  client.defaults.adapter = () => Promise.reject(new Error('Network Error'));
+  await start();
+  await see('No connection');
+  await see('Signed in');
+  expect(screen.queryByLabelText('locked')).toBeNull();
+  await lookUp('4410');
+  await see(/^Last updated/);
+  expect(screen.queryByText(/Harding/)).toBeNull();
+  await press('Message this VIN');
+  await screen.findByDisplayValue('Kept for later');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+
+  client.defaults.adapter = 'http';
+  await screen.findByRole('button', { name: 'Send', disabled: false });
+});
+
+test('drafts stored by release 1.0.0 open whole', async () => {
+  await start('sign-in');
+  await signIn('harper');
+  await see('Signed in');
+  const { member_id } = useSession.getState().session;
+  await quit();
+  const drafts = {
+    'message a1': { to: '4410', from: 10234, body: 'An old draft', key: 'k1', savedAt: 1 },
+    'update ': { type: 'comment', number: '525', text: 'An old update', key: 'k2', savedAt: 2 },
+  };
+  await AsyncStorage.setItem(
+    'drafts',
+    JSON.stringify({ version: 1, state: { byMember: { [member_id]: drafts } } }),
+  );
+  await start('compose');
+  await screen.findByDisplayValue('An old draft');
+  await press('Back');
+  await press(/Send Update/);
+  await screen.findByDisplayValue('An old update');
+});
+
+test('every screen opens from its link', async () => {
+  const expected = {
+    ...{ Home: 'Where the cars are', VinSearch: /numbered 1 to 20105/, VehicleDetail: 'Stainless' },
+    ...{ Locations: 'Canada', Settings: 'harper', Rules: /club matters only/, SignIn: 'Signed in' },
+    ...{ JoinRequest: 'Send request', ForgotPassword: /one-time code/, ContactDetails: 'Save' },
+    ...{ ChangePassword: /other devices/, DeleteAccount: /cannot be undone/ },
+    ...{ DirectorySearch: /two or more letters/, MemberProfile: 'Not in the directory' },
+    ...{
+      Messages: 'Sam Harding',
+      OpenedMessage: 'Message not found',
+      Compose: /more messages today/,
+    },
+    ...{
+      SendUpdate: 'VIN correction',
+      AddCar: /once it has checked/,
+      BlockedMembers: 'Nobody is blocked',
+    },
+  };
+  expect(Object.keys(expected)).toEqual(Object.keys(SCREENS));
+  await start('sign-in');
+  await signIn('harper');
+  await see('Signed in');
+  for (const [name, { path }] of Object.entries(SCREENS)) {
+    await quit();
+    await start(path.replace(/:\w+/, '525'));
+    await see(expected[name]);
+  }
+});

@@ -1,0 +1,33 @@
+import axios from 'axios';
+import { expireSession, useSession } from './session.js';
+
+const NO_ANSWER = 'No connection to the club’s server.';
+
+export const client = axios.create({ timeout: 120_000 });
+
+client.interceptors.request.use((config) => {
+  const { token } = useSession.getState();
+  if (token && config.url.startsWith('/admin')) config.headers.Authorization = `Bearer ${token}`;
+  return { ...config, token };
+});
+
+client.interceptors.response.use(
+  (response) => (response.config.responseType === 'blob' ? response : response.data),
+  async ({ response, config }) => {
+    let body = response?.data;
+    if (body instanceof Blob && body.type.includes('json')) body = JSON.parse(await body.text());
+    const { code, message = NO_ANSWER, fields } = body?.error ?? {};
+    if (code === 'session_expired' && config.token === useSession.getState().token) expireSession();
+    throw Object.assign(new Error(message), { code, fields });
+  },
+);
+
+/** Saves a file that needs the token, which a plain link would not send. */
+export const download = async (path) => {
+  const { data, headers } = await client.get(path, { responseType: 'blob' });
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(data);
+  link.download = headers['content-disposition'].match(/filename="(.*)"/)[1];
+  link.click();
+  URL.revokeObjectURL(link.href);
+};

@@ -1,0 +1,50 @@
+import { useEffect, useId, useRef, useState } from 'react';
+import { Form } from './Form.jsx';
+
+/** Open for as long as it is rendered. With no `onClose`, it cannot be dismissed. */
+export const Dialog = ({ title, onClose, wide, opaque, children }) => {
+  const dialog = useRef();
+  const titleId = useId();
+  useEffect(() => {
+    const opener = document.activeElement;
+    dialog.current.showModal();
+    return () => opener?.focus();
+  }, []);
+  return (
+    <dialog
+      ref={dialog}
+      aria-labelledby={titleId}
+      className={[wide && 'wide', opaque && 'opaque'].filter(Boolean).join(' ')}
+      onClose={onClose ?? (() => dialog.current.showModal())}
+    >
+      <h2 id={titleId}>{title}</h2>
+      {children}
+    </dialog>
+  );
+};
+
+export const FormDialog = ({ title, wide, onClose, onSuccess, ...form }) => (
+  <Dialog title={title} wide={wide} onClose={onClose}>
+    <Form
+      onCancel={onClose}
+      onSuccess={(result) => {
+        onClose();
+        onSuccess?.(result);
+      }}
+      {...form}
+    />
+  </Dialog>
+);
+
+/** A button that opens `dialog`, a component that gets `onClose` and the other props given here. */
+export const Opens = ({ dialog: Opened, label, main, ...props }) => {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <button className={main ? 'main' : undefined} onClick={() => setOpen(true)}>
+        {label}
+      </button>
+      {open && <Opened onClose={() => setOpen(false)} {...props} />}
+    </>
+  );
+};

@@ -1,0 +1,58 @@
+import { useList } from '../api/data.js';
+import { moment } from '../words.js';
+import { Changes, ListTable, MemberLink } from './Table.jsx';
+
+const ACTIONS = {
+  verify: 'Verified',
+  unverify: 'Undid a verification',
+  reject: 'Rejected a request',
+  suspend: 'Suspended',
+  suspend_and_withdraw: 'Suspended, and withdrew held messages',
+  reinstate: 'Reinstated',
+  transfer: 'Transferred a car away',
+  assign_vins: 'Edited a member’s cars',
+  rename_member: 'Edited a name',
+  reset_code: 'Issued a reset code',
+  delete_member: 'Deleted a member',
+  resolve_update: 'Resolved an update',
+  add_vehicle: 'Added a car',
+  edit_vehicle: 'Edited a car',
+  delete_vehicle: 'Deleted a car',
+  rename_place: 'Renamed a place',
+  import: 'Imported a file',
+  import_change: 'Changed by an import',
+  add_administrator: 'Added an administrator',
+  remove_administrator: 'Removed an administrator',
+  administrator_password: 'Set an administrator’s password',
+  edit_club: 'Edited the club',
+};
+
+const COLUMNS = {
+  When: (entry) => moment(entry.created_at),
+  Who: (entry) => entry.actor,
+  Action: (entry) => ACTIONS[entry.action],
+  About: ({ member, vins }) => (
+    <>
+      {member && <MemberLink member={member} />}
+      {vins.length > 0 && (
+        <div>{`No. ${vins.slice(0, 5).join(', ')}${vins.length > 5 ? ' and more' : ''}`}</div>
+      )}
+    </>
+  ),
+  'Before and after': (entry) => (
+    <>
+      <Changes {...entry} />
+      <div className="text">{entry.note}</div>
+    </>
+  ),
+};
+
+/** `filter` is `{vin_number}`, `{member_id}` or empty. */
+export const HistoryTable = ({ filter }) => (
+  <ListTable
+    label="History"
+    list={useList('/admin/history', filter)}
+    columns={COLUMNS}
+    empty="Nothing is recorded."
+  />
+);

@@ -1,0 +1,63 @@
+import { counted, figure, placeOf, valueText } from '../words.js';
+import { Notice } from './Page.jsx';
+import { Changes, Table } from './Table.jsx';
+
+const BAD = { Line: (row) => row.line, Cause: (row) => row.cause };
+const CHANGED = { Number: (row) => row.vin_number, 'Old and new': (row) => <Changes {...row} /> };
+const ADDED = {
+  Number: (car) => car.vin_number,
+  'Full VIN': (car) => valueText(car.full_vin),
+  Built: (car) => <span className="date">{valueText(car.build_date)}</span>,
+  Details: (car) =>
+    valueText(
+      [car.exterior, car.interior, car.transmission, ...car.options, car.original_market].filter(
+        Boolean,
+      ),
+    ),
+  Place: (car) => valueText(placeOf(car)),
+  'Last seen': (car) => <span className="date">{valueText(car.last_seen)}</span>,
+};
+
+const Section = ({ title, total, rows, columns }) =>
+  total > 0 && (
+    <>
+      <h3>
+        {title}
+        {total > rows.length && `: the first ${figure(rows.length)} of ${figure(total)}`}
+      </h3>
+      <Table label={title} columns={columns} rows={rows} />
+    </>
+  );
+
+/** What a file would do. `children` are the ways to go on. */
+export const ImportPreview = ({ report, children }) => {
+  const { counts, ignored_columns, ignored_sheets } = report;
+  return (
+    <>
+      <p role="status">
+        <b>
+          {figure(counts.added)} to add, {figure(counts.changed)} to change,{' '}
+          {figure(counts.unchanged)} unchanged.
+        </b>{' '}
+        Nothing is saved yet.
+      </p>
+      {ignored_columns.length > 0 && <Notice>Ignored columns: {ignored_columns.join(', ')}</Notice>}
+      {ignored_sheets.length > 0 && <Notice>Ignored sheets: {ignored_sheets.join(', ')}</Notice>}
+      {counts.bad > 0 && (
+        <Notice tone="bad">
+          {counted(counts.bad, 'row')} cannot be read, so the file cannot be saved. Correct it in
+          your spreadsheet program, and choose it again.
+        </Notice>
+      )}
+      {children}
+      <Section title="Bad rows" total={counts.bad} rows={report.bad} columns={BAD} />
+      <Section
+        title="Cars to change"
+        total={counts.changed}
+        rows={report.changed}
+        columns={CHANGED}
+      />
+      <Section title="Cars to add" total={counts.added} rows={report.added} columns={ADDED} />
+    </>
+  );
+};

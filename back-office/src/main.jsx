@@ -1,0 +1,18 @@
+import '@fontsource/roboto/400.css';
+import '@fontsource/roboto/500.css';
+import '@fontsource/roboto/700.css';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createRoot } from 'react-dom/client';
+import { BrowserRouter } from 'react-router';
+import { queryClient } from './api/data.js';
+import { Office } from './Office.jsx';
+import './styles/base.css';
+import './styles/layout.css';
+
+createRoot(document.getElementById('root')).render(
+  <QueryClientProvider client={queryClient}>
+    <BrowserRouter basename="/office">
+      <Office />
+    </BrowserRouter>
+  </QueryClientProvider>,
+);

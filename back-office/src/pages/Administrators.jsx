@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { client } from '../api/client.js';
+import { useData } from '../api/data.js';
+import { endSession } from '../api/session.js';
+import { FormDialog, Opens } from '../components/Dialog.jsx';
+import { Field } from '../components/Form.jsx';
+import { Loaded, Notice, Page } from '../components/Page.jsx';
+import { Table } from '../components/Table.jsx';
+import { moment } from '../words.js';
+import { NewPasswordFields, postWithPassword } from './SignIn.jsx';
+
+const Add = (dialog) => (
+  <FormDialog
+    title="Add an administrator"
+    submitLabel="Add"
+    perform={postWithPassword('/admin/administrators')}
+    {...dialog}
+  >
+    <p>They can do all that you can. Give them the password yourself; they can change it.</p>
+    <Field label="Administrator ID" name="login_id" required />
+    <NewPasswordFields />
+  </FormDialog>
+);
+
+const ChangePassword = (dialog) => (
+  <FormDialog
+    title="Change your password"
+    submitLabel="Save"
+    perform={postWithPassword('/admin/password')}
+    {...dialog}
+  >
+    <Field
+      label="Current password"
+      name="current_password"
+      type="password"
+      autoComplete="current-password"
+      required
+    />
+    <NewPasswordFields label="New password" />
+  </FormDialog>
+);
+
+const Remove = ({ administrator: { id, login_id }, ...dialog }) => (
+  <FormDialog
+    title={`Remove ${login_id}`}
+    submitLabel="Remove"
+    perform={() => client.delete(`/admin/administrators/${id}`)}
+    {...dialog}
+  >
+    <p>They are signed out at once. What they did stays in the history.</p>
+  </FormDialog>
+);
+
+export const Administrators = () => {
+  const [changed, setChanged] = useState(false);
+  const columns = ({ items, you }) => ({
+    ID: ({ id, login_id }) => (id === you ? `${login_id} (you)` : login_id),
+    Added: ({ created_at }) => moment(created_at),
+    Actions: (one) => (
+      <>
+        {one.id === you && (
+          <Opens
+            dialog={ChangePassword}
+            label="Change password"
+            onSuccess={() => setChanged(true)}
+          />
+        )}
+        {items.length > 1 && (
+          <Opens
+            dialog={Remove}
+            label="Remove"
+            administrator={one}
+            onSuccess={one.id === you ? endSession : null}
+          />
+        )}
+      </>
+    ),
+  });
+  return (
+    <Page title="Administrators" actions={<Opens dialog={Add} label="Add an administrator" main />}>
+      {changed && <Notice tone="good">Your password is changed.</Notice>}
+      <Loaded query={useData('/admin/administrators')}>
+        {(data) => <Table label="Administrators" rows={data.items} columns={columns(data)} />}
+      </Loaded>
+    </Page>
+  );
+};

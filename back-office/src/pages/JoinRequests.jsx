@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { fullName } from '@owners/rules';
+import { useList } from '../api/data.js';
+import { Opens } from '../components/Dialog.jsx';
+import { MemberCars } from '../components/MemberCars.jsx';
+import { EditCars, Reject, Unverify, Verify } from '../components/MemberDialogs.jsx';
+import { Loaded, Notice, Page } from '../components/Page.jsx';
+import { MemberLink, ShowMore } from '../components/Table.jsx';
+import { moment } from '../words.js';
+
+const Request = ({ member, onVerified }) => (
+  <section className="card" aria-label={`${fullName(member)}, ${member.login_id}`}>
+    <header>
+      <div>
+        <h2>
+          <MemberLink member={{ id: member.id, name: fullName(member) }} />
+        </h2>
+        <p>
+          {member.email ?? 'No e-mail address'}{' '}
+          <span className="quiet">· asked {moment(member.created_at)}</span>
+        </p>
+      </div>
+      <div className="actions">
+        <Opens dialog={EditCars} label="Edit cars" member={member} />
+        <Opens dialog={Reject} label="Reject" member={member} />
+        <Opens dialog={Verify} label="Verify" main member={member} onSuccess={onVerified} />
+      </div>
+    </header>
+    <MemberCars member={member} />
+  </section>
+);
+
+export const JoinRequests = () => {
+  const list = useList('/admin/members', { status: 'pending' });
+  const [verified, setVerified] = useState(null);
+  return (
+    <Page title="Join requests">
+      {verified && (
+        <Notice tone="good">
+          {fullName(verified)} is verified.{' '}
+          <Opens
+            dialog={Unverify}
+            label="Undo"
+            member={verified}
+            onSuccess={() => setVerified(null)}
+          />
+        </Notice>
+      )}
+      <Loaded query={list}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <p className="card empty">Nobody is waiting. New requests from the app appear here.</p>
+          ) : (
+            items.map((member) => (
+              <Request key={member.id} member={member} onVerified={setVerified} />
+            ))
+          )
+        }
+      </Loaded>
+      <ShowMore list={list} />
+    </Page>
+  );
+};

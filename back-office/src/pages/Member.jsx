@@ -1,0 +1,76 @@
+import { useNavigate, useParams } from 'react-router';
+import { fullName } from '@owners/rules';
+import { queryClient, useData } from '../api/data.js';
+import { Opens } from '../components/Dialog.jsx';
+import { HistoryTable } from '../components/HistoryTable.jsx';
+import { MemberCars } from '../components/MemberCars.jsx';
+import * as dialogs from '../components/MemberDialogs.jsx';
+import { Loaded, Notice, Page, Pill } from '../components/Page.jsx';
+import { moment, valueText } from '../words.js';
+
+const Details = ({ member }) => {
+  const navigate = useNavigate();
+  const { status } = member;
+  const offer = (label, dialog, more) => (
+    <Opens label={label} dialog={dialog} member={member} {...more} />
+  );
+  const leaving = {
+    onSuccess: () => {
+      // There is nobody left to refetch.
+      queryClient.removeQueries({ queryKey: [`/admin/members/${member.id}`] });
+      navigate('/members', { replace: true });
+    },
+  };
+  const facts = {
+    Status: <Pill>{status}</Pill>,
+    'Member ID': member.login_id,
+    'E-mail': valueText(member.email),
+    Phone: valueText(member.phone),
+    City: valueText(member.city),
+    'Asked to join': moment(member.created_at),
+  };
+  return (
+    <>
+      {status === 'verified' && member.vins.length === 0 && (
+        <Notice tone="waiting">
+          This member has no car. They stay verified until you decide otherwise.
+        </Notice>
+      )}
+      <section className="card">
+        <dl className="columns">
+          {Object.entries(facts).map(([label, value]) => (
+            <div key={label}>
+              <dt className="quiet">{label}</dt>
+              <dd>{value}</dd>
+            </div>
+          ))}
+        </dl>
+        <div className="tools">
+          {status === 'pending' && offer('Verify', dialogs.Verify, { main: true })}
+          {status === 'suspended' && offer('Reinstate', dialogs.Reinstate, { main: true })}
+          {offer('Edit name', dialogs.EditName)}
+          {offer('Edit cars', dialogs.EditCars)}
+          {offer('Reset code', dialogs.IssueCode)}
+          {status === 'verified' && offer('Suspend', dialogs.Suspend)}
+          {status !== 'pending' && offer('Verified in error', dialogs.Unverify)}
+          {status === 'pending'
+            ? offer('Reject', dialogs.Reject, leaving)
+            : offer('Delete', dialogs.Erase, leaving)}
+        </div>
+      </section>
+      <h2>Cars</h2>
+      <MemberCars member={member} />
+      <h2>History</h2>
+      <HistoryTable filter={{ member_id: member.id }} />
+    </>
+  );
+};
+
+export const Member = () => {
+  const query = useData(`/admin/members/${encodeURIComponent(useParams().id)}`);
+  return (
+    <Page title={query.data ? fullName(query.data) : 'Member'}>
+      <Loaded query={query}>{(member) => <Details key={member.id} member={member} />}</Loaded>
+    </Page>
+  );
+};

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { fullName } from '@owners/rules';
+import { useList } from '../api/data.js';
+import { Tick } from '../components/Form.jsx';
+import { Filter, Page, Pill, SearchBox } from '../components/Page.jsx';
+import { ListTable, MemberLink } from '../components/Table.jsx';
+import { valueText } from '../words.js';
+
+const STATUSES = [
+  ['', 'All'],
+  ['verified', 'Verified'],
+  ['pending', 'Pending'],
+  ['suspended', 'Suspended'],
+];
+
+const COLUMNS = {
+  Name: (member) => <MemberLink member={{ id: member.id, name: fullName(member) }} />,
+  Status: (member) => <Pill>{member.status}</Pill>,
+  Cars: ({ vins }) => (vins.length > 0 ? vins.join(', ') : <Pill tone="bad">No car</Pill>),
+  'Member ID': (member) => member.login_id,
+  'E-mail': (member) => valueText(member.email),
+};
+
+export const Members = () => {
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState('');
+  const [withoutCar, setWithoutCar] = useState(false);
+  const list = useList('/admin/members', {
+    search: search.trim(),
+    status,
+    without_car: withoutCar,
+  });
+  return (
+    <Page title="Members">
+      <div className="tools">
+        <SearchBox label="Name, e-mail, ID or car" value={search} onChange={setSearch} />
+        <Filter label="Status" options={STATUSES} value={status} onChange={setStatus} />
+        <Tick checked={withoutCar} onChange={() => setWithoutCar(!withoutCar)}>
+          Only those with no car
+        </Tick>
+      </div>
+      <ListTable label="Members" list={list} columns={COLUMNS} empty="No member matches." />
+    </Page>
+  );
+};

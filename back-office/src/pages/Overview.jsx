@@ -1,0 +1,50 @@
+import { lazy, Suspense } from 'react';
+import { Link } from 'react-router';
+import { useData } from '../api/data.js';
+import { Loaded, Notice, Page } from '../components/Page.jsx';
+import { figure } from '../words.js';
+
+// The chart library is most of the office's weight, and only this page needs it.
+const CountryChart = lazy(() => import('../components/CountryChart.jsx'));
+
+const COUNTS = [
+  ['cars', 'Cars', '/vehicles'],
+  ['members', 'Verified members', '/members'],
+  ['waiting_requests', 'Waiting requests', '/requests'],
+  ['open_updates', 'Open updates', '/updates'],
+  ['held_messages', 'Held messages'],
+];
+
+export const Overview = () => (
+  <Page title="Overview">
+    <Loaded query={useData('/admin/overview')}>
+      {(overview) => (
+        <>
+          <div className="counts">
+            {COUNTS.map(([name, label, to]) => {
+              const Card = to ? Link : 'div';
+              return (
+                <Card key={name} to={to}>
+                  <b>{figure(overview[name])}</b> {label}
+                </Card>
+              );
+            })}
+          </div>
+          {overview.cars === 0 ? (
+            <Notice>
+              The register is empty. Start with <Link to="/import">importing your spreadsheet</Link>
+              , then give <Link to="/club">your club’s name and contact</Link>.
+            </Notice>
+          ) : (
+            <section className="card">
+              <h2>Cars by country</h2>
+              <Suspense>
+                <CountryChart countries={overview.countries} />
+              </Suspense>
+            </section>
+          )}
+        </>
+      )}
+    </Loaded>
+  </Page>
+);

@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { client } from '../api/client.js';
+import { useChange, useData, useList } from '../api/data.js';
+import { Dialog, Opens } from '../components/Dialog.jsx';
+import { EditCars, Suspend } from '../components/MemberDialogs.jsx';
+import { Failure, Filter, Loaded, Notice, Page, Pill } from '../components/Page.jsx';
+import { ListTable, MemberLink } from '../components/Table.jsx';
+import { EditVehicle } from '../components/VehicleDialog.jsx';
+import { moment } from '../words.js';
+
+const TYPES = {
+  vin_correction: 'VIN correction',
+  comment: 'Comment',
+  suggestion: 'Suggestion',
+  add_car: 'Add a car',
+  report: 'Reported message',
+};
+
+const Person = ({ member }) => (member ? <MemberLink member={member} /> : 'a former member');
+
+const Text = ({ update }) => (
+  <>
+    <b>
+      {TYPES[update.type]}
+      {update.vin_number && `, No. ${update.vin_number}`}
+    </b>
+    <div className="text">{update.text}</div>
+    {update.type === 'report' && (
+      <>
+        <blockquote className="text">{update.reported_text}</blockquote>
+        Sent by <Person member={update.reported_member} />{' '}
+        {update.reported_member?.status === 'suspended' && <Pill>suspended</Pill>}
+      </>
+    )}
+  </>
+);
+
+const GrantCar = ({ update, onClose }) => {
+  const query = useData(`/admin/members/${update.member_id}`);
+  if (query.data)
+    return <EditCars member={query.data} adding={[update.vin_number]} onClose={onClose} />;
+  return (
+    query.error && (
+      <Dialog title="Add the car" onClose={onClose}>
+        <Loaded query={query} />
+      </Dialog>
+    )
+  );
+};
+
+const Remedies = ({ update }) => {
+  const { type, vin_number, reported_member } = update;
+  if (type === 'report') {
+    return (
+      reported_member?.status === 'verified' && (
+        <Opens dialog={Suspend} label="Suspend sender" member={reported_member} />
+      )
+    );
+  }
+  if (type === 'add_car')
+    return update.member_id && <Opens dialog={GrantCar} label="Add the car" update={update} />;
+  return (
+    vin_number && (
+      <Opens dialog={EditVehicle} label="Open car" number={vin_number}>
+        <Notice>
+          <span className="text">{`${update.reference}: ${update.text}`}</span>
+        </Notice>
+      </Opens>
+    )
+  );
+};
+
+export const Updates = () => {
+  const [status, setStatus] = useState('open');
+  const list = useList('/admin/updates', { status });
+  const resolving = useChange((id) => client.post(`/admin/updates/${id}/resolve`));
+  const columns = {
+    Reference: (update) => (
+      <>
+        <div>{update.reference}</div>
+        <Pill>{update.status}</Pill>
+      </>
+    ),
+    From: ({ member_id, member_name, created_at }) => (
+      <>
+        <Person member={member_id && { id: member_id, name: member_name }} />
+        <div className="quiet">{moment(created_at)}</div>
+      </>
+    ),
+    Update: (update) => <Text update={update} />,
+    Actions: (update) => (
+      <>
+        <Remedies update={update} />
+        {update.status === 'open' && (
+          <button
+            className="main"
+            disabled={resolving.isPending}
+            onClick={() => resolving.mutate(update.id)}
+          >
+            Resolve
+          </button>
+        )}
+      </>
+    ),
+  };
+  return (
+    <Page title="Updates">
+      <div className="tools">
+        <Filter
+          label="Status"
+          options={[
+            ['open', 'Open'],
+            ['resolved', 'Resolved'],
+          ]}
+          value={status}
+          onChange={setStatus}
+        />
+      </div>
+      <Failure error={resolving.error} />
+      <ListTable
+        label="Updates"
+        list={list}
+        columns={columns}
+        empty={`There are no ${status} updates.`}
+      />
+    </Page>
+  );
+};

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { Link } from 'react-router';
+import { client } from '../api/client.js';
+import { useList } from '../api/data.js';
+import { FormDialog, Opens } from '../components/Dialog.jsx';
+import { Notice, Page, SearchBox } from '../components/Page.jsx';
+import { ListTable } from '../components/Table.jsx';
+import { AddVehicle, EditVehicle } from '../components/VehicleDialog.jsx';
+import { counted, placeOf, valueText } from '../words.js';
+
+const DeleteVehicle = ({ number, ...dialog }) => (
+  <FormDialog
+    title={`Delete No. ${number}`}
+    submitLabel="Delete"
+    perform={() => client.delete(`/admin/vehicles/${number}`)}
+    {...dialog}
+  >
+    <p>
+      The record leaves the register, and the history keeps its values. Its owner and messages stay.
+    </p>
+  </FormDialog>
+);
+
+export const Vehicles = () => {
+  const [search, setSearch] = useState('');
+  const [done, setDone] = useState(null);
+  const list = useList('/admin/vehicles', { search: search.trim() });
+  const onSaved = ({ vin_number }) => setDone(`No. ${vin_number} is saved.`);
+  const columns = {
+    Number: (car) => <b>{car.vin_number}</b>,
+    'Full VIN': (car) => valueText(car.full_vin),
+    Built: (car) => <span className="date">{valueText(car.build_date)}</span>,
+    Details: (car) => valueText([car.exterior, car.interior, car.transmission].filter(Boolean)),
+    Place: (car) => valueText(placeOf(car)),
+    Actions: ({ vin_number }) => (
+      <>
+        <Opens dialog={EditVehicle} label="Edit" number={vin_number} onSuccess={onSaved} />
+        <Opens
+          dialog={DeleteVehicle}
+          label="Delete"
+          number={vin_number}
+          onSuccess={() => setDone(`No. ${vin_number} is deleted.`)}
+        />
+        <Link to={`/history?car=${vin_number}`}>History</Link>
+      </>
+    ),
+  };
+  return (
+    <Page
+      title="Vehicles"
+      actions={<Opens dialog={AddVehicle} label="Add a car" main onSuccess={onSaved} />}
+    >
+      <div className="tools">
+        <SearchBox label="Number, VIN, place or any detail" value={search} onChange={setSearch} />
+        <span className="quiet">{list.data && counted(list.data.total, 'car')}</span>
+      </div>
+      {done && <Notice tone="good">{done}</Notice>}
+      <ListTable
+        label="Vehicles"
+        list={list}
+        columns={columns}
+        rowKey="vin_number"
+        empty="No car matches. Add one, or import a file."
+      />
+    </Page>
+  );
+};

@@ -1,0 +1,39 @@
+// How the API's codes and values read on the page.
+import dayjs from 'dayjs';
+import { LIMITS, PLACE_LEVELS } from '@owners/rules';
+
+export const FIELD_LABELS = {
+  vin_number: 'Number',
+  full_vin: 'Full VIN',
+  build_date: 'Build date',
+  exterior: 'Exterior',
+  interior: 'Interior',
+  transmission: 'Transmission',
+  options: 'Options',
+  original_market: 'Original market',
+  country: 'Country',
+  region: 'Region',
+  city: 'City',
+  last_seen: 'Last seen',
+  first_name: 'First name',
+  last_name: 'Last name',
+  status: 'Status',
+  vins: 'Cars',
+  login_id: 'ID',
+  name: 'Name',
+  contact: 'Contact',
+  rules: 'Rules',
+};
+
+export const PASSWORD_HINT = `At least ${LIMITS.passwordMin} characters. A few words work well.`;
+
+export const moment = (time) => dayjs(time).format('D MMM YYYY, HH:mm');
+export const figure = (count) => count.toLocaleString('en');
+export const counted = (count, noun) => `${figure(count)} ${noun}${count === 1 ? '' : 's'}`;
+export const valueText = (value) => (Array.isArray(value) ? value.join(', ') : value) || '—';
+
+export const placeOf = (vehicle) =>
+  PLACE_LEVELS.map((level) => vehicle[level])
+    .filter(Boolean)
+    .reverse()
+    .join(', ');

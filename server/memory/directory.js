@@ -46,7 +46,7 @@ export class Directory {
   search(lastName, cursor) {
     const { found, total, next } = this.#names.search(lastName, cursor);
     return {
-      items: found.map(({ member, matched }) => ({ ...member, matched })),
+      items: found.map(({ member: { id, first_name, last_name, vins, city }, matched }) => ({ id, first_name, last_name, vins, city, matched })),
       total,
       next,
       suggestions: total === 0 ? this.#suggestions.for(lastName) : [],

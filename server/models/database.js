@@ -4,12 +4,18 @@ import { MIGRATIONS } from '../migrations/index.js';
 
 const LOCK_WAIT_MS = 20_000;
 
+const PRAGMAS = [
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // An erased member must not linger in the file's free pages.
+  'secure_delete = ON',
+  // 4 MB: the system caches the file as well.
+  'cache_size = -4000',
+];
+
 const prepareConnection = (connection, done) => {
   try {
-    // secure_delete: an erased member must not linger in the file's free pages.
-    for (const pragma of ['synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
-      connection.pragma(pragma);
-    }
+    for (const pragma of PRAGMAS) connection.pragma(pragma);
     done(null, connection);
   } catch (error) {
     done(error, connection);

@@ -4,6 +4,8 @@ import Database from 'better-sqlite3';
 const reading = (file, look) => {
   const database = new Database(file, { readonly: true, fileMustExist: true });
   try {
+    // Each page is read once, so a large cache would only cost memory.
+    database.pragma('cache_size = -1000');
     return look(database);
   } finally {
     database.close();

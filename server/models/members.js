@@ -96,10 +96,13 @@ export const withNumbers = (db, numbers) =>
     .whereIn('vin_number', numbers)
     .select('vin_number', 'id', 'first_name', 'last_name', 'status');
 
-export const holdersOf = (db, numbers) => withNumbers(db, numbers).whereNot('status', 'pending');
+// Filtered here: given a status, SQLite would walk every member who has it.
 
-export const verifiedOwnersOf = (db, numbers) =>
-  withNumbers(db, numbers).where('status', 'verified');
+export const holdersOf = async (db, numbers) =>
+  (await withNumbers(db, numbers)).filter(({ status }) => status !== 'pending');
+
+export const verifiedOwnersOf = async (db, numbers) =>
+  (await withNumbers(db, numbers)).filter(({ status }) => status === 'verified');
 
 export const count = (db, status) => countRows(db('members').where({ status }));
 

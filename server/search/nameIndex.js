@@ -8,33 +8,45 @@ const STARTS_LATER_PART = 2;
 const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 const compareEntries = (a, b) => compareText(a.key, b.key) || compareText(a.order, b.order);
 
+/**
+ * For each character of a key, where in the name its letter ends. Null when that is simply the next
+ * position, as it is for most names.
+ */
+const letterEnds = (letters, spelling) => {
+  const ends = letters.flatMap(({ end }, at) => Array(spelling[at].length).fill(end));
+  return ends.every((end, at) => end === letters[0].start + at + 1) ? null : ends;
+};
+
 /** A name is filed under each spelling of what follows the start of each of its parts. */
 const entriesFor = (member) => {
   const order = sortKey(member);
   const parts = readParts(member.last_name);
-  return parts.flatMap((_, part) =>
-    spell(parts.slice(part).flat()).map((spelling, variant) => ({
+  return parts.flatMap((_, part) => {
+    const letters = parts.slice(part).flat();
+    return spell(letters).map((spelling, _, spellings) => ({
+      alone: parts.length === 1 && spellings.length === 1,
       key: spelling.join(''),
       order,
       member,
       part,
-      variant,
-    })),
-  );
+      start: letters[0].start,
+      ends: letterEnds(letters, spelling),
+    }));
+  });
 };
 
 /** The slice of the last name that the first `length` characters of an entry's key came from. */
-const matchedSlice = ({ member, part, variant }, length) => {
-  const letters = readParts(member.last_name).slice(part).flat();
-  let covered = 0;
-  const last = spell(letters)[variant].findIndex((piece) => (covered += piece.length) >= length);
-  return [letters[0].start, letters[last].end];
-};
+const matchedSlice = ({ start, ends }, length) => [start, ends?.[length - 1] ?? start + length];
 
 const rankOf = (entry, prefix) => {
   if (entry.part > 0) return STARTS_LATER_PART;
   return entry.key.length === prefix.length ? EXACT : STARTS_NAME;
 };
+
+const comesBefore = (a, b) => (a.rank === b.rank ? a.order < b.order : a.rank < b.rank);
+
+const isBetter = (match, known) =>
+  !known || (match.rank === known.rank ? match.length > known.length : match.rank < known.rank);
 
 /** Members by prefix of their last name: a sorted list, searched by halving. */
 export class NameIndex {
@@ -53,16 +65,21 @@ export class NameIndex {
   }
 
   /** One page of matches. `next` is a place in the order, so edits between pages shift nothing. */
-  search(query, after) {
-    const matches = [...this.#match(query).values()].sort(
-      (a, b) => a.rank - b.rank || compareText(a.entry.order, b.entry.order),
-    );
-    const place = ({ rank, entry }) => `${rank}${entry.order}`;
-    const rest = after === undefined ? matches : matches.filter((match) => place(match) > after);
-    const page = rest.slice(0, LIMITS.page);
+  search(query, cursor = '0') {
+    const after = { rank: Number(cursor[0]), order: cursor.slice(1) };
+    const matches = this.#match(query);
+    // Only the first few are put in order. Matches come almost sorted, so most fail one comparison.
+    const first = [];
+    for (const match of matches) {
+      const worst = first[LIMITS.page];
+      if ((worst && comesBefore(worst, match)) || !comesBefore(after, match)) continue;
+      first.splice(first.findLastIndex((other) => comesBefore(other, match)) + 1, 0, match);
+      if (worst) first.pop();
+    }
+    const page = first.slice(0, LIMITS.page);
     return {
       total: matches.length,
-      next: rest.length > page.length ? place(page.at(-1)) : null,
+      next: first.length > page.length ? `${page.at(-1).rank}${page.at(-1).order}` : null,
       found: page.map(({ entry, length }) => ({
         member: entry.member,
         matched: matchedSlice(entry, length),
@@ -72,21 +89,23 @@ export class NameIndex {
 
   /** Each matching member's best match. */
   #match(query) {
-    const best = new Map();
     const letters = readParts(query).flat();
-    if (letters.length === 0) return best;
-    for (const prefix of spell(letters).map((spelling) => spelling.join(''))) {
+    if (letters.length === 0) return [];
+    const prefixes = spell(letters).map((spelling) => spelling.join(''));
+    const matches = [];
+    const best = new Map();
+    for (const prefix of prefixes) {
+      const { length } = prefix;
       const end = this.#seek({ key: `${prefix}\uffff`, order: '' });
       for (let at = this.#seek({ key: prefix, order: '' }); at < end; at++) {
         const entry = this.#entries[at];
-        const rank = rankOf(entry, prefix);
-        const known = best.get(entry.member);
-        if (!known || rank < known.rank || (rank === known.rank && prefix.length > known.length)) {
-          best.set(entry.member, { entry, rank, length: prefix.length });
-        }
+        const match = { entry, length, order: entry.order, rank: rankOf(entry, prefix) };
+        // Only a name or a query with several spellings or parts can match twice.
+        if (entry.alone && prefixes.length === 1) matches.push(match);
+        else if (isBetter(match, best.get(entry.member))) best.set(entry.member, match);
       }
     }
-    return best;
+    return matches.concat([...best.values()]);
   }
 
   /** The position of the first entry that does not sort before `probe`. */

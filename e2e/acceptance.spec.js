@@ -128,8 +128,11 @@ test('9. Held message released on verification', async ({ open, demo }) => {
   const password = 'stainless and proud';
   await button(owner, 'Ask to join').click();
   await fill(owner, {
-    ...{ 'First name': 'Jo', 'Last name': 'Quist', 'Vehicle number or VIN': '20105' },
-    ...{ 'E-mail': 'jo@example.org', Password: password },
+    'First name': 'Jo',
+    'Last name': 'Quist',
+    'Vehicle number or VIN': '20105',
+    'E-mail': 'jo@example.org',
+    Password: password,
   });
   await owner.getByRole('checkbox').click();
   await button(owner, 'Send request').click();

@@ -59,13 +59,12 @@ test('joining: problems beside their fields, one account after a lost answer, th
   await expect(text(page, 'Tick the box')).toBeVisible();
   await button(page, 'I own another').click();
   await fill(page, {
-    ...{
-      'First name': 'Jo',
-      'Last name': 'Quist',
-      'E-mail': 'jo@example.org',
-      Password: 'password1234',
-    },
-    ...{ 'Vehicle number or VIN': '4300', 'Car 2: number or VIN': 'SCEDT26T2BD000525' },
+    'First name': 'Jo',
+    'Last name': 'Quist',
+    'E-mail': 'jo@example.org',
+    Password: 'password1234',
+    'Vehicle number or VIN': '4300',
+    'Car 2: number or VIN': 'SCEDT26T2BD000525',
   });
   await inDialog(page, button(page, 'Back'), 'Cancel');
   await page.getByRole('checkbox').press('Space');
@@ -80,9 +79,14 @@ test('joining: problems beside their fields, one account after a lost answer, th
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Sign in').click();
   await expect(page.getByRole('switch', { name: 'Show my e-mail' })).not.toBeChecked();
-  expect((await club.office.read('/admin/members?status=pending')).items).toMatchObject([
-    { vins: [525, 4300] },
-  ]);
+  const { items } = await club.office.read('/admin/members?status=pending');
+  expect(items).toMatchObject([{ vins: [525, 4300] }]);
+
+  await field(page, 'City').fill('Half typed');
+  const unlocked = page.waitForResponse('**/messages?box=inbox');
+  await club.office.post(`/admin/members/${items[0].id}/verify`, { transfer: true });
+  await unlocked;
+  await expect(field(page, 'City')).toHaveValue('Half typed');
 });
 
 test('contact details, release switches and the preview', async ({ open, club }) => {

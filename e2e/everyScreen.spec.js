@@ -15,8 +15,12 @@ for (const [locale, width] of [
 ]) {
   test(`every screen of the app, in ${locale} at ${width} pt`, async ({ open, club }) => {
     const long = await club.addMember({
-      ...{ ...LONG_NAME, vins: [7, 88, 999, 16022], city: 'Garmisch-Partenkirchen', club: 'Süd' },
-      ...{ email: 'maximiliane.hartmannsgruber@owners.example.org', phone: '+49 8821 555010' },
+      ...LONG_NAME,
+      vins: [7, 88, 999, 16022],
+      city: 'Garmisch-Partenkirchen',
+      club: 'Süd',
+      email: 'maximiliane.hartmannsgruber@owners.example.org',
+      phone: '+49 8821 555010',
       preferences: ['open_to_visits', 'parts_swap'],
       released: ['email', 'phone', 'city', 'club', 'preferences'],
     });

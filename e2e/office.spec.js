@@ -73,6 +73,7 @@ test('from the set-up link, through an import and an edit, to the app', async ({
     await expect(heading(app, 'Stainless Register')).toBeVisible();
     await lookUp(app, '525');
     await expect(text(app, 'Burgundy')).toBeVisible();
+    await Promise.all([app.close(), office.close()]);
   } finally {
     await server.stop();
   }

@@ -50,7 +50,8 @@ export const test = base.extend({
    * Opens a page in a browser context of its own, as `member` if given. The test fails on a crash,
    * a request to any other host, or a console error that `expected` does not match.
    */
-  open: async ({ browser }, provide) => {
+  // It names `club` so that its pages close before that server stops.
+  open: async ({ browser, club: _club }, provide) => {
     const contexts = [];
     const faults = [];
     await provide(async ({ address }, path, { member, expected, ...options } = {}) => {
@@ -67,7 +68,10 @@ export const test = base.extend({
         },
       ];
       const context = await browser.newContext({
-        ...{ ...PHONE, baseURL: address, locale: 'en-US', timezoneId: 'America/Los_Angeles' },
+        ...PHONE,
+        baseURL: address,
+        locale: 'en-US',
+        timezoneId: 'America/Los_Angeles',
         storageState: { cookies: [], origins: [{ origin: address, localStorage: stored ?? [] }] },
         ...options,
       });

@@ -31,7 +31,7 @@ const build = (folder, sources, command, environment) =>
 
 build(
   'app',
-  ['App.js', 'app.json', 'index.js', 'assets', 'public', 'src'],
+  ['App.js', 'app.json', 'index.js', 'metro.config.js', 'assets', 'public', 'src'],
   'npx expo export --platform web',
   { ...QUIET_EXPO, ...TREE_SHAKING },
 );

@@ -36,3 +36,6 @@ export const whenChanged = (stamp, sources, work) => {
   work();
   writeFileSync(path, state);
 };
+
+export const whenLockChanged = (work) =>
+  whenChanged('node_modules/.installed', ['package-lock.json'], work);

@@ -151,21 +151,26 @@ test('drafts stored by release 1.0.0 open whole', async () => {
 
 test('every screen opens from its link', async () => {
   const expected = {
-    ...{ Home: 'Where the cars are', VinSearch: /numbered 1 to 20105/, VehicleDetail: 'Stainless' },
-    ...{ Locations: 'Canada', Settings: 'harper', Rules: /club matters only/, SignIn: 'Signed in' },
-    ...{ JoinRequest: 'Send request', ForgotPassword: /one-time code/, ContactDetails: 'Save' },
-    ...{ ChangePassword: /other devices/, DeleteAccount: /cannot be undone/ },
-    ...{ DirectorySearch: /two or more letters/, MemberProfile: 'Not in the directory' },
-    ...{
-      Messages: 'Sam Harding',
-      OpenedMessage: 'Message not found',
-      Compose: /more messages today/,
-    },
-    ...{
-      SendUpdate: 'VIN correction',
-      AddCar: /once it has checked/,
-      BlockedMembers: 'Nobody is blocked',
-    },
+    Home: 'Where the cars are',
+    VinSearch: /numbered 1 to 20105/,
+    VehicleDetail: 'Stainless',
+    Locations: 'Canada',
+    Settings: 'harper',
+    Rules: /club matters only/,
+    SignIn: 'Signed in',
+    JoinRequest: 'Send request',
+    ForgotPassword: /one-time code/,
+    ContactDetails: 'Save',
+    ChangePassword: /other devices/,
+    DeleteAccount: /cannot be undone/,
+    DirectorySearch: /two or more letters/,
+    MemberProfile: 'Not in the directory',
+    Messages: 'Sam Harding',
+    OpenedMessage: 'Message not found',
+    Compose: /more messages today/,
+    SendUpdate: 'VIN correction',
+    AddCar: /once it has checked/,
+    BlockedMembers: 'Nobody is blocked',
   };
   expect(Object.keys(expected)).toEqual(Object.keys(SCREENS));
   await start('sign-in');

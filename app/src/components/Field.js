@@ -59,6 +59,19 @@ export const Field = ({
   );
 };
 
+export const EmailField = (field) => {
+  const { t } = useTranslation();
+  return (
+    <Field
+      {...verbatim}
+      label={t('fields.email')}
+      inputMode="email"
+      autoComplete="email"
+      {...field}
+    />
+  );
+};
+
 export const PasswordField = ({ isNew, ...field }) => {
   const { t } = useTranslation();
   const [shown, setShown] = useState(false);

@@ -46,7 +46,13 @@ export const useCompose = (params) => {
   const retrying = sending.input?.key === draft.key && sending.error?.code === 'no_connection';
   const atLimit = allowance.data?.sends_left === 0 && !retrying;
   return {
-    ...{ draft, ...editing, ownVins, ownVin, atLimit, allowance, sending },
+    draft,
+    ...editing,
+    ownVins,
+    ownVin,
+    atLimit,
+    allowance,
+    sending,
     target: settled === number ? lookup.data : undefined,
     canSend: online && number !== null && !ownVin && !atLimit && !checkMessage(draft.body),
     send: () => sending.run(draft),

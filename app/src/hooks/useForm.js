@@ -22,7 +22,10 @@ export const useForm = ({ initial, checks, perform, onSuccess }) => {
     (tried && check(name)) || (action.input?.[name] === values[name] && refused[name]) || null;
 
   return {
-    ...{ values, set, submit, problemOf },
+    values,
+    set,
+    submit,
+    problemOf,
     busy: action.busy,
     result: action.result,
     error: Object.keys(refused).some((name) => name in values) ? null : action.error,

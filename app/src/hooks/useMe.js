@@ -12,10 +12,14 @@ const fetchWithStatus = async (signal) => {
 };
 
 /** The signed-in member's own record. */
-export const useMe = () =>
-  useServerData(['me'], fetchWithStatus, {
-    enabled: useSession(({ session }) => session !== null),
+export const useMe = () => {
+  const id = useSession(({ session }) => session?.member_id);
+  return useServerData(['me'], fetchWithStatus, {
+    enabled: Boolean(id),
+    // Being verified fetches it anew, which must not take away a half-filled form.
+    placeholderData: (earlier) => (earlier?.id === id ? earlier : undefined),
   });
+};
 
 /** Shows a record that the server has just saved, wherever the member appears. */
 export const showSavedMe = (me) => {

@@ -2,10 +2,10 @@ import '../config/pluralRules';
 import dayjs from 'dayjs';
 import 'dayjs/locale/de';
 import 'dayjs/locale/fr';
-import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
+import { deviceLanguages } from '../config/deviceLanguages';
 import de from './de.json';
 import en from './en.json';
 import fr from './fr.json';
@@ -27,14 +27,9 @@ i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-const deviceLanguage = () =>
-  getLocales()
-    .map(({ languageCode }) => languageCode)
-    .find((code) => LANGUAGES[code]);
-
 /** Switches words, dates and numbers to `chosen`, or to the device's language when it is null. */
 export const applyLanguage = (chosen) => {
-  const language = chosen ?? deviceLanguage() ?? 'en';
+  const language = chosen ?? deviceLanguages().find((code) => LANGUAGES[code]) ?? 'en';
   dayjs.locale(language);
   i18next.changeLanguage(language);
   if (Platform.OS === 'web') document.documentElement.lang = language;

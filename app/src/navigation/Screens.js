@@ -31,11 +31,11 @@ export const Screens = () => {
   return (
     <NavigationContainer linking={linking} theme={theme}>
       <Stack.Navigator screenLayout={layout} screenOptions={{ headerShown: false }}>
-        {Object.entries(SCREENS).map(([name, { component }]) => (
+        {Object.entries(SCREENS).map(([name, { getComponent }]) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{ title: t(`titles.${name}`) }}
           />
         ))}

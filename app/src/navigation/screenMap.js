@@ -18,31 +18,31 @@ import { DeleteAccount } from '../screens/settings/DeleteAccount';
 import { Settings } from '../screens/settings/Settings';
 import { AddCar, SendUpdate } from '../screens/updates/SendUpdate';
 
-const screen = (component, path, access) => ({ component, path, access });
+const screen = (getComponent, path, access) => ({ getComponent, path, access });
 
 /**
  * Each screen with its address, which must not be one of the API's, and who may see it. "open" is
  * for the ways in, which an expired session does not interrupt.
  */
 export const SCREENS = {
-  Home: screen(Home, '', 'public'),
-  VinSearch: screen(VinSearch, 'search', 'public'),
-  VehicleDetail: screen(VehicleDetail, 'car/:number', 'public'),
-  Locations: screen(Locations, 'places', 'public'),
-  Settings: screen(Settings, 'settings', 'public'),
-  Rules: screen(Rules, 'rules', 'open'),
-  SignIn: screen(SignIn, 'sign-in', 'open'),
-  JoinRequest: screen(JoinRequest, 'join', 'open'),
-  ForgotPassword: screen(ForgotPassword, 'forgot-password', 'open'),
-  ContactDetails: screen(ContactDetails, 'contact-details', 'member'),
-  ChangePassword: screen(ChangePassword, 'password', 'member'),
-  DeleteAccount: screen(DeleteAccount, 'delete-account', 'member'),
-  DirectorySearch: screen(DirectorySearch, 'owners', 'verified'),
-  MemberProfile: screen(MemberProfile, 'owners/:id', 'verified'),
-  Messages: screen(Messages, 'inbox', 'verified'),
-  OpenedMessage: screen(OpenedMessage, 'inbox/:id', 'verified'),
-  Compose: screen(Compose, 'compose', 'verified'),
-  SendUpdate: screen(SendUpdate, 'send-update', 'verified'),
-  AddCar: screen(AddCar, 'add-car', 'verified'),
-  BlockedMembers: screen(BlockedMembers, 'blocked', 'verified'),
+  Home: screen(() => Home, '', 'public'),
+  VinSearch: screen(() => VinSearch, 'search', 'public'),
+  VehicleDetail: screen(() => VehicleDetail, 'car/:number', 'public'),
+  Locations: screen(() => Locations, 'places', 'public'),
+  Settings: screen(() => Settings, 'settings', 'public'),
+  Rules: screen(() => Rules, 'rules', 'open'),
+  SignIn: screen(() => SignIn, 'sign-in', 'open'),
+  JoinRequest: screen(() => JoinRequest, 'join', 'open'),
+  ForgotPassword: screen(() => ForgotPassword, 'forgot-password', 'open'),
+  ContactDetails: screen(() => ContactDetails, 'contact-details', 'member'),
+  ChangePassword: screen(() => ChangePassword, 'password', 'member'),
+  DeleteAccount: screen(() => DeleteAccount, 'delete-account', 'member'),
+  DirectorySearch: screen(() => DirectorySearch, 'owners', 'verified'),
+  MemberProfile: screen(() => MemberProfile, 'owners/:id', 'verified'),
+  Messages: screen(() => Messages, 'inbox', 'verified'),
+  OpenedMessage: screen(() => OpenedMessage, 'inbox/:id', 'verified'),
+  Compose: screen(() => Compose, 'compose', 'verified'),
+  SendUpdate: screen(() => SendUpdate, 'send-update', 'verified'),
+  AddCar: screen(() => AddCar, 'add-car', 'verified'),
+  BlockedMembers: screen(() => BlockedMembers, 'blocked', 'verified'),
 };

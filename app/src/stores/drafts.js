@@ -3,7 +3,7 @@ import { persisted } from './persisted';
 import { useSession } from './session';
 
 // By member, so that they outlast an expired session and nobody else who signs in sees them.
-const useAllDrafts = persisted('drafts', { byMember: {} });
+export const useAllDrafts = persisted('drafts', { byMember: {} });
 const NONE = {};
 
 const memberId = () => useSession.getState().session?.member_id;

@@ -5,7 +5,7 @@ const MOST_ENTRIES = 300;
 const MOST_CHARACTERS = 400_000;
 
 /** Viewed cars and location lists as `{key, data, fetchedAt, size}`, newest first. */
-const useCache = persisted('public-cache', { entries: [] });
+export const useCache = persisted('public-cache', { entries: [] });
 
 const entryFor = (key) => (state) => state.entries.find((entry) => entry.key === key.join('\n'));
 

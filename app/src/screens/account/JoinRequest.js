@@ -9,7 +9,14 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Choice } from '../../components/Choice';
 import { AskBeforeLeaving } from '../../components/Dialog';
-import { Field, NumberField, PasswordField, Problem, verbatim } from '../../components/Field';
+import {
+  EmailField,
+  Field,
+  NumberField,
+  PasswordField,
+  Problem,
+  verbatim,
+} from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { Submit } from '../../components/Submit';
 import { Heading, Hint, Type } from '../../components/Type';
@@ -124,13 +131,7 @@ export const JoinRequest = ({ navigation }) => {
         {nameField('first_name', 'given-name')}
         {nameField('last_name', 'family-name')}
         <VinFields form={form} />
-        <Field
-          {...verbatim}
-          label={t('fields.email')}
-          inputMode="email"
-          autoComplete="email"
-          {...form.field('email')}
-        />
+        <EmailField {...form.field('email')} />
         <PasswordField isNew label={t('fields.password')} {...form.field('password')} />
       </Card>
       <Card>

@@ -5,7 +5,7 @@ import { saveContactDetails } from '../../api/calls';
 import { Card } from '../../components/Card';
 import { Choice, toggled } from '../../components/Choice';
 import { AskBeforeLeaving } from '../../components/Dialog';
-import { Field, FieldLabel, verbatim } from '../../components/Field';
+import { EmailField, Field, FieldLabel } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Submit } from '../../components/Submit';
@@ -42,13 +42,7 @@ const DetailsForm = ({ me }) => {
   return (
     <>
       <Card>
-        <Field
-          {...verbatim}
-          label={t('fields.email')}
-          inputMode="email"
-          autoComplete="email"
-          {...form.field('email')}
-        />
+        <EmailField {...form.field('email')} />
         <Field
           label={t('fields.phone')}
           inputMode="tel"

@@ -1,40 +1,49 @@
-// Runs one exported function on a thread of its own, so that lookups keep answering meanwhile.
-import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
+// Runs one exported function in a process of its own, so that lookups keep answering meanwhile
+// and the memory that a large file needs goes back to the system afterwards.
+import { fork } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
 import { Refusal } from './refusal.js';
 
+const THIS_FILE = fileURLToPath(import.meta.url);
 const HEAP_MB = 512;
 
 /** Calls `name(input, onProgress)` from the module at `url`, and gives its result. */
 export const inWorker = (url, name, input, onProgress) =>
   new Promise((resolve, reject) => {
-    const worker = new Worker(new URL(import.meta.url), {
-      workerData: { job: { url: String(url), name, input } },
-      resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
+    const worker = fork(THIS_FILE, {
+      execArgv: [`--max-old-space-size=${HEAP_MB}`],
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });
-    let outcome = {};
+    let outcome;
     worker.on('message', (message) => {
-      if (message.progress) onProgress?.(message.progress);
-      else outcome = message;
+      if (message.progress) return onProgress?.(message.progress);
+      outcome = message;
+      worker.disconnect();
     });
-    worker.on('error', reject);
-    // Only now are the thread's files closed and its memory free.
-    worker.on('exit', () => {
-      const { result, refusal } = outcome;
+    worker.on('error', reject).on('exit', (code, signal) => {
+      const { result, refusal, error } = outcome ?? {
+        error: { message: `The work was cut short (${signal ?? code}).`, signal },
+      };
       if (refusal) reject(new Refusal(refusal.code, refusal));
+      else if (error) reject(Object.assign(new Error(), error));
       else resolve(result);
     });
+    worker.send({ url: String(url), name, input });
   });
 
 const runJob = async ({ url, name, input }) => {
   try {
     const work = (await import(url))[name];
-    const result = await work(input, (progress) => parentPort.postMessage({ progress }));
-    parentPort.postMessage({ result });
+    process.send({ result: await work(input, (progress) => process.send({ progress })) });
   } catch (error) {
-    // As a plain Error, since SQLite's own class loses its message on the way out of a thread.
-    if (!(error instanceof Refusal)) throw Object.assign(new Error(error.message), error);
-    parentPort.postMessage({ refusal: { code: error.code, message: error.message } });
+    const { code, message, stack } = error;
+    process.send({ [error instanceof Refusal ? 'refusal' : 'error']: { code, message, stack } });
   }
 };
 
-if (!isMainThread && workerData?.job) runJob(workerData.job);
+if (process.argv[1] === THIS_FILE) {
+  // It ends with its parent, not before: a server that is stopping finishes its open requests.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+  process.on('disconnect', () => process.exit()).on('message', runJob);
+}

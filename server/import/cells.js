@@ -29,7 +29,11 @@ const checked = (check, text) => {
   return text;
 };
 
-const readText = (text) => checked(rules.checkName, text);
+const readText = (text) => {
+  if (/^#(#+|REF!|DIV\/0!|VALUE!|NAME\?|NUM!|NULL!)$/.test(text))
+    throw new BadCell('is a spreadsheet’s error');
+  return checked(rules.checkName, text);
+};
 
 // Stripping non-digits would make some car out of "52.5", "5/6", "1.02E+04" or a "Total: 4" row.
 const ONE_NUMBER = /^(?!.*(total|sum|count))[^\d-]*(\p{L}-)?(\d+|\d{1,2}[,.'’ ]\d{3})$/iu;

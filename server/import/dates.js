@@ -48,6 +48,9 @@ export const splitDate = (typed) => {
   return /^(\d\d){1,2}$/.test(parts?.year) ? parts : null;
 };
 
+// What databases and spreadsheets write for "no date".
+const isPlaceholderYear = (year) => year === '9999' || (year.length === 4 && Number(year) <= 1904);
+
 /** What a date shows of the file's order: "dmy", "mdy", "open" if it needs one, or nothing. */
 export const orderShownBy = ({ year, either }) => {
   if (!either || isPlaceholderYear(year)) return null;
@@ -56,9 +59,6 @@ export const orderShownBy = ({ year, either }) => {
   if (second > 12) return 'mdy';
   return first === second ? null : 'open';
 };
-
-// What databases and spreadsheets write for "no date".
-const isPlaceholderYear = (year) => year === '9999' || (year.length === 4 && Number(year) <= 1904);
 
 const withCentury = (year, rest) => {
   if (year.length === 4) return `${year}${rest}`;

@@ -15,7 +15,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 export const writeCsv = async (file) => {
   const db = connect(file);
   try {
-    const rows = (await vehicles.all(db)).map((vehicle) =>
+    const rows = (await db.transaction(vehicles.all)).map((vehicle) =>
       VEHICLE_FIELDS.map((field) =>
         field === 'options' ? vehicle.options.join('; ') : vehicle[field],
       ),

@@ -1,4 +1,4 @@
-// The one way in and out for the page and the command. The work runs on a thread of its own.
+// The one way in and out for the page and the command. The work runs in a process of its own.
 import { LIMITS } from '#rules';
 import { Refusal } from '../refusal.js';
 import { inWorker } from '../worker.js';
@@ -27,7 +27,8 @@ export const unreadable = (message) => new Refusal('unreadable_file', { message 
 /** `job` is `{file, bytes, actor, dryRun?, dateOrder?, previewedPlan?}`. Gives the report. */
 export const importVehicles = (job, onStep) =>
   inWorker(new URL('run.js', import.meta.url), 'runImport', job, onStep).catch((error) => {
-    if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+    // How Node ends when its heap is full.
+    if (error.signal !== 'SIGABRT') throw error;
     throw tooLarge('The file has too many cells. Copy the register’s columns to a new sheet.');
   });
 

@@ -2,30 +2,35 @@
 import { PLACE_LEVELS, VEHICLE_FIELDS } from '#rules';
 import { difference } from '../models/history.js';
 import { blankVehicle } from '../services/registerEdits.js';
+import { remembering } from './remembering.js';
 
-const keyOf = (name) => name?.toLowerCase().replace(/\s/g, '');
-const pathKey = (vehicle, depth) =>
-  PLACE_LEVELS.slice(0, depth + 1)
-    .map((level) => keyOf(vehicle[level]))
-    .join('\n');
+const keyOf = remembering((name) => name?.toLowerCase().replace(/\s/g, ''));
 
 const isMixedCase = (name) => name !== name.toLowerCase() && name !== name.toUpperCase();
 
-/** One spelling for places that differ only in case or spaces: the register's, else the tidiest. */
+/** A car's country, region and city in the tree under `world`. Case and spaces make no difference. */
+const placesOf = (world, vehicle) => {
+  let place = world;
+  return PLACE_LEVELS.map((level) => {
+    const key = keyOf(vehicle[level]);
+    if (!place.within.has(key)) place.within.set(key, { within: new Map() });
+    return (place = place.within.get(key));
+  });
+};
+
+/** Gives each place one spelling: the register's, or else the file's first in mixed case. */
 const chooseSpellings = (stored, incoming) => {
-  const spellings = new Map();
-  const offer = (settled) => (vehicle) =>
-    PLACE_LEVELS.forEach((level, depth) => {
-      const name = vehicle[level];
-      if (!name) return;
-      const key = pathKey(vehicle, depth);
-      const known = spellings.get(key);
-      if (known?.settled || (known && !isMixedCase(name))) return;
-      spellings.set(key, { name, settled: settled || isMixedCase(name) });
+  const world = { within: new Map() };
+  const offer = (isStored) => (vehicle) =>
+    placesOf(world, vehicle).forEach((place, depth) => {
+      const name = vehicle[PLACE_LEVELS[depth]];
+      if (!name || place.settled) return;
+      place.settled = isStored || isMixedCase(name);
+      if (place.settled || !place.name) place.name = name;
     });
   stored.forEach(offer(true));
   incoming.forEach(offer(false));
-  return (vehicle, depth) => spellings.get(pathKey(vehicle, depth)).name;
+  return world;
 };
 
 /** A place is one value: a new country or region clears the parts below that the row omits. */
@@ -44,15 +49,15 @@ export const planChanges = (records, register) => {
   const merged = records.map((record) =>
     merge(byNumber.get(record.vin_number) ?? blankVehicle(record.vin_number), record),
   );
-  const spelling = chooseSpellings(register, merged);
+  const world = chooseSpellings(register, merged);
   const plan = { added: [], changed: [], unchanged: 0 };
 
   for (const vehicle of merged) {
     const stored = byNumber.get(vehicle.vin_number);
-    PLACE_LEVELS.forEach((level, depth) => {
-      if (!vehicle[level]) return;
-      const stays = stored && pathKey(stored, depth) === pathKey(vehicle, depth);
-      vehicle[level] = stays ? stored[level] : spelling(vehicle, depth);
+    const earlier = stored ? placesOf(world, stored) : [];
+    placesOf(world, vehicle).forEach((place, depth) => {
+      const level = PLACE_LEVELS[depth];
+      if (vehicle[level]) vehicle[level] = place === earlier[depth] ? stored[level] : place.name;
     });
     if (!stored) {
       plan.added.push({ vehicle });

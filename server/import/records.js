@@ -2,6 +2,7 @@
 import { PROBLEMS, readFullVin, readNumber } from '#rules';
 import { BadCell, CELL_READERS, cleanCell } from './cells.js';
 import { orderShownBy, splitDate } from './dates.js';
+import { remembering } from './remembering.js';
 
 const DATE_FIELDS = ['build_date', 'last_seen'];
 
@@ -11,10 +12,11 @@ const quoted = (text) => JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}
 const decideDateOrder = ({ fields, body, firstLine }) => {
   const shown = { dmy: 0, mdy: 0 };
   let question = null;
+  const orderOf = remembering((cell) => orderShownBy(splitDate(cleanCell(cell) ?? '') ?? {}));
   body.forEach((cells, at) => {
     for (const field of DATE_FIELDS) {
-      const text = cleanCell(cells[fields.indexOf(field)]);
-      const order = text && orderShownBy(splitDate(text) ?? {});
+      const text = cells[fields.indexOf(field)];
+      const order = orderOf(text);
       if (order === 'open') {
         question ??= `Day and month can’t be told apart in ${quoted(text)} (line ${firstLine + at}).`;
       } else if (order) shown[order]++;
@@ -24,10 +26,8 @@ const decideDateOrder = ({ fields, body, firstLine }) => {
   return { order: shown.dmy >= shown.mdy ? 'dmy' : 'mdy', question: null };
 };
 
-/** A register says "Black" and "manual" thousands of times: each text is read once a column. */
-const columnReader = (field, heading, dateOrder) => {
-  const known = new Map();
-  const read = (cell) => {
+const columnReader = (field, heading, dateOrder) =>
+  remembering((cell) => {
     const text = cleanCell(cell);
     try {
       return { value: text ? CELL_READERS[field](text, dateOrder) : undefined };
@@ -35,9 +35,7 @@ const columnReader = (field, heading, dateOrder) => {
       if (error instanceof BadCell) return { cause: `${heading} ${quoted(text)} ${error.cause}` };
       throw error;
     }
-  };
-  return (cell) => known.get(cell) ?? known.set(cell, read(cell)).get(cell);
-};
+  });
 
 const settleNumber = (record, numberCell = '') => {
   const typedVin = readFullVin(numberCell);

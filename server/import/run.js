@@ -34,7 +34,7 @@ export const runImport = async (
   { file, bytes, actor, dryRun, dateOrder, previewedPlan },
   onStep,
 ) => {
-  const sheets = await readSheets(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+  const sheets = await readSheets(bytes);
   onStep('checking');
   const table = findTable(sheets);
   const { records, bad, dateQuestion } = readRecords(table, dateOrder);

@@ -7,16 +7,31 @@ import { requireRowCount, unreadable } from './index.js';
 
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'cp1252'];
 const SEPARATORS = [',', ';', '\t', '|'];
+const QUOTATION_MARK = 0x22;
+const LINE_FEED = 0x0a;
 const NOT_A_TABLE =
   'The file is not CSV, TSV or XLSX. Save it as one of those from your spreadsheet program.';
 
 const startsWith = (bytes, hex) => bytes.toString('hex', 0, hex.length / 2) === hex;
+
+/** Line breaks outside quotation marks: enough to refuse a huge file without decoding it. */
+const countRows = (bytes) => {
+  let rows = 1;
+  let quoted = false;
+  // Not the last character, of one byte or two: a line break there starts no row.
+  for (let at = 0; at < bytes.length - 2; at++) {
+    if (bytes[at] === QUOTATION_MARK) quoted = !quoted;
+    else if (bytes[at] === LINE_FEED && !quoted) rows++;
+  }
+  return rows;
+};
 
 /**
  * Title rows mislead the library's guess at the separator, so each reading is offered as a sheet,
  * and the one whose header names the register's columns is taken.
  */
 const readText = (bytes) => {
+  requireRowCount(countRows(bytes));
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
     maxBytes: bytes.length,

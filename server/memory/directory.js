@@ -3,7 +3,7 @@ import { NameIndex } from '../search/nameIndex.js';
 import { Suggestions } from '../search/suggestions.js';
 
 /** A directory row. Unreleased fields never get this far, so they cannot affect a search. */
-const rowFor = (member) => {
+export const rowFor = (member) => {
   const { id, first_name, last_name, vins, city } = releasedView(member);
   return { id, first_name, last_name, vins, city };
 };
@@ -14,8 +14,6 @@ export class Directory {
   #byVin = new Map();
   #suggestions = new Suggestions();
   #names;
-
-  static rowFor = rowFor;
 
   constructor(rows) {
     for (const row of rows) this.#list(row);
@@ -46,7 +44,14 @@ export class Directory {
   search(lastName, cursor) {
     const { found, total, next } = this.#names.search(lastName, cursor);
     return {
-      items: found.map(({ member: { id, first_name, last_name, vins, city }, matched }) => ({ id, first_name, last_name, vins, city, matched })),
+      items: found.map(({ member: { id, first_name, last_name, vins, city }, matched }) => ({
+        id,
+        first_name,
+        last_name,
+        vins,
+        city,
+        matched,
+      })),
       total,
       next,
       suggestions: total === 0 ? this.#suggestions.for(lastName) : [],

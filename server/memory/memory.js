@@ -4,7 +4,7 @@ import { changesAfter, latestChange } from '../models/changes.js';
 import * as members from '../models/members.js';
 import { inBatches } from '../models/queries.js';
 import * as vehicles from '../models/vehicles.js';
-import { Directory } from './directory.js';
+import { Directory, rowFor } from './directory.js';
 import { Register } from './register.js';
 import { Sessions } from './sessions.js';
 
@@ -29,7 +29,7 @@ export class Memory extends EventEmitter {
     this.register = new Register(await vehicles.all(this.#db));
     const rows = [];
     await inBatches(await members.verifiedIds(this.#db), async (ids) => {
-      rows.push(...(await members.findAll(this.#db, ids)).map(Directory.rowFor));
+      rows.push(...(await members.findAll(this.#db, ids)).map(rowFor));
     });
     this.directory = new Directory(rows);
   }

@@ -8,7 +8,9 @@ const NUMBERS_SHOWN = 10;
 
 /** The fields of `after` that differ from `before`, as `{before, after}`. */
 export const difference = (before, after, fields = Object.keys(after)) => {
-  const changed = fields.filter((field) => !isDeepStrictEqual(before[field], after[field]));
+  const changed = fields.filter(
+    (field) => before[field] !== after[field] && !isDeepStrictEqual(before[field], after[field]),
+  );
   const pick = (record) => Object.fromEntries(changed.map((field) => [field, record[field]]));
   return { before: pick(before), after: pick(after) };
 };
@@ -18,7 +20,11 @@ export const recordAll = async (db, actor, entries) => {
   const last = (await db('history').max({ seq: 'seq' }))[0].seq ?? 0;
   const created_at = now();
   const rows = entries.map(({ action, member_id = null, before, after, note }, at) => ({
-    ...{ seq: last + 1 + at, actor, action, member_id, created_at },
+    seq: last + 1 + at,
+    actor,
+    action,
+    member_id,
+    created_at,
     before: before ? JSON.stringify(before) : null,
     after: after ? JSON.stringify(after) : null,
     note: note ?? null,
@@ -51,7 +57,11 @@ export const list = async (db, { member_id, vin_number, cursor }) => {
   for (const row of rows) {
     const { seq, actor, action, note, created_at } = row;
     items.push({
-      ...{ id: seq, actor, action, note, created_at },
+      id: seq,
+      actor,
+      action,
+      note,
+      created_at,
       member: row.member_id && { id: row.member_id, name: fullName(row) },
       before: JSON.parse(row.before),
       after: JSON.parse(row.after),

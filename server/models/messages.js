@@ -26,7 +26,14 @@ const seenBy = (memberId, row) => {
   const { id, sender_member_id, sender_vin, target_vin, body, state, created_at, read_at } = row;
   const received = row.recipient_member_id === memberId;
   return {
-    ...{ id, sender_member_id, sender_vin, target_vin, body, state, created_at, read_at },
+    id,
+    sender_member_id,
+    sender_vin,
+    target_vin,
+    body,
+    state,
+    created_at,
+    read_at,
     received,
     can_reply: received && sender_member_id !== memberId && Boolean(row.listed),
     other_party: received

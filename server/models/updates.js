@@ -15,7 +15,14 @@ const withPeople = (db) =>
 const fromRow = (row) => {
   const { id, member_id, type, vin_number, text, status, created_at, reported_text } = row;
   return {
-    ...{ id, member_id, type, vin_number, text, status, created_at, reported_text },
+    id,
+    member_id,
+    type,
+    vin_number,
+    text,
+    status,
+    created_at,
+    reported_text,
     reference: `UPD-${String(row.seq).padStart(4, '0')}`,
     member_name: member_id && fullName(row),
     reported_member: row.reported_member_id && {

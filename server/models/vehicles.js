@@ -1,5 +1,7 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { HIGHEST_NUMBER } from '#rules';
 import { noteChange } from './changes.js';
-import { inBatches } from './queries.js';
+import { insertAll } from './queries.js';
 
 const fromRow = (row) => Object.assign(row, { options: JSON.parse(row.options) });
 const toRow = (vehicle) => ({ ...vehicle, options: JSON.stringify(vehicle.options) });
@@ -9,15 +11,21 @@ export const find = async (db, vin_number) => {
   return row && fromRow(row);
 };
 
-export const findAll = async (db, numbers) =>
-  (await db('vehicles').whereIn('vin_number', numbers)).map(fromRow);
+const SLICE = 1000;
 
-export const all = async (db) => (await db('vehicles').orderBy('vin_number')).map(fromRow);
+/** A slice at a time, so that lookups are answered in between. */
+export const all = async (db) => {
+  const vehicles = [];
+  for (let first = 1; first <= HIGHEST_NUMBER; first += SLICE) {
+    const slice = db('vehicles').whereBetween('vin_number', [first, first + SLICE - 1]);
+    vehicles.push(...(await slice.orderBy('vin_number')).map(fromRow));
+    await letOthersRun();
+  }
+  return vehicles;
+};
 
 export const saveAll = async (db, vehicles) => {
-  await inBatches(vehicles, (batch) =>
-    db('vehicles').insert(batch.map(toRow)).onConflict('vin_number').merge(),
-  );
+  await insertAll(db, 'vehicles', vehicles.map(toRow), 'vin_number');
   if (vehicles.length === 1) await noteChange(db, 'vehicle', vehicles[0].vin_number);
   if (vehicles.length > 1) await noteChange(db, 'register');
 };

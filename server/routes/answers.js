@@ -40,7 +40,12 @@ export const profile = directoryRow.extend({
 });
 
 export const member = listed.extend({
-  ...{ login_id: string, status, email: maybe, phone: maybe, city: maybe, club: maybe },
+  login_id: string,
+  status,
+  email: maybe,
+  phone: maybe,
+  city: maybe,
+  club: maybe,
   preferences,
   released: z.array(z.enum(rules.RELEASABLE_FIELDS)),
   created_at: time,
@@ -57,17 +62,27 @@ export const vehicle = shape({
 export const vehicleWithOwner = vehicle.extend({ owner: directoryRow.optional() });
 
 const locationCount = shape({
-  ...{ level: z.enum(rules.PLACE_LEVELS), country: string, region: maybe, city: maybe },
+  level: z.enum(rules.PLACE_LEVELS),
+  country: string,
+  region: maybe,
+  city: maybe,
   count,
 });
 
 export const locations = list(z.union([locationCount, count]));
 
 export const message = shape({
-  ...{ id: string, sender_member_id: string, sender_vin: count.nullable(), target_vin: count },
-  ...{ body: string, state: z.enum(['delivered', 'held']) },
-  ...{ created_at: time, read_at: time.nullable() },
-  ...{ received: z.boolean(), can_reply: z.boolean(), other_party: person.nullable() },
+  id: string,
+  sender_member_id: string,
+  sender_vin: count.nullable(),
+  target_vin: count,
+  body: string,
+  state: z.enum(['delivered', 'held']),
+  created_at: time,
+  read_at: time.nullable(),
+  received: z.boolean(),
+  can_reply: z.boolean(),
+  other_party: person.nullable(),
 });
 
 export const messageBox = page(message, {
@@ -91,22 +106,40 @@ export const memberAtDesk = member.extend({
 });
 
 export const update = shape({
-  ...{ id: string, reference: string, member_id: maybe, member_name: maybe },
+  id: string,
+  reference: string,
+  member_id: maybe,
+  member_name: maybe,
   type: z.enum([...rules.UPDATE_TYPES, 'add_car', 'report']),
-  ...{ vin_number: count.nullable(), text: string, status: z.enum(['open', 'resolved']) },
-  ...{ reported_text: maybe, reported_member: personWithStatus.nullable(), created_at: time },
+  vin_number: count.nullable(),
+  text: string,
+  status: z.enum(['open', 'resolved']),
+  reported_text: maybe,
+  reported_member: personWithStatus.nullable(),
+  created_at: time,
 });
 
 const values = z.record(string, z.unknown());
 
 export const historyEntry = shape({
-  ...{ id: count, actor: string, action: string, member: person.nullable(), vins: numbers },
-  ...{ before: values.nullable(), after: values.nullable(), note: maybe, created_at: time },
+  id: count,
+  actor: string,
+  action: string,
+  member: person.nullable(),
+  vins: numbers,
+  before: values.nullable(),
+  after: values.nullable(),
+  note: maybe,
+  created_at: time,
 });
 
 export const overview = shape({
-  ...{ cars: count, members: count, waiting_requests: count },
-  ...{ open_updates: count, held_messages: count, countries: z.array(locationCount) },
+  cars: count,
+  members: count,
+  waiting_requests: count,
+  open_updates: count,
+  held_messages: count,
+  countries: z.array(locationCount),
 });
 
 export const renamedPlace = shape({ name: string, cars: count });

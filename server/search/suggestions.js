@@ -48,7 +48,7 @@ const distance = (typed, name) => {
   const allowed = length >= 5 ? 2 : 1;
   const [sound, otherSound] = typed.sounds;
   const soundsAlike =
-    sound.length > 1 && (sound === name.sounds[0] || otherSound === name.sounds[1]);
+    sound.length > 1 && (name.sounds.includes(sound) || name.sounds.includes(otherSound));
   const near =
     Math.abs(length - name.text.length) <= allowed &&
     fewForeignLetters(typed, name, allowed) &&

@@ -6,8 +6,10 @@ import * as vehicles from '../models/vehicles.js';
 import { found, Refusal, refuseFields } from '../refusal.js';
 import { placeName } from './places.js';
 
+const NOT_RECORDED = Object.fromEntries(VEHICLE_FIELDS.map((field) => [field, null]));
+
 export const blankVehicle = (vin_number) => ({
-  ...Object.fromEntries(VEHICLE_FIELDS.map((field) => [field, null])),
+  ...NOT_RECORDED,
   options: [],
   vin_number,
 });

@@ -53,7 +53,9 @@ const clientsOf = async (club) => {
   const expired = await club.addMember();
   await club.expireTokens(expired);
   return {
-    ...{ visitor: club.visitor, suspended, expired },
+    visitor: club.visitor,
+    suspended,
+    expired,
     pending: await club.addMember({ status: 'pending' }),
     verified: await club.addMember(),
     administrator: await club.addAdministrator(`other${administrators++}`),
@@ -101,8 +103,11 @@ test('an unknown /admin path checks the token before it says so', async (t) => {
 test('no owner data reaches a non-member, and no unreleased field reaches anyone', async (t) => {
   const club = await clubFor(t);
   const secrets = {
-    ...{ email: 'secret-mail@example.org', phone: '555 secret-phone 0100', city: 'Secret City' },
-    ...{ club: 'Secret Club', preferences: ['parts_swap'] },
+    email: 'secret-mail@example.org',
+    phone: '555 secret-phone 0100',
+    city: 'Secret City',
+    club: 'Secret Club',
+    preferences: ['parts_swap'],
   };
   const owner = await club.addMember({
     ...secrets,

@@ -34,8 +34,10 @@ test('a join request names each bad field, and stores nothing', async (t) => {
   assert.deepEqual(
     await problems({ first_name: ' ', vins: [20106], email: 'x', password: 'short' }),
     {
-      ...{ first_name: 'required', vins: 'invalid_number' },
-      ...{ email: 'invalid_email', password: 'password_too_short' },
+      first_name: 'required',
+      vins: 'invalid_number',
+      email: 'invalid_email',
+      password: 'password_too_short',
     },
   );
   assert.deepEqual(await problems({ password: 'Password1234' }), { password: 'password_common' });

@@ -66,6 +66,7 @@ test('transmissions and countries', () => {
     ...all('UK|Great Britain|GBR', 'United Kingdom'),
     ...all('Deutschland|GERMANY', 'Germany'),
     ['Atlantis', 'Atlantis'],
+    ...all('#REF!|#####', BAD),
   ]);
 });
 

@@ -80,7 +80,7 @@ test('no malformed path, query or body brings a 5xx, from any route', async (t) 
         );
         assert.ok(status < 500, `${route.call}: ${club.logged.at(-1)}`);
       }),
-      // Files start a thread each.
+      // Files start a process each.
       { numRuns: route.download ? 1 : route.upload ? 25 : 60 },
     );
   }

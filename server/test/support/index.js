@@ -23,8 +23,11 @@ export const clubFor = async (t, { onDisk, ...environment } = {}) => {
 };
 
 export const joinRequest = (details) => ({
-  ...{ first_name: 'Robin', last_name: 'Novak', vins: [4300] },
-  ...{ email: 'robin@example.org', password: PASSWORD },
+  first_name: 'Robin',
+  last_name: 'Novak',
+  vins: [4300],
+  email: 'robin@example.org',
+  password: PASSWORD,
   ...details,
 });
 

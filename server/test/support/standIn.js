@@ -57,8 +57,12 @@ export const startStandIn = async ({ file = ':memory:', environment = {} } = {})
     const password_hash = await passwordHash;
     const added = list.map((details) =>
       newMember({
-        ...{ login_id: `member${++serial}`, first_name: 'Test', last_name: 'Owner' },
-        ...{ status: 'verified', vins: [], email: `member${serial}@example.org` },
+        login_id: `member${++serial}`,
+        first_name: 'Test',
+        last_name: 'Owner',
+        status: 'verified',
+        vins: [],
+        email: `member${serial}@example.org`,
         ...details,
       }),
     );
@@ -72,7 +76,13 @@ export const startStandIn = async ({ file = ':memory:', environment = {} } = {})
   };
 
   return {
-    ...{ club, db, address, logged, fail, recover, addMembers },
+    club,
+    db,
+    address,
+    logged,
+    fail,
+    recover,
+    addMembers,
     visitor: clientFor(address),
 
     emit: (member, event) => club.sockets.send(member.id, event),

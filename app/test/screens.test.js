@@ -66,8 +66,7 @@ test('Sign In leads on to the directory, and a profile can be called', async () 
   await signIn('harper');
   await type('Last name or vehicle number', 'harding');
   await see('1 member');
-  if (Platform.OS === 'ios')
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1 member');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1 member');
   await press(/Sam Harding/);
   Linking.openURL.mockResolvedValue(true);
   fireEvent.press(await screen.findByRole('link', { name: /Phone/ }));

@@ -2,14 +2,17 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { Hint } from './Type';
 
-/** A line that a screen reader speaks when it changes. iOS has no live regions, so it is told. */
-export const Announced = ({ children, ...more }) => {
+/**
+ * A line that a screen reader speaks when it changes, drawn by `as`. Text is a live region only on
+ * the web, so a phone is told.
+ */
+export const Announced = ({ as: Line = Hint, children, ...more }) => {
   useEffect(() => {
-    if (children && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(children);
+    if (children && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(children);
   }, [children]);
   return (
-    <Hint aria-live="polite" {...more}>
+    <Line aria-live="polite" {...more}>
       {children}
-    </Hint>
+    </Line>
   );
 };

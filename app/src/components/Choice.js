@@ -74,7 +74,8 @@ export const SwitchRow = ({ label, detail, value, onChange }) => (
       </Pressable>
     </Grow>
     <Switch
-      aria-label={label}
+      // The phone's Switch does not read aria-label.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ true: palette.red, false: palette.disabled }}

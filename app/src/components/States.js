@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { retryFailed } from '../api/queryClient';
 import { SearchX } from '../constants/icons';
 import { palette, space } from '../constants/theme';
+import { Announced } from './Announced';
 import { Failure, LastUpdated, RefreshFailure } from './Notice';
 import { Heading, Type } from './Type';
 
@@ -12,7 +13,7 @@ export const Loading = () => {
     <ActivityIndicator
       size="large"
       color={palette.red}
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       style={styles.state}
     />
   );
@@ -22,9 +23,9 @@ export const Loading = () => {
 export const Empty = ({ icon: Icon, color = palette.disabled, title, text, children }) => (
   <View style={styles.state}>
     <Icon color={color} size={48} style={styles.icon} />
-    <Heading centred aria-live="polite">
+    <Announced as={Heading} centred>
       {title}
-    </Heading>
+    </Announced>
     <Type centred color={palette.quiet}>
       {text}
     </Type>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import * as rules from '@owners/rules';
 import { requestToJoin } from '../../api/calls';
 import { randomKey } from '../../api/randomKey';
+import { Announced } from '../../components/Announced';
 import { AwaitingVerification } from '../../components/AwaitingVerification';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -91,9 +92,9 @@ const Joined = ({ loginId, navigation }) => {
   return (
     <Screen>
       <Card>
-        <Heading centred aria-live="polite">
+        <Announced as={Heading} centred>
           {t('join.sent')}
-        </Heading>
+        </Announced>
         <View>
           <Hint centred>{t('settings.memberId')}</Hint>
           <Type testID="member-id" size="large" weight="bold" centred selectable>

@@ -28,9 +28,9 @@ const NobodyFound = ({ vin, suggestions, onSuggestion, onMessage }) => {
   return (
     <Empty icon={SearchX} title={t('directory.nobody')} text={t('directory.checkSpelling')}>
       {suggestions.length > 0 && (
-        <Type weight="bold" centred aria-live="polite">
+        <Announced as={Type} weight="bold" centred>
           {t('directory.didYouMean')}
-        </Type>
+        </Announced>
       )}
       {suggestions.map((name) => (
         <Button key={name} kind="outline" label={name} onPress={() => onSuggestion(name)} />

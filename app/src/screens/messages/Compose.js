@@ -27,7 +27,7 @@ const FromPicker = ({ vins, value, onChange }) => {
     <View style={styles.from}>
       <FieldLabel aria-hidden>{t('compose.from')}</FieldLabel>
       <Picker
-        aria-label={t('compose.from')}
+        accessibilityLabel={t('compose.from')}
         selectedValue={vins.includes(value) ? value : vins[0]}
         onValueChange={(_, position) => onChange(vins[position])}
         style={styles.picker}

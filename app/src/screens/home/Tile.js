@@ -8,7 +8,9 @@ import { corners, palette, softShadow, space } from '../../constants/theme';
 export const Tile = ({ screen, icon: Icon, red, locked, badge = 0 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const largeText = useWindowDimensions().fontScale > 1.3;
+  const { width, fontScale } = useWindowDimensions();
+  // Large text on a phone, or a zoomed browser, leaves no room for two titles side by side.
+  const largeText = width / fontScale < 300;
   const [ground, pressedGround] = red
     ? [palette.red, palette.redPressed]
     : [palette.charcoal, palette.charcoalPressed];

@@ -76,9 +76,12 @@ test('an expired session on a public screen: sign in and return, or carry on as 
   await club.expireTokens(club.sam);
   const page = await open(club, '/car/525', { member: club.sam, expected: /401|WebSocket/ });
   await signIn(page, club.sam.login_id, PASSWORD);
-  await expect(button(page, /Alex Harper/)).toBeVisible();
+  // With a member screen lower in the stack, this time.
+  await button(page, /Alex Harper/).click();
+  await button(page, 'See the record of No. 525').click();
+  await expect(text(page, 'Listed owner')).toBeVisible();
   await club.expireTokens(club.sam);
-  await expect(heading(page, 'Sign In')).toBeVisible();
+  await expect(text(page, 'Your session has ended')).toBeVisible();
   await button(page, 'Back').click();
   await expect(text(page, 'Production date')).toBeVisible();
   await expect(button(page, 'Ask to join')).toBeVisible();

@@ -43,6 +43,19 @@ test('each VIN has its own draft, which survives a restart', async ({ open, club
   await expect(field(page, 'Message')).toHaveValue('For Sam');
 });
 
+test('two tabs keep each other’s drafts', async ({ open, club }) => {
+  const first = await open(club, '/compose?to=4410', { member: club.alex });
+  const second = await first.context().newPage();
+  await second.goto('/compose?to=4300');
+  await field(second, 'Message').fill('From the second tab');
+  await field(first, 'To vehicle number').fill('4300');
+  await expect(field(first, 'Message')).toHaveValue('From the second tab');
+  await field(first, 'To vehicle number').fill('4410');
+  await field(first, 'Message').fill('From the first tab');
+  await second.reload();
+  await expect(field(second, 'Message')).toHaveValue('From the second tab');
+});
+
 test('a lost answer sends once, even across a restart', async ({ open, club }) => {
   const page = await open(club, '/compose?to=4410', { member: club.alex, expected: NETWORK_DOWN });
   club.fail(/POST \/messages/, { how: 'lost answer', times: 1 });

@@ -37,14 +37,15 @@ export class Throttles {
    */
   guess(id, address, attempt) {
     const pair = `${id} ${address}`;
-    const run = () => this.#count([pair, address, id], attempt);
+    const run = () => this.#count([address, pair, id], attempt);
     const turn = (this.#lastGuess.get(pair) ?? Promise.resolve()).then(run, run);
     this.#lastGuess.set(pair, turn);
     return turn.finally(() => this.#lastGuess.get(pair) === turn && this.#lastGuess.delete(pair));
   }
 
   async #count(keys, attempt) {
-    const throttles = [this.#perIdAndAddress, this.#perAddress, this.#perId];
+    // The address first, so that one which is stopped cannot fill memory with made-up IDs.
+    const throttles = [this.#perAddress, this.#perIdAndAddress, this.#perId];
     const spent = [];
     let wrong = false;
     try {

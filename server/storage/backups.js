@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { now } from '../clock.js';
 import { inWorker } from '../worker.js';
@@ -19,12 +19,14 @@ export const backupPath = (file, reason) =>
 /** `to` appears whole or not at all. */
 export const backUp = async (from, to) => {
   const unfinished = `${to}.unfinished`;
+  // SQLite will not write over what an interrupted backup left.
+  rmSync(unfinished, { force: true });
   try {
     const files = new URL('../models/files.js', import.meta.url);
     await inWorker(files, 'copyDatabase', { from, to: unfinished });
     renameSync(unfinished, to);
   } finally {
-    if (existsSync(unfinished)) rmSync(unfinished);
+    rmSync(unfinished, { force: true });
   }
 };
 

@@ -101,6 +101,7 @@ test('backup works while serving; restore checks the file and keeps what it repl
   await assertRefused(run('backup', backup), /no club in/);
   await run('import', CLEAN);
   const server = await serverFor(t, folder);
+  writeFileSync(`${backup}.unfinished`, 'left by an interrupted backup');
   assert.equal((await run('backup', backup)).code, 0);
   await assertRefused(run('backup', backup), /already exists/);
   await run('import', casePath('import/refused-ambiguous-dates.csv'), '--date-order', 'dmy');

@@ -53,10 +53,11 @@ export const SignInForm = () => {
   const navigation = useNavigation();
   const { loginId, expired } = useSession();
   const [afterExpiry] = useState(expired);
+  const focused = useIsFocused();
   // From here on it is the user's choice: backing out leaves them a visitor.
   useEffect(() => {
-    dismissExpiry();
-  }, [expired]);
+    if (focused) dismissExpiry();
+  }, [expired, focused]);
 
   return (
     <Screen title={t('titles.SignIn')}>

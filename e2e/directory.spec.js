@@ -80,10 +80,32 @@ test('more load on scroll, and coming back keeps the query and the position', as
     const position = await list.evaluate(({ scrollTop }) => scrollTop);
     await last.click();
     await expect(text(page, 'No contact details released')).toBeVisible();
+    // Long enough for the hidden list to be measured again.
+    await page.waitForTimeout(500);
     await goBack();
     await expect(box(page)).toHaveValue('smi');
     await expect(last).toBeInViewport();
     expect(await list.evaluate(({ scrollTop }) => scrollTop)).toBe(position);
+  }
+});
+
+test('a long list of numbers keeps its position too', async ({ open, club }) => {
+  await club.addCars(Array.from({ length: 3000 }, (_, at) => ({ vin_number: at + 1 })));
+  const page = await open(club, '/places?country=Unknown&region=Unknown&city=Unknown');
+  const wanted = button(page, 'No. 300');
+  await expect(button(page, 'No. 1')).toBeVisible();
+  await expect(async () => {
+    // Rows are 49 px high, and the list grows only as it is scrolled.
+    await page.getByTestId('places').evaluate((list) => (list.scrollTop = 295 * 49));
+    await expect(wanted).toBeInViewport({ ratio: 1, timeout: 150 });
+  }).toPass({ intervals: [0] });
+  for (let visit = 0; visit < 3; visit++) {
+    await wanted.click();
+    await expect(heading(page, '300')).toBeVisible();
+    await page.waitForTimeout(500);
+    await page.goBack();
+    await page.waitForTimeout(300);
+    await expect(wanted).toBeInViewport();
   }
 });
 

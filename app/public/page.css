@@ -14,3 +14,12 @@ body {
 #root {
   display: flex;
 }
+
+/*
+ * The navigator takes a covered screen out of the layout. Its list then measures as empty and
+ * scrolled to the top, and loses its place. Hidden like this, it keeps its size.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

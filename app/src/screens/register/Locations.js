@@ -100,6 +100,7 @@ export const Locations = ({ route, navigation }) => {
         <Breadcrumb path={path} navigation={navigation} />
       </Pinned>
       <RowList
+        testID="places"
         query={query}
         renderRow={level ? renderPlace : renderCar}
         empty={

@@ -43,3 +43,7 @@ export const releasedView = (member, { viewerIsBlocked = false } = {}) => {
   }
   return view;
 };
+
+/** `['Canada', 'Ontario']` as `{country, region}`, the way queries name a place. */
+export const placeAt = (path) =>
+  Object.fromEntries(path.map((name, depth) => [PLACE_LEVELS[depth], name]));

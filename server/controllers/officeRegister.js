@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import { now } from '../clock.js';
+import { today } from '../clock.js';
 import { exportVehicles, importVehicles } from '../import/index.js';
 import * as members from '../models/members.js';
 import * as messages from '../models/messages.js';
@@ -46,8 +46,6 @@ export const importFile = async (club, { body, query, administrator }) => {
     club.importStep = null;
   }
 };
-
-const today = () => now().slice(0, 10);
 
 export const exportFile = async ({ file }) => ({
   name: `vehicles-${today()}.csv`,

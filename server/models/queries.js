@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { LIMITS } from '#rules';
+import { fromNow } from '../clock.js';
 
 const BATCH = 500;
 
@@ -13,7 +14,7 @@ export const inBatches = async (rows, save) => {
 
 /**
  * Inserts rows that have the same keys, inside a transaction; with `key`, over any that exist.
- * Knex writes the statement once: having it write one for every batch takes five times as long.
+ * Knex writes the statement once: having it write one for every batch slows a large import.
  */
 export const insertAll = async (trx, table, rows, key) => {
   if (rows.length === 0) return;
@@ -47,7 +48,7 @@ export const readPage = async (query, { column, descending = false, cursor }) =>
 /** How many more rows fit under `most` in the last `window` ms and, if none, when one will. */
 export const readAllowance = async (query, most, window) => {
   const times = await query
-    .where('created_at', '>', new Date(Date.now() - window).toISOString())
+    .where('created_at', '>', fromNow(-window))
     .orderBy('created_at', 'desc')
     .limit(most)
     .pluck('created_at');

@@ -1,12 +1,12 @@
 import { mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { now } from '../clock.js';
+import { now, today } from '../clock.js';
 import { inWorker } from '../worker.js';
 
 const KEPT = 14;
 const AUTOMATIC = /^\d{4}-.*-(daily|before-migration)\.sqlite$/;
 
-export const backupFolder = (file) => {
+const backupFolder = (file) => {
   const folder = join(dirname(file), 'backups');
   mkdirSync(folder, { recursive: true });
   return folder;
@@ -41,8 +41,7 @@ export const backUpAutomatically = async (file, reason) => {
 };
 
 export const backUpDaily = async (file) => {
-  const today = now().slice(0, 10);
-  if (!automaticBackups(file).some((name) => name.startsWith(today))) {
+  if (!automaticBackups(file).some((name) => name.startsWith(today()))) {
     await backUpAutomatically(file, 'daily');
   }
 };

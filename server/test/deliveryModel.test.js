@@ -44,7 +44,6 @@ const createWorld = async (standIn) => {
         status: 'pending',
         vins: [vin],
         blocks: new Set(),
-        sends: 0,
       });
     },
     verify: ({ person, flag }) =>

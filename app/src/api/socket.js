@@ -7,7 +7,7 @@ const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 30_000;
 
 /** Doubles with each failure. The jitter keeps a restarted server from meeting everyone at once. */
-export const backoff = (failures) =>
+const backoff = (failures) =>
   Math.min(FIRST_WAIT_MS * 2 ** failures, LONGEST_WAIT_MS) * (0.5 + Math.random() / 2);
 
 /** Keeps a socket open until `close`. `onEvent` gets `ready` after each connection too. */

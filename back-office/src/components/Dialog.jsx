@@ -1,5 +1,6 @@
 import { useEffect, useId, useRef, useState } from 'react';
 import { Form } from './Form.jsx';
+import { Failure } from './Page.jsx';
 
 /** Open for as long as it is rendered. With no `onClose`, it cannot be dismissed. */
 export const Dialog = ({ title, onClose, wide, opaque, children }) => {
@@ -46,5 +47,17 @@ export const Opens = ({ dialog: Opened, label, main, ...props }) => {
       </button>
       {open && <Opened onClose={() => setOpen(false)} {...props} />}
     </>
+  );
+};
+
+/** For a dialog that needs fresh data: calls `children` with it, or says why it could not be had. */
+export const OnceLoaded = ({ query, title, onClose, children }) => {
+  if (query.data) return children(query.data);
+  return (
+    query.error && (
+      <Dialog title={title} onClose={onClose}>
+        <Failure error={query.error} onRetry={query.refetch} />
+      </Dialog>
+    )
   );
 };

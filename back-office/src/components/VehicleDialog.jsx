@@ -3,9 +3,8 @@ import { checkDigit, readFullVin, readNumber, splitOptions, TRANSMISSIONS } from
 import { client } from '../api/client.js';
 import { useData } from '../api/data.js';
 import { FIELD_LABELS } from '../words.js';
-import { Dialog, FormDialog } from './Dialog.jsx';
+import { FormDialog, OnceLoaded } from './Dialog.jsx';
 import { Field } from './Form.jsx';
-import { Loaded } from './Page.jsx';
 
 const DATE_HINT = 'As 1981, 1981-03 or 1981-03-17';
 
@@ -90,12 +89,9 @@ export const AddVehicle = VehicleForm;
 /** Fetches the car afresh. For a number with no record, it offers to add one. */
 export const EditVehicle = ({ number, ...dialog }) => {
   const query = useData('/admin/vehicles', { search: number }, { queryKey: ['editing', number] });
-  if (query.data) return <VehicleForm number={number} vehicle={query.data.items[0]} {...dialog} />;
   return (
-    query.error && (
-      <Dialog title={`No. ${number}`} onClose={dialog.onClose}>
-        <Loaded query={query} />
-      </Dialog>
-    )
+    <OnceLoaded query={query} title={`No. ${number}`} onClose={dialog.onClose}>
+      {({ items }) => <VehicleForm number={number} vehicle={items[0]} {...dialog} />}
+    </OnceLoaded>
   );
 };

@@ -1,25 +1,21 @@
 import { useState } from 'react';
 import { Link, useSearchParams } from 'react-router';
-import { PLACE_LEVELS, UNKNOWN } from '@owners/rules';
+import { PLACE_LEVELS, placeAt, UNKNOWN } from '@owners/rules';
 import { client } from '../api/client.js';
 import { useData } from '../api/data.js';
 import { FormDialog, Opens } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
 import { Loaded, Notice, Page } from '../components/Page.jsx';
 import { Table } from '../components/Table.jsx';
-import { counted, figure } from '../words.js';
+import { counted, FIELD_LABELS, figure } from '../words.js';
 
-const HEADINGS = { country: 'Country', region: 'Region', city: 'City' };
-
-const placeOf = (path) =>
-  Object.fromEntries(path.map((name, depth) => [PLACE_LEVELS[depth], name]));
-const linkTo = (path) => `/places?${new URLSearchParams(placeOf(path))}`;
+const linkTo = (path) => `/places?${new URLSearchParams(placeAt(path))}`;
 
 const Rename = ({ path, count, neighbours, ...dialog }) => (
   <FormDialog
     title={`Rename or merge ${path.at(-1)}`}
     submitLabel="Save"
-    perform={({ name }) => client.post('/admin/places/rename', { ...placeOf(path), name })}
+    perform={({ name }) => client.post('/admin/places/rename', { ...placeAt(path), name })}
     {...dialog}
   >
     <p>
@@ -41,7 +37,7 @@ export const Places = () => {
   const [renamed, setRenamed] = useState(null);
 
   const columns = (neighbours) => ({
-    [HEADINGS[level]]: (row) =>
+    [FIELD_LABELS[level]]: (row) =>
       level === 'city' ? row.city : <Link to={linkTo([...path, row[level]])}>{row[level]}</Link>,
     Cars: (row) => figure(row.count),
     Actions: (row) =>
@@ -75,7 +71,7 @@ export const Places = () => {
           {counted(renamed.cars, 'car')} now in {renamed.name}.
         </Notice>
       )}
-      <Loaded query={useData('/locations', placeOf(path))}>
+      <Loaded query={useData('/locations', placeAt(path))}>
         {({ items }) => (
           <Table
             label="Places"

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { client } from '../api/client.js';
 import { useChange, useData, useList } from '../api/data.js';
-import { Dialog, Opens } from '../components/Dialog.jsx';
+import { OnceLoaded, Opens } from '../components/Dialog.jsx';
 import { EditCars, Suspend } from '../components/MemberDialogs.jsx';
-import { Failure, Filter, Loaded, Notice, Page, Pill } from '../components/Page.jsx';
+import { Failure, Filter, Notice, Page, Pill } from '../components/Page.jsx';
 import { ListTable, MemberLink } from '../components/Table.jsx';
 import { EditVehicle } from '../components/VehicleDialog.jsx';
 import { moment } from '../words.js';
@@ -37,14 +37,10 @@ const Text = ({ update }) => (
 
 const GrantCar = ({ update, onClose }) => {
   const query = useData(`/admin/members/${update.member_id}`);
-  if (query.data)
-    return <EditCars member={query.data} adding={[update.vin_number]} onClose={onClose} />;
   return (
-    query.error && (
-      <Dialog title="Add the car" onClose={onClose}>
-        <Loaded query={query} />
-      </Dialog>
-    )
+    <OnceLoaded query={query} title="Add the car" onClose={onClose}>
+      {(member) => <EditCars member={member} adding={[update.vin_number]} onClose={onClose} />}
+    </OnceLoaded>
   );
 };
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PLACE_LEVELS, UNKNOWN } from '@owners/rules';
+import { PLACE_LEVELS, placeAt, UNKNOWN } from '@owners/rules';
 import { Button } from '../../components/Button';
 import { Grow, LinkRow, Row } from '../../components/Card';
 import { Wrap } from '../../components/Pill';
@@ -16,8 +16,6 @@ const pathOf = (params = {}) => {
   const gap = PLACE_LEVELS.findIndex((level) => !params[level]);
   return PLACE_LEVELS.slice(0, gap === -1 ? undefined : gap).map((level) => params[level]);
 };
-const placeOf = (path) =>
-  Object.fromEntries(path.map((name, depth) => [PLACE_LEVELS[depth], name]));
 const shownName = (t, name) => (name === UNKNOWN ? t('locations.unknown') : name);
 
 const Breadcrumb = ({ path, navigation }) => {
@@ -29,7 +27,7 @@ const Breadcrumb = ({ path, navigation }) => {
     // After a link straight to a city, the levels above were never opened.
     if (earlier?.name === 'Locations' && pathOf(earlier.params).length === depth)
       navigation.pop(steps);
-    else navigation.replace('Locations', placeOf(path.slice(0, depth)));
+    else navigation.replace('Locations', placeAt(path.slice(0, depth)));
   };
   return (
     <Wrap role="navigation" aria-label={t('locations.breadcrumb')} style={styles.crumbs}>
@@ -75,7 +73,7 @@ export const Locations = ({ route, navigation }) => {
   const { t } = useTranslation();
   const path = pathOf(route.params);
   const level = PLACE_LEVELS[path.length];
-  const query = useLocations(placeOf(path));
+  const query = useLocations(placeAt(path));
   const counts = query.data?.items.map((item) => item.count ?? 1) ?? [];
   const most = counts.reduce((a, b) => Math.max(a, b), 0);
 
@@ -84,7 +82,7 @@ export const Locations = ({ route, navigation }) => {
       name={shownName(t, name)}
       count={count}
       most={most}
-      onPress={() => navigation.push('Locations', placeOf([...path, name]))}
+      onPress={() => navigation.push('Locations', placeAt([...path, name]))}
     />
   );
   const renderCar = (number) => (

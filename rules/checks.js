@@ -1,7 +1,7 @@
 // Each input's rule, declared once for forms and server. A check takes the typed text and gives
 // the code of its problem, or null.
 import { HIGHEST_NUMBER, LIMITS } from './limits.js';
-import { countCharacters, tidy } from './text.js';
+import { countCharacters, hasPiledMarks, normalize, tidy } from './text.js';
 import { readFullVin, readNumber } from './vin.js';
 
 /** English for each problem, to follow a field's name. The app has its own translations. */
@@ -26,11 +26,15 @@ export const PROBLEMS = {
   taken: 'is already in use',
 };
 
+// Before NFC, one character can be four code points of two UTF-16 units each.
+const surelyOver = (most, typed) => typed.length > most * 8;
+
 const textCheck = (most, forbidden) => (typed) => {
+  if (surelyOver(most, typed.trim())) return 'too_long';
   const length = countCharacters(typed);
   if (length === 0) return 'required';
   if (length > most) return 'too_long';
-  return forbidden.test(tidy(typed)) ? 'bad_characters' : null;
+  return hasPiledMarks(typed) || forbidden.test(tidy(typed)) ? 'bad_characters' : null;
 };
 
 // Control characters, halves of surrogate pairs, and overrides that would reverse nearby text.
@@ -49,7 +53,8 @@ export const checkEmail = shaped(LIMITS.email, /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/
 export const checkPhone = shaped(LIMITS.phone, /^(\D*\d){3}/, 'invalid_phone');
 
 export const checkPassword = (typed) => {
-  const { length } = [...typed.normalize('NFC')];
+  if (surelyOver(LIMITS.passwordMax, typed)) return 'too_long';
+  const { length } = [...normalize(typed)];
   if (length < LIMITS.passwordMin) return 'password_too_short';
   return length > LIMITS.passwordMax ? 'too_long' : null;
 };
@@ -79,7 +84,7 @@ export const checkDate = (typed) => {
 };
 
 /** The same check for a field that may be left empty. */
-export const optional = (check) => (typed) => (typed.trim() === '' ? null : check(typed));
+export const optional = (check) => (typed) => (tidy(typed) === '' ? null : check(typed));
 
 /** A car's options from one line of text. */
 export const splitOptions = (text) => [...new Set(text.split(/[;,]/).map(tidy).filter(Boolean))];

@@ -1,11 +1,11 @@
 import { HIGHEST_NUMBER } from './limits.js';
+import { normalize } from './text.js';
 
 const VIN_LENGTH = 17;
 
 /** The 17-character VIN in what someone typed, in upper case, or null. */
 export const readFullVin = (typed) => {
-  const bare = typed
-    .normalize('NFKC')
+  const bare = normalize(typed, 'NFKC')
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '')
     .replace(/^VIN/, '');
@@ -18,7 +18,7 @@ const inRange = (number) =>
 /** The vehicle number meant by a JSON number or by typed text, or null when it is not valid. */
 export const readNumber = (input) => {
   if (typeof input !== 'string') return inRange(input);
-  const digits = readFullVin(input)?.slice(-5) ?? input.normalize('NFKC').replace(/\D/g, '');
+  const digits = readFullVin(input)?.slice(-5) ?? normalize(input, 'NFKC').replace(/\D/g, '');
   return /^\d+$/.test(digits) ? inRange(Number(digits)) : null;
 };
 

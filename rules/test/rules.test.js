@@ -68,3 +68,31 @@ test('a view holds name, VINs and released fields, and nothing else', () => {
     }),
   );
 });
+
+test('text with nothing to see is empty, and joiners inside real text stay', () => {
+  const invisible = fc.constantFrom(
+    ...' \u200b\u200d\u2060\u3164\uffa0\u115f\ufe0f\u00ad\u{e0041}',
+  );
+  fc.assert(
+    fc.property(fc.string({ unit: invisible }), (blank) => {
+      assert.deepEqual(
+        [rules.checkName(blank), rules.checkMessage(blank)],
+        ['required', 'required'],
+      );
+      assert.equal(rules.optional(rules.checkPhone)(blank), null);
+    }),
+  );
+  for (const real of ['علی\u200cزاده', 'ශ්\u200dරී', '👩\u200d🔧', '❤\ufe0f']) {
+    assert.deepEqual([rules.checkName(real), rules.tidy(real)], [null, real]);
+  }
+});
+
+test('a pile of combining marks is refused without being normalised', (t) => {
+  const normalizing = t.mock.method(String.prototype, 'normalize');
+  const checks = Object.entries(rules).filter(([name]) => /^check(?!Digit)/.test(name));
+  for (const marks of ['\u0301\u0323', '\u0301\uff9e']) {
+    for (const [name, check] of checks) assert.ok(check(`a${marks.repeat(2000)}`), name);
+  }
+  assert.equal(rules.checkName(`a${'\u0301\u0323'.repeat(20)}`), 'bad_characters');
+  assert.equal(normalizing.mock.callCount(), 0);
+});

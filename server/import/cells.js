@@ -39,7 +39,7 @@ const readText = (text) => {
 const ONE_NUMBER = /^(?!.*(total|sum|count))[^\d-]*(\p{L}-)?(\d+|\d{1,2}[,.'’ ]\d{3})$/iu;
 
 const readVinNumber = (text) => {
-  const number = text.normalize('NFKC').replace(/[.,]00?$/, '');
+  const number = rules.normalize(text, 'NFKC').replace(/[.,]00?$/, '');
   const meant = rules.readFullVin(text) ? text : ONE_NUMBER.test(number) ? number : '';
   return rules.readNumber(checked(rules.checkNumber, meant));
 };

@@ -1,4 +1,5 @@
 // Dates as people type them, to 1981, 1981-03 or 1981-03-17.
+import { normalize } from '#rules';
 import { fold } from '../search/fold.js';
 
 const MONTH_NAMES = ['en', 'de', 'fr'].flatMap((language) => {
@@ -35,8 +36,7 @@ const fromNumbers = ([a, b, c, ...rest]) => {
 
 /** `{year, month?, day?}`, or `{year, either}` when day and month depend on the file; or null. */
 export const splitDate = (typed) => {
-  const text = typed
-    .normalize('NFKC')
+  const text = normalize(typed, 'NFKC')
     .replace(TIME_OF_DAY, '')
     .replace(WEEKDAY, '')
     .replace(/^(\d{4})[.,]0$/, '$1')

@@ -38,7 +38,7 @@ const SETTINGS = {
     list.pipe(z.array(origin)).default([]),
     'origins separated by commas, such as https://club.example',
   ],
-  JOIN_LIMIT: [whole(1, 1e12).default(30), 'a whole number above 0'],
+  JOIN_LIMIT: [whole(1, 1e12).default(200), 'a whole number above 0'],
   DIRECTORY_LIMIT: [whole(1, 1e12).default(300), 'a whole number above 0'],
 };
 

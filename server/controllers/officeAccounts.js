@@ -11,7 +11,7 @@ import { hashChosenPassword, passwordMatches } from '../services/passwords.js';
 import { digest } from '../tokens.js';
 
 const findByPassword = (club, address, login_id, password) =>
-  club.throttles.guess(`office ${login_id}`, address, async () => {
+  club.throttles.passwords.attempt(`office ${login_id}`, address, async () => {
     const administrator = await administrators.find(club.db, { login_id });
     return (await passwordMatches(administrator, password)) && administrator;
   });

@@ -57,7 +57,7 @@ export const requestToJoin = async (club, { body: { password, ...content }, key,
   }
   const { id, replayed } = result;
   const samePassword = async () => passwordMatches(await credentials.find(club.db, id), password);
-  if (replayed && !(await club.throttles.guess(id, address, samePassword))) {
+  if (replayed && !(await club.throttles.passwords.attempt(id, address, samePassword))) {
     throw new Refusal('key_reused');
   }
   const { login_id, status } = await members.find(club.db, id);

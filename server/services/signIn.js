@@ -32,7 +32,7 @@ const findAccount = async (db, login, password) => {
 };
 
 export const signIn = async (club, { body: { login_id, password }, address }) => {
-  const account = await club.throttles.guess(login_id, address, () =>
+  const account = await club.throttles.passwords.attempt(login_id, address, () =>
     findAccount(club.db, login_id, password),
   );
   if (!account) throw new Refusal('wrong_credentials');
@@ -48,7 +48,7 @@ export const signOut = (club, { session }) => club.write((trx) => sessions.end(t
 
 /** For changes that a borrowed phone must not be enough for. */
 export const confirmPassword = async (club, { session, address }, password) => {
-  const right = await club.throttles.guess(session.member_id, address, async () =>
+  const right = await club.throttles.passwords.attempt(session.member_id, address, async () =>
     passwordMatches(await credentials.find(club.db, session.member_id), password),
   );
   if (!right) throw new Refusal('wrong_password');
@@ -83,14 +83,17 @@ export const resetPassword = async (club, { body: { login_id, code, password }, 
     (await credentials.candidates(db, login_id)).find(
       (account) => account.reset_code_hash === hashCode(code) && account.reset_expires_at > now(),
     );
-  if (!(await club.throttles.guess(login_id, address, () => findByCode(club.db)))) {
+  if (!(await club.throttles.codes.attempt(login_id, address, () => findByCode(club.db)))) {
     throw new Refusal('wrong_code');
   }
   const passwordHash = await hashChosenPassword(password);
-  await club.write(async (trx) => {
+  const member = await club.write(async (trx) => {
     const account = await findByCode(trx);
     if (!account) throw new Refusal('wrong_code');
     await credentials.setPassword(trx, account.id, passwordHash);
     await sessions.endAll(trx, account.id);
+    return members.find(trx, account.id);
   });
+  const ids = [member.id, member.login_id, member.email?.toLowerCase()].filter(Boolean);
+  await club.throttles.passwords.lift(ids, address);
 };

@@ -1,3 +1,5 @@
+import ipaddr from 'ipaddr.js';
+import pLimit from 'p-limit';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from '../refusal.js';
 
@@ -9,11 +11,63 @@ const tooMany = ({ msBeforeNext }) =>
 const spend = (throttle, key) =>
   throttle.consume(key).catch((state) => Promise.reject(tooMany(state)));
 
-export class Throttles {
+/** One IPv6 subscriber has a whole /64 to choose from. */
+const networkOf = (address) => {
+  if (!ipaddr.isValid(address)) return address;
+  const parsed = ipaddr.process(address);
+  return parsed.kind() === 'ipv6' ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
+};
+
+/** Counts wrong guesses at one kind of secret, and stops an ID or an address that makes too many. */
+class GuessLimit {
   #perIdAndAddress = limiter(10, 15 * 60);
   #perAddress = limiter(100, 15 * 60);
   #perId = limiter(100, 60 * 60);
-  #lastGuess = new Map();
+  #timesLifted = new Map();
+  // Each failure is counted before the next attempt starts, so a burst cannot outrun the limit.
+  // Passwords are hashed one at a time anyway.
+  #inTurn = pLimit(1);
+
+  /** Runs `check`, and counts it as a failure unless it gives something. */
+  async attempt(id, address, check) {
+    // Also before the queue, so that whoever is stopped keeps nobody waiting.
+    await this.#refuseIfStopped(id, address);
+    return this.#inTurn(async () => {
+      await this.#refuseIfStopped(id, address);
+      const result = await check();
+      if (!result) for (const [count, key] of this.#counts(id, address)) await count.penalty(key);
+      return result;
+    });
+  }
+
+  /** Forgets the failures of `ids` from every address, and all those from `address`. */
+  lift(ids, address) {
+    for (const id of ids) this.#timesLifted.set(id, (this.#timesLifted.get(id) ?? 0) + 1);
+    return this.#perAddress.delete(networkOf(address));
+  }
+
+  #counts(id, address) {
+    const account = `${this.#timesLifted.get(id) ?? 0} ${id}`;
+    const network = networkOf(address);
+    return [
+      [this.#perId, account],
+      [this.#perAddress, network],
+      [this.#perIdAndAddress, `${account} ${network}`],
+    ];
+  }
+
+  async #refuseIfStopped(id, address) {
+    for (const [count, key] of this.#counts(id, address)) {
+      const state = await count.get(key);
+      if (state?.remainingPoints === 0 && state.msBeforeNext > 0) throw tooMany(state);
+    }
+  }
+}
+
+export class Throttles {
+  passwords = new GuessLimit();
+  /** Counted apart, since a code is the way out of a lock-out. */
+  codes = new GuessLimit();
   #joins;
   #directory;
 
@@ -23,41 +77,10 @@ export class Throttles {
   }
 
   join(address) {
-    return spend(this.#joins, address);
+    return spend(this.#joins, networkOf(address));
   }
 
   directory(memberId) {
     return spend(this.#directory, memberId);
-  }
-
-  /**
-   * Runs `attempt`, a check of a password or code, and counts it unless it gives something.
-   * Attempts on one ID from one address take turns, so a burst of wrong ones cannot outrun the
-   * count and a burst of right ones is not mistaken for guessing.
-   */
-  guess(id, address, attempt) {
-    const pair = `${id} ${address}`;
-    const run = () => this.#count([address, pair, id], attempt);
-    const turn = (this.#lastGuess.get(pair) ?? Promise.resolve()).then(run, run);
-    this.#lastGuess.set(pair, turn);
-    return turn.finally(() => this.#lastGuess.get(pair) === turn && this.#lastGuess.delete(pair));
-  }
-
-  async #count(keys, attempt) {
-    // The address first, so that one which is stopped cannot fill memory with made-up IDs.
-    const throttles = [this.#perAddress, this.#perIdAndAddress, this.#perId];
-    const spent = [];
-    let wrong = false;
-    try {
-      for (const [at, throttle] of throttles.entries()) {
-        spent.push([throttle, keys[at]]);
-        await spend(throttle, keys[at]);
-      }
-      const result = await attempt();
-      wrong = !result;
-      return result;
-    } finally {
-      if (!wrong) await Promise.all(spent.map(([throttle, key]) => throttle.reward(key)));
-    }
   }
 }

@@ -46,7 +46,8 @@ test('ten wrong passwords or codes stop that ID at that address, even all at onc
   assert.deepEqual(tally(await times(15, () => signIn(PASSWORD, '192.0.2.1'))), { 200: 15 });
   assert.deepEqual(tally(await times(15, () => signIn('wrong', '192.0.2.1'))), { 401: 10, 429: 5 });
   const stopped = await signIn(PASSWORD, '192.0.2.1');
-  assert.ok(stopped.status === 429 && stopped.headers.get('Retry-After') <= 900);
+  assert.equal(stopped.status, 429);
+  assert.ok(Math.abs(stopped.headers.get('Retry-After') - 850) <= 50);
   assert.equal((await signIn(PASSWORD, '192.0.2.2')).status, 200);
 
   const reset = () =>
@@ -56,9 +57,59 @@ test('ten wrong passwords or codes stop that ID at that address, even all at onc
   assert.deepEqual(tally(await times(11, office)), { 401: 10, 429: 1 });
 });
 
+test('a right code lifts a lock-out, under the ID and the e-mail address alike', async (t) => {
+  const { visitor, office, addMember } = await clubFor(t, { TRUST_PROXY: 'loopback' });
+  const { id, login_id, email } = await addMember();
+  const signIn = (login, password) =>
+    visitor.post('/auth/login', { login_id: login, password }, from('192.0.2.1'));
+  for (const login of [login_id, email]) {
+    assert.deepEqual(tally(await times(11, () => signIn(login, 'wrong'))), { 401: 10, 429: 1 });
+  }
+  const { code } = (await office.post(`/admin/members/${id}/reset-code`)).body;
+  const reset = (typed) =>
+    visitor.post('/auth/reset', { login_id, code: typed, password: PASSWORD }, from('192.0.2.1'));
+  assert.equal((await reset('WRONG')).code, 'wrong_code');
+  assert.equal((await signIn(login_id, PASSWORD)).status, 429);
+  assert.equal((await reset(code)).status, 204);
+  for (const login of [login_id, email]) assert.equal((await signIn(login, PASSWORD)).status, 200);
+});
+
+test('from one address, 150 right passwords at once all pass, and only 100 wrong ones are tried', async (t) => {
+  const { visitor, addMembers } = await clubFor(t);
+  const crowd = await addMembers(Array(150).fill({}));
+  const signInAll = (password) =>
+    times(150, (at) => visitor.post('/auth/login', { login_id: crowd[at].login_id, password }));
+  assert.deepEqual(tally(await signInAll(PASSWORD)), { 200: 150 });
+  assert.deepEqual(tally(await signInAll('wrong')), { 401: 100, 429: 50 });
+});
+
+test('an IPv6 /64 is one address, and IPv4 addresses stay apart however they are written', async (t) => {
+  const { visitor } = await clubFor(t, { TRUST_PROXY: 'loopback', JOIN_LIMIT: '1' });
+  const signIn = (address) =>
+    visitor.post('/auth/login', { login_id: 'anyone', password: 'wrong' }, from(address));
+  assert.deepEqual(tally(await times(11, (at) => signIn(`2001:db8::${at}:1`))), {
+    401: 10,
+    429: 1,
+  });
+  const statuses = [];
+  for (const address of [
+    '2001:db8::1',
+    '2001:DB8:0:0:9::',
+    '2001:db8:0:1::1',
+    '::ffff:192.0.2.1',
+    '::ffff:192.0.2.2',
+    '192.0.2.2',
+  ]) {
+    statuses.push(
+      (await visitor.post('/members/join-requests', joinRequest(), from(address))).status,
+    );
+  }
+  assert.deepEqual(statuses, [201, 429, 201, 201, 201, 429]);
+});
+
 test('100 failures stop an address for 15 minutes, and an ID for an hour', async () => {
   const throttles = new Throttles(readSettings({}));
-  const fail = (id, address) => throttles.guess(id, address, async () => false);
+  const fail = (id, address) => throttles.passwords.attempt(id, address, async () => false);
   for (let at = 0; at < 100; at++)
     await Promise.all([fail(`id${at}`, 'one address'), fail('one id', `at${at}`)]);
   await assert.rejects(
@@ -69,12 +120,12 @@ test('100 failures stop an address for 15 minutes, and an ID for an hour', async
   assert.equal(await fail('new id', 'new address'), false);
 });
 
-test('30 join requests an hour, and a forwarded address counts only with TRUST_PROXY', async (t) => {
+test('200 join requests an hour, and a forwarded address counts only with TRUST_PROXY', async (t) => {
   const joinFrom =
     ({ visitor }) =>
     (at) =>
       visitor.post('/members/join-requests', joinRequest(), from(`192.0.2.${at}`));
-  assert.deepEqual(tally(await times(31, joinFrom(await clubFor(t)))), { 201: 30, 429: 1 });
+  assert.deepEqual(tally(await times(201, joinFrom(await clubFor(t)))), { 201: 200, 429: 1 });
   const behindProxy = await clubFor(t, { TRUST_PROXY: '1', JOIN_LIMIT: '1' });
   assert.deepEqual(tally(await times(3, joinFrom(behindProxy))), { 201: 3 });
 });

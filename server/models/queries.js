@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { LIMITS } from '#rules';
-import { fromNow } from '../clock.js';
+import { fromNow, now } from '../clock.js';
 
 const BATCH = 500;
 
@@ -49,6 +49,8 @@ export const readPage = async (query, { column, descending = false, cursor }) =>
 export const readAllowance = async (query, most, window) => {
   const times = await query
     .where('created_at', '>', fromNow(-window))
+    // A row from the future was stamped before the clock was put back.
+    .where('created_at', '<=', now())
     .orderBy('created_at', 'desc')
     .limit(most)
     .pluck('created_at');

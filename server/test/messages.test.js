@@ -105,6 +105,13 @@ test('the limit is 20 in any 24 hours, and never stops a retry, report or update
   assert.deepEqual(tally([await send('one more'), await send('two more')]), { 201: 1, 429: 1 });
 });
 
+test('messages stamped in the future do not count against the limit', async (t) => {
+  const { sender, db } = await twoMembers(t);
+  await times(20, () => sender.send(20));
+  await db('messages').update({ created_at: fromNow(30 * DAY) });
+  assert.deepEqual(tally(await times(21, () => sender.send(20))), { 201: 20, 429: 1 });
+});
+
 test('a buyer gets what waited since the sale, and the seller keeps what came before', async (t) => {
   const { sender, owner, addMember, office } = await twoMembers(t);
   await sender.send(20, 'For the seller');

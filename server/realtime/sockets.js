@@ -8,6 +8,7 @@ const AUTH_WAIT_MS = 5000;
 const HEARTBEAT_MS = 30_000;
 const GOING_AWAY = 1001;
 const SERVER_ERROR = 1011;
+const TOKEN_LATE = 4408;
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
 const readFrame = (data) => {
@@ -64,7 +65,7 @@ export class Sockets {
   }
 
   #greet(socket) {
-    socket.deadline = setTimeout(() => socket.close(SESSION_ENDED), AUTH_WAIT_MS);
+    socket.deadline = setTimeout(() => socket.close(TOKEN_LATE), AUTH_WAIT_MS);
     socket.on('close', () => clearTimeout(socket.deadline));
     // ws closes the socket itself after a broken or oversized frame.
     socket.on('error', () => {});

@@ -50,7 +50,7 @@ test('a frame over 4 KB, or no token within 5 s, closes the socket', async (t) =
   await heard();
   assert.equal(socket.readyState, socket.OPEN);
   socket.send('x'.repeat(4097));
-  assert.deepEqual([await closed, await silent.closed], [1009, 4401]);
+  assert.deepEqual([await closed, await silent.closed], [1009, 4408]);
 });
 
 test('a socket that misses a heartbeat is dropped, and one that answers stays', async (t) => {

@@ -8,11 +8,10 @@ const FOLLOW_MS = 250;
 /** One running club: what controllers and services get as their first argument. */
 export const openClub = async ({ db, file, settings, log }) => {
   await stopWaitingForLocks(db);
-  const memory = new Memory(db);
+  const memory = new Memory(db, log);
   await memory.load();
   const sockets = new Sockets(memory, log);
-  const catchUp = () => memory.catchUp().catch((error) => log.error(error, 'Catching up failed'));
-  const following = setInterval(catchUp, FOLLOW_MS).unref();
+  const following = setInterval(() => memory.catchUp(), FOLLOW_MS).unref();
 
   return {
     db,
@@ -34,7 +33,7 @@ export const openClub = async ({ db, file, settings, log }) => {
     async write(work) {
       const events = [];
       const result = await transact(db, (trx) => work(trx, (...told) => events.push(told)));
-      await catchUp();
+      await memory.catchUp();
       for (const [memberId, event] of events) await sockets.send(memberId, event);
       return result;
     },
@@ -42,7 +41,7 @@ export const openClub = async ({ db, file, settings, log }) => {
     async close() {
       clearInterval(following);
       sockets.close();
-      await catchUp();
+      await memory.catchUp();
       await db.destroy();
     },
   };

@@ -30,7 +30,8 @@ export const REFUSALS = {
   too_large: [413, 'The request is too large.'],
   daily_limit: [429, 'Daily limit reached'],
   too_many_requests: [429, 'Too many requests. Wait a little and try again.'],
-  server_error: [500, 'The server could not finish this. Nothing was saved.'],
+  server_error: [500, 'The server could not finish this.'],
+  unavailable: [503, 'The server cannot read its database just now. Try again shortly.'],
 };
 
 export class Refusal extends Error {

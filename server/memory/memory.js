@@ -4,6 +4,7 @@ import { changesAfter, latestChange } from '../models/changes.js';
 import * as members from '../models/members.js';
 import { inBatches } from '../models/queries.js';
 import * as vehicles from '../models/vehicles.js';
+import { Refusal } from '../refusal.js';
 import { Directory, rowFor } from './directory.js';
 import { Register } from './register.js';
 import { Sessions } from './sessions.js';
@@ -14,14 +15,18 @@ import { Sessions } from './sessions.js';
  */
 export class Memory extends EventEmitter {
   #db;
+  #log;
+  #sessions;
   #inTurn = pLimit(1);
+  #behind = false;
   /** The last change that is reflected here. */
   seen = 0;
 
-  constructor(db) {
+  constructor(db, log) {
     super();
     this.#db = db;
-    this.sessions = new Sessions(db);
+    this.#log = log;
+    this.#sessions = new Sessions(db);
   }
 
   async load() {
@@ -34,25 +39,47 @@ export class Memory extends EventEmitter {
     this.directory = new Directory(rows);
   }
 
+  /** Never fails: if the database cannot be read, memory is behind until a later try succeeds. */
   catchUp() {
     return this.#inTurn(async () => {
-      const changes = await changesAfter(this.#db, this.seen);
-      if (changes.length === 0) return;
-      const keysOf = (wanted) =>
-        new Set(changes.filter(({ kind }) => kind === wanted).map(({ key }) => key));
-
-      if (keysOf('register').size > 0) this.register = new Register(await vehicles.all(this.#db));
-      for (const number of [...keysOf('vehicle')].map(Number)) {
-        this.register.refresh(number, await vehicles.find(this.#db, number));
+      try {
+        await this.#applyChanges();
+        this.#behind = false;
+      } catch (error) {
+        if (!this.#behind) this.#log.error(error, 'Catching up failed');
+        this.#behind = true;
       }
-      await this.#refreshMembers(keysOf('member'));
-      this.seen = changes.at(-1).seq;
     });
+  }
+
+  async requireCurrent() {
+    if (this.#behind) await this.catchUp();
+    if (this.#behind) throw new Refusal('unavailable');
+  }
+
+  /** The way in to all that is private, so it is shut while memory may hold what was withdrawn. */
+  async findSession(tokenHash) {
+    await this.requireCurrent();
+    return this.#sessions.find(tokenHash);
+  }
+
+  async #applyChanges() {
+    const changes = await changesAfter(this.#db, this.seen);
+    if (changes.length === 0) return;
+    const keysOf = (wanted) =>
+      new Set(changes.filter(({ kind }) => kind === wanted).map(({ key }) => key));
+
+    if (keysOf('register').size > 0) this.register = new Register(await vehicles.all(this.#db));
+    for (const number of [...keysOf('vehicle')].map(Number)) {
+      this.register.refresh(number, await vehicles.find(this.#db, number));
+    }
+    await this.#refreshMembers(keysOf('member'));
+    this.seen = changes.at(-1).seq;
   }
 
   async #refreshMembers(changed) {
     if (changed.size === 0) return;
-    this.sessions.forget(changed);
+    this.#sessions.forget(changed);
     await inBatches([...changed], async (ids) => {
       const current = new Map((await members.findAll(this.#db, ids)).map((one) => [one.id, one]));
       for (const id of ids) this.directory.refresh(id, current.get(id));

@@ -12,7 +12,7 @@ const live = async (authorization, find) => {
 };
 
 const member = async ({ memory }, authorization) => ({
-  session: await live(authorization, (hash) => memory.sessions.find(hash)),
+  session: await live(authorization, (hash) => memory.findSession(hash)),
 });
 
 export const gates = {

@@ -39,7 +39,8 @@ const asRefusal = (error) => {
 
 export const answerErrors = (log) => (error, request, response, _next) => {
   const { status, code, message, fields, retryAfter } = asRefusal(error);
-  if (status >= 500) log.error(error, `${request.method} ${request.route?.path ?? 'page'} failed`);
+  // Memory logs the cause of a 503 once, where this would for every call.
+  if (status === 500) log.error(error, `${request.method} ${request.route?.path ?? 'page'} failed`);
   if (response.headersSent) return void response.destroy();
   // Set by now if a compressed file failed part-way.
   response.removeHeader('Content-Encoding');

@@ -25,11 +25,11 @@ export class Sockets {
   #byMember = new Map();
   #unanswered = new WeakSet();
   #heartbeat = setInterval(() => this.#beat(), HEARTBEAT_MS).unref();
-  #sessions;
+  #memory;
   #log;
 
   constructor(memory, log) {
-    this.#sessions = memory.sessions;
+    this.#memory = memory;
     this.#log = log;
     memory.on('members', (ids) => {
       for (const id of ids) this.#socketsOf(id).forEach((socket) => this.#watchSession(socket));
@@ -100,7 +100,7 @@ export class Sockets {
   /** Gives an open socket's live session and looks again when it expires, or closes the socket. */
   async #watchSession(socket) {
     try {
-      const session = await this.#sessions.find(socket.tokenHash);
+      const session = await this.#memory.findSession(socket.tokenHash);
       if (!session) return socket.close(SESSION_ENDED);
       if (socket.readyState !== socket.OPEN) return undefined;
       clearTimeout(socket.deadline);

@@ -1,8 +1,10 @@
+const WITH_SESSION = ['session_expired', 'unavailable'];
+
 const BY_ACCESS = {
   open: [],
-  public: ['session_expired'],
-  member: ['sign_in_required', 'session_expired'],
-  verified: ['sign_in_required', 'session_expired', 'awaiting_verification'],
+  public: WITH_SESSION,
+  member: ['sign_in_required', ...WITH_SESSION],
+  verified: ['sign_in_required', ...WITH_SESSION, 'awaiting_verification'],
   administrator: ['sign_in_required', 'session_expired'],
 };
 

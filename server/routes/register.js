@@ -33,9 +33,10 @@ export const registerRoutes = [
   },
   {
     call: 'GET /health',
-    summary: 'Whether the database answers',
+    summary: 'Whether the database answers, and memory is up to date with it',
     access: 'open',
     answer: z.strictObject({ ok: z.boolean() }),
-    handle: async ({ db }) => ({ ok: Boolean(await readClub(db)) }),
+    refusals: ['unavailable'],
+    handle: register.checkHealth,
   },
 ];

@@ -32,7 +32,8 @@ client.interceptors.response.use(
     if (axios.isCancel(error)) throw error;
     if (!error.response) throw noConnection();
     setOnline(true);
-    const { code = 'server_error', fields } = error.response.data?.error ?? {};
+    const { status, data } = error.response;
+    const { code = 'server_error', fields } = (status < 500 && data?.error) || {};
     if (code === 'session_expired') expireSession(error.config.token);
     if (code === 'awaiting_verification') setStatus(error.config.token, 'pending');
     throw failure(code, { fields });

@@ -8,6 +8,8 @@ const SAFE = {
   'Cache-Control': 'no-store',
 };
 
+const NOTHING_SAVED = 'The server could not finish this. Nothing was saved.';
+
 /** `answer` is a value, JSON that is already written, or nothing for a 204. */
 export const sendJson = (response, status, answer, headers) => {
   if (status === 204) return void response.writeHead(status, SAFE).end();
@@ -34,7 +36,8 @@ const asRefusal = (error) => {
   // Express's own: a body that is too large or not JSON, or a path that cannot be decoded.
   if (error.status === 413) return new Refusal('too_large');
   if (error.status >= 400 && error.status < 500) return new Refusal('invalid_input');
-  return new Refusal('server_error');
+  const message = error.rolledBack ? NOTHING_SAVED : undefined;
+  return new Refusal('server_error', { message });
 };
 
 export const answerErrors = (log) => (error, request, response, _next) => {

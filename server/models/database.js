@@ -46,20 +46,26 @@ export const migrate = async (db, migrations = MIGRATIONS) => {
 /**
  * Runs `work` as one transaction. The write lock is taken first, so what `work` reads stays true
  * until it commits. While another process has the lock it waits here, not inside SQLite, where
- * waiting would stop the event loop.
+ * waiting would stop the event loop. An error is marked `rolledBack` if it came before the commit.
  */
 export const transact = async (db, work) => {
   const deadline = Date.now() + LOCK_WAIT_MS;
   for (;;) {
-    let locked = false;
+    let step = 'locking';
     try {
       return await db.transaction(async (trx) => {
+        // Knex cannot say BEGIN IMMEDIATE, and a write that changes nothing takes the same lock.
         await trx('club').update({ demo: trx.ref('demo') });
-        locked = true;
-        return work(trx);
+        step = 'working';
+        const result = await work(trx);
+        step = 'committing';
+        return result;
       });
     } catch (error) {
-      if (locked || !error.code?.startsWith('SQLITE_BUSY') || Date.now() > deadline) throw error;
+      const busy = step === 'locking' && error.code?.startsWith('SQLITE_BUSY');
+      if (!busy || Date.now() > deadline) {
+        throw Object.assign(error, { rolledBack: step !== 'committing' });
+      }
       await sleep(20);
     }
   }

@@ -60,6 +60,18 @@ test('a send after a suspension never lands, even one already let in', async (t)
   assert.deepEqual(await db('messages'), []);
 });
 
+test('a call let in just before its member was made pending is still refused', async (t) => {
+  const { addMember, office, club, db } = await clubFor(t);
+  const member = await addMember();
+  const { write } = club;
+  t.mock.method(club, 'write').mock.mockImplementationOnce(async (work) => {
+    await office.post(`/admin/members/${member.id}/unverify`);
+    return write(work);
+  });
+  assert.equal((await member.send(1)).code, 'awaiting_verification');
+  assert.deepEqual(await db('messages'), []);
+});
+
 test('two claims to one VIN verified at once leave one owner', async (t) => {
   const { addMember, office, db } = await clubFor(t, { onDisk: true });
   await times(20, async (round) => {

@@ -2,6 +2,7 @@ import { Memory } from './memory/memory.js';
 import { stopWaitingForLocks, transact } from './models/database.js';
 import { Sockets } from './realtime/sockets.js';
 import { Throttles } from './services/throttles.js';
+import { startScrubber } from './storage/scrubber.js';
 
 const FOLLOW_MS = 250;
 
@@ -12,6 +13,7 @@ export const openClub = async ({ db, file, settings, log }) => {
   await memory.load();
   const sockets = new Sockets(memory, log);
   const following = setInterval(() => memory.catchUp(), FOLLOW_MS).unref();
+  const stopScrubber = file === ':memory:' ? null : startScrubber({ db, file, log });
 
   return {
     db,
@@ -41,6 +43,7 @@ export const openClub = async ({ db, file, settings, log }) => {
     async close() {
       clearInterval(following);
       sockets.close();
+      await stopScrubber?.();
       await memory.catchUp();
       await db.destroy();
     },

@@ -1,4 +1,11 @@
 import * as firstRelease from './001-first-release.js';
+import * as erasures from './002-erasures.js';
+
+// Knex insists on a way down, and the first migration's refuses.
+const { down } = firstRelease;
 
 /** In order. Add to the end, and never edit one that has been released. */
-export const MIGRATIONS = [{ name: '001-first-release.js', ...firstRelease }];
+export const MIGRATIONS = Object.entries({
+  '001-first-release.js': firstRelease,
+  '002-erasures.js': erasures,
+}).map(([name, { up }]) => ({ name, up, down }));

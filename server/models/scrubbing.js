@@ -1,0 +1,28 @@
+// Deleting a row leaves traces of it: in the log and, even with secure_delete, in the unused part
+// of a page that was once rearranged. Only writing the file anew removes them all.
+import Database from 'better-sqlite3';
+
+/** Call in the transaction that erases a person's details. */
+export const requestScrub = (db) => db('club').increment('unscrubbed');
+
+export const scrubIsDue = async (db) => (await db('club').first('unscrubbed')).unscrubbed > 0;
+
+/** Slow on a large database, so it belongs in a process of its own. */
+export const scrubFile = (file) => {
+  const database = new Database(file, { fileMustExist: true });
+  const emptyLog = () => {
+    const [{ busy }] = database.pragma('wal_checkpoint(TRUNCATE)');
+    if (busy) throw new Error('The log is in use.');
+  };
+  try {
+    database.pragma('synchronous = FULL');
+    const erasures = database.prepare('select unscrubbed from club').pluck().get();
+    // First as well, since that takes no time and is nearly always enough.
+    emptyLog();
+    database.exec('vacuum');
+    emptyLog();
+    database.prepare('update club set unscrubbed = unscrubbed - ?').run(erasures);
+  } finally {
+    database.close();
+  }
+};

@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import test from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { scrubIsDue } from '../models/scrubbing.js';
+import { eraseMember } from '../services/erasure.js';
+import { digest } from '../tokens.js';
+import { clubFor, PASSWORD } from './support/index.js';
+
+const namesOnDisk = async ({ club: { db, file } }, names) => {
+  while (await scrubIsDue(db)) await sleep(20);
+  const bytes = Buffer.concat([readFileSync(file), readFileSync(`${file}-wal`)]);
+  return names.filter((name) => bytes.includes(name));
+};
+
+test('an erased member’s name leaves the file and its log', async (t) => {
+  const club = await clubFor(t, { onDisk: true });
+  const names = ['zanzibar', 'quixote', 'xenakis', 'remains'];
+  const add = (at, status) => club.addMember({ last_name: names[at], status });
+  const [leaver, deleted, rejected] = [
+    await add(0, 'verified'),
+    await add(1, 'verified'),
+    await add(2, 'pending'),
+    await add(3, 'verified'),
+  ];
+  await leaver.delete('/me', { password: PASSWORD });
+  assert.deepEqual(await namesOnDisk(club, names), names.slice(1));
+  await club.office.delete(`/admin/members/${deleted.id}`);
+  await club.office.post(`/admin/members/${rejected.id}/reject`);
+  assert.deepEqual(await namesOnDisk(club, names), ['remains']);
+});
+
+test('so do the copies that SQLite left behind when it rearranged its pages', async (t) => {
+  const club = await clubFor(t, { onDisk: true });
+  const names = Array.from({ length: 1500 }, (_, at) =>
+    digest(String(at))
+      .toLowerCase()
+      .replace(/[^a-z]/g, '')
+      .slice(0, 10 + (at % 9)),
+  );
+  const members = await club.addMembers(
+    names.map((name) => ({
+      id: name,
+      last_name: name,
+      login_id: name,
+      email: `${name}@example.org`,
+    })),
+  );
+  const leavers = members.filter((_, at) => at % 3 === 0).map(({ id }) => id);
+  await club.club.write(async (trx) => {
+    for (const id of leavers) await eraseMember(trx, id);
+  });
+  assert.deepEqual(await namesOnDisk(club, leavers), []);
+});

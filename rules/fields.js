@@ -30,6 +30,10 @@ export const SOCKET_REPLACED = 4409;
 
 export const fullName = (member) => `${member.first_name} ${member.last_name}`;
 
+/** Which of `choices` are on, once `switches` (true or false, by choice) are applied to `on`. */
+export const switched = (choices, on, switches) =>
+  choices.filter((choice) => switches[choice] ?? on.includes(choice));
+
 /**
  * What another verified member sees of `member`. Profiles, search rows, owner cards and the
  * member's own preview all come from here, and nothing else decides it.

@@ -32,14 +32,18 @@ export const listBlocks = async ({ db }, { session }) => {
 };
 
 export const block = (club, { session, params: { member_id } }) =>
-  club.write(async (trx) => {
+  club.write(async (trx, tell) => {
     const blocker = await vettedMember(trx, session);
     if (member_id === blocker.id) throw refuseFields({ member_id: 'invalid' });
     // The list of blocks shows names, so it takes only people whom the blocker can already see.
     const listed = (await members.find(trx, member_id))?.status === 'verified';
     found(listed || (await messages.hasWrittenTo(trx, member_id, blocker.id)));
     await blocks.add(trx, blocker.id, member_id);
+    tell(blocker.id, { type: 'member.changed' });
   });
 
 export const unblock = (club, { session, params }) =>
-  club.write((trx) => blocks.remove(trx, session.member_id, params.member_id));
+  club.write(async (trx, tell) => {
+    await blocks.remove(trx, session.member_id, params.member_id);
+    tell(session.member_id, { type: 'member.changed' });
+  });

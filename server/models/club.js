@@ -3,4 +3,4 @@ export const readClub = async (db) => {
   return { ...club, demo: Boolean(club.demo) };
 };
 
-export const updateClub = (db, changes) => db('club').update(changes);
+export const updateClub = (db, changes) => db('club').update({ id: 1, ...changes });

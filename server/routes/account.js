@@ -8,6 +8,21 @@ import * as inputs from './inputs.js';
 
 const { clearable, loginId, name, newPassword, optionalName, someOf, typedPassword } = inputs;
 
+const fields = someOf(RELEASABLE_FIELDS).optional();
+
+const releaseChange = z
+  .strictObject({ release: fields, withdraw: fields, released: fields })
+  .refine(({ release, withdraw, released }) => Boolean(release || withdraw) !== Boolean(released), {
+    path: ['released'],
+  })
+  .refine(({ release = [], withdraw = [] }) => !release.some((field) => withdraw.includes(field)), {
+    path: ['release'],
+  });
+
+const preferences = z
+  .union([someOf(PREFERENCES), z.partialRecord(z.enum(PREFERENCES), z.boolean())])
+  .meta({ description: 'The whole list, or true or false for each one that changes' });
+
 export const accountRoutes = [
   {
     call: 'POST /members/join-requests',
@@ -53,25 +68,25 @@ export const accountRoutes = [
   },
   {
     call: 'PATCH /me',
-    summary: 'Changes contact details',
+    summary: 'Changes the contact details that are given',
     access: 'member',
     body: z.strictObject({
       email: clearable(checkEmail, LIMITS.email),
       phone: clearable(checkPhone, LIMITS.phone),
       city: optionalName,
       club: optionalName,
-      preferences: someOf(PREFERENCES).optional(),
+      preferences: preferences.optional(),
     }),
     answer: answers.member,
     handle: account.edit,
   },
   {
     call: 'PATCH /me/released',
-    summary: 'Replaces the list of fields that other members see',
+    summary: 'Releases or withdraws fields; or, with `released` alone, replaces the whole list',
     access: 'member',
-    body: z.strictObject({ released: someOf(RELEASABLE_FIELDS) }),
+    body: releaseChange,
     answer: answers.member,
-    handle: account.edit,
+    handle: account.editReleased,
   },
   {
     call: 'POST /me/password',

@@ -61,8 +61,10 @@ export const officeAccountRoutes = [
   },
   {
     call: 'PUT /admin/club',
-    summary: 'Sets the club’s name, contact and rules',
-    body: z.strictObject({ name, contact: name, rules: text(checkClubRules, LIMITS.clubRules) }),
+    summary: 'Sets those of the club’s name, contact and rules that are given',
+    body: z
+      .strictObject({ name, contact: name, rules: text(checkClubRules, LIMITS.clubRules) })
+      .partial(),
     answer: answers.club,
     handle: accounts.editClub,
   },

@@ -148,6 +148,37 @@ test('a member edits contact details only, and a bad edit changes nothing', asyn
   assert.deepEqual(await member.read('/me'), body);
 });
 
+test('releases and withdrawals sent at once all take effect, and touch nothing else', async (t) => {
+  const member = await (await clubFor(t)).addMember({ released: ['email', 'phone', 'city'] });
+  const otherDevice = await member.listen();
+  const change = (body) => member.patch('/me/released', body);
+  await Promise.all([
+    change({ withdraw: ['phone'] }),
+    change({ withdraw: ['city'], release: ['preferences'] }),
+    change({ release: ['club', 'email'] }),
+  ]);
+  assert.deepEqual(await otherDevice.heard(), Array(3).fill({ type: 'member.changed' }));
+  for (const unclear of [
+    {},
+    { release: ['city'], withdraw: ['city'] },
+    { released: [], release: ['city'] },
+  ]) {
+    assert.equal((await change(unclear)).code, 'invalid_input');
+  }
+  assert.deepEqual((await member.read('/me')).released, ['email', 'club', 'preferences']);
+});
+
+test('one preference can change without the others being sent', async (t) => {
+  const member = await (await clubFor(t)).addMember({ preferences: ['parts_swap', 'events'] });
+  const save = async (preferences) => (await member.patch('/me', { preferences })).body.preferences;
+  assert.deepEqual(await save({ events: false, open_to_visits: true }), [
+    'open_to_visits',
+    'parts_swap',
+  ]);
+  assert.deepEqual(await save(undefined), ['open_to_visits', 'parts_swap']);
+  assert.deepEqual(await save(['events']), ['events']);
+});
+
 for (const by of ['the member', 'the administrator']) {
   test(`an account deleted by ${by} leaves nothing of the person`, async (t) => {
     const club = await clubFor(t);

@@ -48,13 +48,14 @@ export const test = base.extend({
 
   /**
    * Opens a page in a browser context of its own, as `member` if given. The test fails on a crash,
-   * a request to any other host, or a console error that `expected` does not match.
+   * a request to any other host, or a console error that `expected` does not match. A `deaf` page's
+   * socket connects, but hears nothing.
    */
   // It names `club` so that its pages close before that server stops.
   open: async ({ browser, club: _club }, provide) => {
     const contexts = [];
     const faults = [];
-    await provide(async ({ address }, path, { member, expected, ...options } = {}) => {
+    await provide(async ({ address }, path, { member, expected, deaf, ...options } = {}) => {
       const stored = member && [
         {
           name: 'session',
@@ -77,6 +78,7 @@ export const test = base.extend({
       });
       contexts.push(context);
       const page = await context.newPage();
+      if (deaf) await page.routeWebSocket('**/ws', () => {});
       const checkHost = (request) => {
         if (new URL(request.url().replace(/^blob:/, '')).host !== new URL(address).host)
           faults.push(request.url());

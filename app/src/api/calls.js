@@ -19,7 +19,8 @@ export const signOut = (token) =>
 
 export const fetchMe = (signal) => get('/me', undefined, signal);
 export const saveContactDetails = (details) => client.patch('/me', details);
-export const saveReleased = (released) => client.patch('/me/released', { released });
+export const setReleased = (field, on) =>
+  client.patch('/me/released', { [on ? 'release' : 'withdraw']: [field] });
 export const changePassword = (passwords) => client.post('/me/password', passwords);
 export const deleteAccount = (confirmation) => client.delete('/me', { data: confirmation });
 export const giveUpCar = (number) => client.delete(`/me/vins/${number}`);

@@ -6,6 +6,7 @@ import { ArrowLeft } from '../constants/icons';
 import { column, palette, space } from '../constants/theme';
 import { IconButton } from './Button';
 import { ConnectionStrip } from './ConnectionStrip';
+import { FailedChanges } from './FailedChanges';
 import { Type } from './Type';
 
 /** What a scroll view or list needs to be a screen's column, clear of keyboard and home bar. */
@@ -57,6 +58,7 @@ export const Screen = ({ title, actions, keepsDraft, scrolls = true, children })
         </View>
       </View>
       <ConnectionStrip keepsDraft={keepsDraft} />
+      <FailedChanges />
       {scrolls ? <Body>{children}</Body> : children}
     </KeyboardAvoidingView>
   );

@@ -1,12 +1,39 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dismissFailure, reportFailure } from '../stores/changes';
 
-/** Something the user does on the server. A second tap while it runs is ignored. */
+/** Gives a function that says whether this component is in view at the moment it is asked. */
+export const useInView = () => {
+  const navigation = useNavigation();
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    return () => void (mounted.current = false);
+  }, []);
+  return () => mounted.current && navigation.isFocused();
+};
+
+/**
+ * What a form or dialog does on the server. Keep its input locked while `busy`: a second tap is
+ * then the same request, and is ignored. A failure that comes once the user has left is reported
+ * wherever they are. `onSuccess(result, input, inView)` is called in any case.
+ */
 export const useAction = (perform, onSuccess) => {
+  const { t } = useTranslation();
+  const screen = useRoute().name;
+  const inView = useInView();
   const running = useRef(false);
   const { mutate, isPending, error, data, variables } = useMutation({
     mutationFn: perform,
-    onSuccess,
+    onSuccess: (result, input) => {
+      dismissFailure(screen);
+      return onSuccess?.(result, input, inView());
+    },
+    onError: () => {
+      if (!inView()) reportFailure({ subject: screen, label: t(`titles.${screen}`) });
+    },
     onSettled: () => {
       running.current = false;
     },
@@ -16,12 +43,5 @@ export const useAction = (perform, onSuccess) => {
     running.current = true;
     mutate(input);
   };
-  return {
-    run,
-    retry: () => run(variables),
-    busy: isPending,
-    input: variables,
-    error,
-    result: data,
-  };
+  return { run, busy: isPending, input: variables, error, result: data };
 };

@@ -5,14 +5,15 @@ import { keepSocket } from '../api/socket';
 import { useOnline } from '../stores/connection';
 import { expireSession, setStatus, useSession } from '../stores/session';
 import { probe } from './useConnectionWatch';
-import { useMe } from './useMe';
+import { SHOWING_ME, useMe } from './useMe';
 
 // What each event outdates. After `ready`, anything may have been missed.
 const OUTDATES = {
-  ready: ['me', 'messages'],
+  ready: ['me', 'messages', 'blocks'],
   'message.new': ['messages'],
   'message.released': ['messages'],
-  'member.vins': ['me'],
+  'member.vins': SHOWING_ME,
+  'member.changed': [...SHOWING_ME, 'messages', 'blocks'],
 };
 
 /** Keeps the signed-in member's status, inbox and badge current. */

@@ -1,5 +1,5 @@
 import { fetchMe, signOut } from '../api/calls';
-import { queryClient } from '../api/queryClient';
+import { queryClient, refresh } from '../api/queryClient';
 import { discardAllDrafts } from '../stores/drafts';
 import { currentToken, endSession, setStatus, useSession } from '../stores/session';
 import { useServerData } from './useServerData';
@@ -21,12 +21,13 @@ export const useMe = () => {
   });
 };
 
-/** Shows a record that the server has just saved, wherever the member appears. */
+/** The queries in which the member's own record can appear. */
+export const SHOWING_ME = ['me', 'vehicle', 'directory', 'profile'];
+
+/** Shows a record that the server has just saved. It is fetched again too, in case it came late. */
 export const showSavedMe = (me) => {
   queryClient.setQueriesData({ queryKey: ['me'] }, (shown) => (shown?.id === me.id ? me : shown));
-  for (const name of ['vehicle', 'directory', 'profile']) {
-    queryClient.invalidateQueries({ queryKey: [name] });
-  }
+  refresh(...SHOWING_ME);
 };
 
 /** Leaves nothing of the member on the device. */

@@ -20,23 +20,43 @@ import { clientFor } from './client.js';
 export const PASSWORD = 'a long test password';
 const passwordHash = hashPassword(PASSWORD);
 
+const SLOW_MS = 800;
+const failure = () => new Error('Failed on purpose');
+
+const FAULTS = {
+  error: (_, next) => next(failure()),
+  'slow error': (_, next) => setTimeout(next, SLOW_MS, failure()),
+  silence() {},
+  // In these two the work is done at once, but its answer comes late, or never arrives whole.
+  'slow answer'(response, next) {
+    const end = response.end.bind(response);
+    response.end = (answer) => setTimeout(end, SLOW_MS, answer);
+    next();
+  },
+  'lost answer'(response, next) {
+    response.end = () => response.write('{', () => response.destroy());
+    next();
+  },
+};
+
 const faultSwitch = () => {
   let faults = [];
+  const finished = [];
   const before = (request, response, next) => {
-    const fault = faults.find(({ calls }) => calls.test(`${request.method} ${request.url}`));
+    const call = `${request.method} ${request.url}`;
+    response.on('finish', () => finished.push(call));
+    const fault = faults.find(({ calls }) => calls.test(call));
     if (!fault) return next();
     if (--fault.times === 0) faults = faults.filter((other) => other !== fault);
-    if (fault.how === 'error') return next(new Error('Failed on purpose'));
-    if (fault.how === 'silence') return undefined;
-    // The work is done, but its answer never arrives whole.
-    response.end = () => response.write('{', () => response.destroy());
-    return next();
+    return FAULTS[fault.how](response, next);
   };
   return {
     before,
-    /** Makes the calls that match fail, by `how`: "error", "silence" or "lost answer". */
+    /** Makes the calls that match go wrong, in the way of FAULTS that `how` names. */
     fail: (calls, { how = 'error', times = Infinity } = {}) => faults.push({ calls, how, times }),
     recover: () => (faults = []),
+    /** How many of the calls that match have been answered. */
+    answered: (calls) => finished.filter((call) => calls.test(call)).length,
   };
 };
 
@@ -47,7 +67,7 @@ export const startStandIn = async ({ file = ':memory:', environment = {} } = {})
   const logged = [];
   const log = createLog({ write: (line) => logged.push(line) });
   const club = await openClub({ db, file, settings: readSettings(environment), log });
-  const { before, fail, recover } = faultSwitch();
+  const { before, ...switches } = faultSwitch();
   const server = createHttpServer(club, { before }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const address = `http://127.0.0.1:${server.address().port}`;
@@ -80,8 +100,7 @@ export const startStandIn = async ({ file = ':memory:', environment = {} } = {})
     db,
     address,
     logged,
-    fail,
-    recover,
+    ...switches,
     addMembers,
     visitor: clientFor(address),
 

@@ -17,10 +17,10 @@ export const ForgotPassword = ({ navigation }) => {
     initial: { login_id: useSession(({ loginId }) => loginId), code: '', password: '' },
     checks: { login_id: checkLoginId, code: checkName, password: checkPassword },
     perform: resetPassword,
-    onSuccess: (_, { login_id }) => {
+    onSuccess: (_, { login_id }, inView) => {
       rememberLoginId(login_id.trim());
       showToast(t('reset.done'));
-      navigation.goBack();
+      if (inView) navigation.goBack();
     },
   });
   return (

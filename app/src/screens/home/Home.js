@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AwaitingVerification } from '../../components/AwaitingVerification';
 import { Button, IconButton } from '../../components/Button';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { FailedChanges } from '../../components/FailedChanges';
 import { Notice, RefreshFailure } from '../../components/Notice';
 import { Type } from '../../components/Type';
 import { VinSearchForm } from '../../components/VinSearchForm';
@@ -29,6 +30,7 @@ export const Home = ({ navigation }) => {
   return (
     <View role="main" style={[styles.screen, { paddingTop: top }]}>
       <ConnectionStrip />
+      <FailedChanges />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets

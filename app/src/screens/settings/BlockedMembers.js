@@ -3,17 +3,18 @@ import { unblock } from '../../api/calls';
 import { refresh } from '../../api/queryClient';
 import { Button } from '../../components/Button';
 import { Grow, Row, RowCard } from '../../components/Card';
-import { Failure } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Empty, Loaded } from '../../components/States';
 import { Type } from '../../components/Type';
 import { Ban } from '../../constants/icons';
-import { useAction } from '../../hooks/useAction';
 import { useBlocks } from '../../hooks/useMessages';
+import { saveInOrder, useChanges } from '../../stores/changes';
 
 export const BlockedMembers = () => {
   const { t } = useTranslation();
-  const unblocking = useAction(unblock, () => refresh('blocks', 'messages'));
+  const waiting = useChanges((changes) => changes.waiting);
+  const labelFor = (name) => `${t('block.unblock')}: ${name}`;
+  const save = (id) => unblock(id).then(() => refresh('blocks', 'messages'));
   const row = ({ id, name }) => (
     <Row key={id}>
       <Grow>
@@ -22,15 +23,14 @@ export const BlockedMembers = () => {
       <Button
         kind="link"
         label={t('block.unblock')}
-        aria-label={`${t('block.unblock')}: ${name}`}
-        busy={unblocking.busy && unblocking.input === id}
-        onPress={() => unblocking.run(id)}
+        aria-label={labelFor(name)}
+        busy={waiting.some(({ subject }) => subject === id)}
+        onPress={() => saveInOrder({ subject: id, label: labelFor(name), save: () => save(id) })}
       />
     </Row>
   );
   return (
     <Screen>
-      <Failure error={unblocking.error} onRetry={unblocking.retry} />
       <Loaded query={useBlocks()}>
         {({ items }) =>
           items.length > 0 ? (

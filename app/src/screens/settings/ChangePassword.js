@@ -15,9 +15,9 @@ export const ChangePassword = ({ navigation }) => {
     initial: { current_password: '', password: '' },
     checks: { current_password: required, password: checkPassword },
     perform: changePassword,
-    onSuccess: () => {
+    onSuccess: (_, _passwords, inView) => {
       showToast(t('password.done'));
-      navigation.goBack();
+      if (inView) navigation.goBack();
     },
   });
   return (

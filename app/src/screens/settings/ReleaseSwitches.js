@@ -1,19 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { RELEASABLE_FIELDS, releasedView } from '@owners/rules';
-import { saveReleased } from '../../api/calls';
+import { RELEASABLE_FIELDS, releasedView, switched } from '@owners/rules';
+import { setReleased } from '../../api/calls';
 import { RowCard } from '../../components/Card';
-import { SwitchRow, toggled } from '../../components/Choice';
-import { Failure } from '../../components/Notice';
+import { SwitchRow } from '../../components/Choice';
 import { contactText, ProfileCard } from '../../components/ProfileCard';
 import { Heading, Hint } from '../../components/Type';
-import { useAction } from '../../hooks/useAction';
 import { showSavedMe } from '../../hooks/useMe';
+import { saveInOrder, useChanges } from '../../stores/changes';
 
 /** A switch takes effect at once, and goes back if the server did not take it. */
 export const ReleaseSwitches = ({ me }) => {
   const { t } = useTranslation();
-  const saving = useAction(saveReleased, showSavedMe);
-  const released = saving.busy ? saving.input : me.released;
+  const waiting = useChanges((changes) => changes.waiting);
+  const taps = Object.fromEntries(waiting.map(({ subject, on }) => [subject, on]));
+  const released = switched(RELEASABLE_FIELDS, me.released, taps);
+  const setSwitch = (field, on) =>
+    saveInOrder({
+      subject: field,
+      on,
+      label: t(on ? 'release.switchOn' : 'release.switchOff', { name: t(`release.${field}`) }),
+      save: () => setReleased(field, on).then(showSavedMe),
+    });
   return (
     <>
       <Heading>{t('release.title')}</Heading>
@@ -25,11 +32,10 @@ export const ReleaseSwitches = ({ me }) => {
             label={t(`release.${field}`)}
             detail={contactText(t, me, field) || t('release.empty')}
             value={released.includes(field)}
-            onChange={() => saving.run(toggled(released, field))}
+            onChange={(on) => setSwitch(field, on)}
           />
         ))}
       </RowCard>
-      <Failure error={saving.error} onRetry={saving.retry} />
       <Heading>{t('release.preview')}</Heading>
       <ProfileCard isPreview profile={releasedView(me)} />
     </>

@@ -10,19 +10,14 @@ import {
   inDialog,
   inspect,
   lookUp,
+  openOffice,
+  row,
   signInToOffice,
   test,
   text,
 } from './support.js';
 
 const menu = (page, name) => page.getByRole('navigation').getByRole('link', { name }).click();
-const row = (page, name) => page.getByRole('row', { name });
-
-const openOffice = async (open, club, path, expected) => {
-  const page = await open(club, `/office/${path}`, { ...DESK, expected });
-  await signInToOffice(page, 'registrar', PASSWORD);
-  return page;
-};
 
 test('from the set-up link, through an import and an edit, to the app', async ({ open }) => {
   const server = await startServer(temporaryFolder());

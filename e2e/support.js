@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import axe from 'axe-core';
 import { DEMO_PASSWORD } from '../server/demo/accounts.js';
 import { startServer, temporaryFolder } from '../server/test/support/command.js';
-import { startStandIn } from '../server/test/support/standIn.js';
+import { PASSWORD, startStandIn } from '../server/test/support/standIn.js';
 
 export { expect };
 
@@ -107,6 +107,7 @@ export const button = (page, name, exact = typeof name === 'string') =>
   page.getByRole('button', { name, exact });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+export const row = (page, name) => page.getByRole('row', { name });
 
 /** A tile on Home. Its name ends with its state, such as "locked" or "2 unread". */
 export const tile = (page, title, state = '') => button(page, new RegExp(`^${title} .*${state}$`));
@@ -123,6 +124,12 @@ export const signIn = async (page, id, password = DEMO_PASSWORD) => {
 export const signInToOffice = async (page, id, password) => {
   await fill(page, { 'Administrator ID': id, Password: password });
   await button(page, 'Sign in').click();
+};
+
+export const openOffice = async (open, club, path, expected) => {
+  const page = await open(club, `/office/${path}`, { ...DESK, expected });
+  await signInToOffice(page, 'registrar', PASSWORD);
+  return page;
 };
 
 export const lookUp = async (page, typed) => {

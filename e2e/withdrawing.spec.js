@@ -1,5 +1,5 @@
 // A withdrawn detail stays withdrawn: with slow and lost answers, and on a second device.
-import { button, expect, field, inspect, NETWORK_DOWN, test, text } from './support.js';
+import { button, expect, field, inspect, NETWORK_DOWN, openOffice, test, text } from './support.js';
 
 const ALL = { released: ['email', 'phone', 'city'] };
 const toggle = (page, name) => page.getByRole('switch', { name: `Show my ${name}` });
@@ -75,4 +75,49 @@ test('a form that fails after the member has left is reported too', async ({ ope
   await button(page, 'Back').click();
   await button(page, 'Leave').click();
   await expect(text(page, 'did not confirm this: Contact details')).toBeVisible();
+});
+
+test('a form left open stores only what was edited in it', async ({ open, club }) => {
+  await club.alex.patch('/me', { preferences: ['open_to_visits'] });
+  const [deaf, listening] = [
+    await open(club, '/contact-details', { member: club.alex, deaf: true }),
+    await open(club, '/contact-details', { member: club.alex }),
+  ];
+  await field(deaf, 'City').fill('Dallas');
+  await field(listening, 'Club').fill('Half typed');
+  await club.alex.patch('/me', { phone: null, preferences: [] });
+  await expect(field(listening, 'Phone')).toHaveValue('');
+  await expect(field(listening, 'Club')).toHaveValue('Half typed');
+
+  await deaf.getByRole('checkbox', { name: 'Events' }).click();
+  await button(deaf, 'Save').click();
+  await expect(text(deaf, 'Saved')).toBeVisible();
+  expect(await club.alex.read('/me')).toMatchObject({
+    phone: null,
+    city: 'Dallas',
+    preferences: ['events'],
+  });
+  await expect(field(deaf, 'Phone')).toHaveValue('');
+});
+
+test('the office’s forms keep what another administrator changed meanwhile', async ({
+  open,
+  club,
+}) => {
+  const page = await openOffice(open, club, `members/${club.sam.id}`);
+  await button(page, 'Edit name').click();
+  await field(page, 'Last name').fill('Hardinge');
+  await club.office.patch(`/admin/members/${club.sam.id}`, { first_name: 'Samuel' });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Samuel Hardinge' })).toBeVisible();
+
+  await page.getByRole('link', { name: 'Club' }).click();
+  await field(page, 'Name').fill('Stainless Register');
+  await club.office.put('/admin/club', { contact: 'new@example.org' });
+  await button(page, 'Save').click();
+  await expect(field(page, 'Contact')).toHaveValue('new@example.org');
+  await club.office.put('/admin/club', { name: 'Renamed again' });
+  await field(page, 'Rules').fill('Be kind.');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Name')).toHaveValue('Renamed again');
 });

@@ -6,14 +6,15 @@ import { FieldLabel } from './Field';
 import { Hint, Type } from './Type';
 
 /** A checkbox or, by `role`, a radio button. */
-export const Choice = ({ role = 'checkbox', label, checked, onPress }) => (
+export const Choice = ({ role = 'checkbox', label, checked, disabled, onPress }) => (
   <Pressable
     role={role}
     aria-checked={checked}
+    disabled={disabled}
     onPress={onPress}
     // On the web, only a button answers to the space bar by itself.
     onKeyDown={(event) => {
-      if (event.key !== ' ') return;
+      if (event.key !== ' ' || disabled) return;
       event.preventDefault();
       onPress();
     }}
@@ -85,10 +86,6 @@ export const SwitchRow = ({ label, detail, value, onChange }) => (
     />
   </Row>
 );
-
-/** `list` with `item` put in or taken out. */
-export const toggled = (list, item) =>
-  list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 
 const styles = StyleSheet.create({
   choice: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },

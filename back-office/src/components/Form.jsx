@@ -1,24 +1,32 @@
-import { createContext, useContext, useId } from 'react';
+import { createContext, useContext, useEffect, useId, useRef, useState } from 'react';
 import { PROBLEMS } from '@owners/rules';
 import { useChange } from '../api/data.js';
 import { Failure } from './Page.jsx';
 
-const Problems = createContext({});
+const FormState = createContext({ problems: {}, edited: [] });
 
 /**
  * Gives `perform` the fields' values by name, and shows the server's objections beside them.
+ * With `editsOnly` it gets only the edited ones, so that it cannot undo someone else's change.
  * With `done`, that line is shown after each success.
  */
-export const Form = ({ perform, onSuccess, onCancel, submitLabel, done, children }) => {
+export const Form = ({ perform, editsOnly, onSuccess, onCancel, submitLabel, done, children }) => {
+  const [edited, setEdited] = useState([]);
   const change = useChange(perform, onSuccess);
   const fields = change.error?.fields;
+  const noteEdit = ({ target: { name } }) => setEdited((names) => [...new Set([...names, name])]);
   const submit = (event) => {
     event.preventDefault();
-    change.mutate(Object.fromEntries(new FormData(event.target)));
+    const form = event.target;
+    const sent = [...new FormData(form)].filter(([name]) => !editsOnly || edited.includes(name));
+    const values = Object.fromEntries(sent);
+    // What was typed while it was being saved is still an edit.
+    const unsaved = (name) => form.elements[name]?.value !== values[name];
+    change.mutate(values, { onSuccess: () => setEdited((names) => names.filter(unsaved)) });
   };
   return (
-    <form onSubmit={submit}>
-      <Problems value={fields ?? {}}>{children}</Problems>
+    <form onSubmit={submit} onChange={noteEdit}>
+      <FormState value={{ problems: fields ?? {}, edited }}>{children}</FormState>
       <Failure
         error={fields ? { message: 'Nothing was saved. Check the marked fields.' } : change.error}
       />
@@ -37,14 +45,23 @@ export const Form = ({ perform, onSuccess, onCancel, submitLabel, done, children
   );
 };
 
-/** `as` is "input", "select" or "textarea". */
+/** `as` is "input", "select" or "textarea". Until it is edited, it follows its `defaultValue`. */
 export const Field = ({ label, name, hint, as: Control = 'input', ...control }) => {
   const id = useId();
-  const problem = useContext(Problems)[name];
+  const element = useRef();
+  const { problems, edited } = useContext(FormState);
+  const problem = problems[name];
+  const { defaultValue } = control;
+  const shownDefault = useRef(defaultValue);
+  useEffect(() => {
+    if (shownDefault.current === defaultValue || edited.includes(name)) return;
+    element.current.value = shownDefault.current = defaultValue ?? '';
+  }, [defaultValue, edited, name]);
   return (
     <div className="field">
       <label htmlFor={id}>{label}</label>
       <Control
+        ref={element}
         id={id}
         name={name}
         autoComplete="off"

@@ -102,6 +102,7 @@ export const Reinstate = ({ member, ...dialog }) => (
 
 export const EditName = ({ member, ...dialog }) => (
   <FormDialog
+    editsOnly
     title="Edit name"
     submitLabel="Save"
     perform={(names) => client.patch(pathOf(member), names)}

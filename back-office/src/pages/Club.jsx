@@ -9,6 +9,7 @@ export const Club = () => (
       {({ name, contact, rules }) => (
         <section className="card narrow">
           <Form
+            editsOnly
             submitLabel="Save"
             done="Saved."
             perform={(club) => client.put('/admin/club', club)}

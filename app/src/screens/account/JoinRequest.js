@@ -72,6 +72,7 @@ const VinFields = ({ form }) => {
               vins.map((old, other) => (other === at ? text : old)),
             )
           }
+          readOnly={form.busy}
           problem={problem && problemAt(at)}
         />
       ))}

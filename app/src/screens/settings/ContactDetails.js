@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { checkEmail, checkName, checkPhone, optional, PREFERENCES } from '@owners/rules';
 import { saveContactDetails } from '../../api/calls';
 import { Card } from '../../components/Card';
-import { Choice, toggled } from '../../components/Choice';
+import { Choice } from '../../components/Choice';
 import { AskBeforeLeaving } from '../../components/Dialog';
 import { EmailField, Field, FieldLabel } from '../../components/Field';
 import { Screen } from '../../components/Screen';
@@ -23,22 +23,28 @@ const CHECKS = {
 
 const valuesOf = (me) => ({
   ...Object.fromEntries(Object.keys(CHECKS).map((name) => [name, me[name] ?? ''])),
-  preferences: me.preferences,
+  ...Object.fromEntries(PREFERENCES.map((one) => [one, me.preferences.includes(one)])),
 });
+
+/** Only what was edited: the rest may have been changed on another device. */
+const saveEdits = (_, edits) => {
+  const among = (names) =>
+    Object.fromEntries(Object.entries(edits).filter(([name]) => names.includes(name)));
+  return saveContactDetails({ ...among(Object.keys(CHECKS)), preferences: among(PREFERENCES) });
+};
 
 const DetailsForm = ({ me }) => {
   const { t } = useTranslation();
   const form = useForm({
     initial: valuesOf(me),
     checks: CHECKS,
-    perform: saveContactDetails,
+    perform: saveEdits,
     onSuccess: (saved) => {
       showSavedMe(saved);
-      for (const [name, value] of Object.entries(valuesOf(saved))) form.set(name, value);
+      form.reset();
       showToast(t('common.saved'));
     },
   });
-  const { preferences } = form.values;
   return (
     <>
       <Card>
@@ -57,8 +63,9 @@ const DetailsForm = ({ me }) => {
             <Choice
               key={one}
               label={t(`preferences.${one}`)}
-              checked={preferences.includes(one)}
-              onPress={() => form.set('preferences', toggled(preferences, one))}
+              checked={form.values[one]}
+              disabled={form.busy}
+              onPress={() => form.set(one, !form.values[one])}
             />
           ))}
         </View>

@@ -121,3 +121,14 @@ test('the office’s forms keep what another administrator changed meanwhile', a
   await button(page, 'Save').click();
   await expect(field(page, 'Name')).toHaveValue('Renamed again');
 });
+
+test('a screen that comes back into view shows what is released now', async ({ open, club }) => {
+  const page = await open(club, `/owners/${club.alex.id}`, { member: club.sam });
+  await expect(text(page, '555-0142')).toBeVisible();
+  await button(page, 'Message VIN 525').click();
+  await expect(field(page, 'Message')).toBeVisible();
+  await club.alex.patch('/me/released', { withdraw: ['phone'] });
+  await button(page, 'Back').click();
+  await expect(text(page, club.alex.email)).toBeVisible();
+  await expect(page.getByText('555-0142')).toHaveCount(0);
+});

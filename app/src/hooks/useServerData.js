@@ -1,8 +1,27 @@
+import { NavigationContext } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { viewerOf } from '../api/queryClient';
+import { useContext, useEffect, useEffectEvent } from 'react';
+import { queryClient, viewerOf } from '../api/queryClient';
 import { useSession } from '../stores/session';
 
-export const useViewerKey = (key) => [...key, useSession(viewerOf)];
+/** The full key of a query, which is fetched again whenever its screen comes back into view. */
+export const useViewerKey = (key) => {
+  const queryKey = [...key, useSession(viewerOf)];
+  // Missing outside a screen.
+  const navigation = useContext(NavigationContext);
+  const refetch = useEffectEvent(() =>
+    queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false }),
+  );
+  useEffect(() => {
+    let covered = navigation?.isFocused() === false;
+    const stops = [
+      navigation?.addListener('blur', () => (covered = true)),
+      navigation?.addListener('focus', () => covered && refetch()),
+    ];
+    return () => stops.forEach((stop) => stop?.());
+  }, [navigation]);
+  return queryKey;
+};
 
 /** One answer from the server, held in memory for as long as the same person is signed in. */
 export const useServerData = (key, fetch, options) =>

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
 import test from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { scrubIsDue } from '../models/scrubbing.js';
@@ -9,7 +9,8 @@ import { clubFor, PASSWORD } from './support/index.js';
 
 const namesOnDisk = async ({ club: { db, file } }, names) => {
   while (await scrubIsDue(db)) await sleep(20);
-  const bytes = Buffer.concat([readFileSync(file), readFileSync(`${file}-wal`)]);
+  // In another process: closing the file here would drop the server's locks on it.
+  const bytes = execFileSync('cat', [file, `${file}-wal`], { maxBuffer: Infinity });
   return names.filter((name) => bytes.includes(name));
 };
 
@@ -40,15 +41,20 @@ test('so do the copies that SQLite left behind when it rearranged its pages', as
   );
   const members = await club.addMembers(
     names.map((name) => ({
-      id: name,
       last_name: name,
       login_id: name,
       email: `${name}@example.org`,
     })),
   );
-  const leavers = members.filter((_, at) => at % 3 === 0).map(({ id }) => id);
+  const leavers = members.filter((_, at) => at % 3 === 0);
   await club.club.write(async (trx) => {
-    for (const id of leavers) await eraseMember(trx, id);
+    for (const { id } of leavers) await eraseMember(trx, id);
   });
-  assert.deepEqual(await namesOnDisk(club, leavers), []);
+  assert.deepEqual(
+    await namesOnDisk(
+      club,
+      leavers.map(({ last_name }) => last_name),
+    ),
+    [],
+  );
 });

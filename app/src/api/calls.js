@@ -1,7 +1,7 @@
 import { client } from './client';
 
 const get = (path, params, signal) => client.get(path, { params, signal });
-const once = (key) => ({ headers: { 'Idempotency-Key': key } });
+const idempotent = (key) => ({ headers: { 'Idempotency-Key': key } });
 // Ids come from links too, and must not be able to name another path.
 const part = encodeURIComponent;
 
@@ -11,7 +11,7 @@ export const fetchVehicle = (number) => get(`/vehicles/${number}`);
 export const fetchLocations = (place) => get('/locations', place);
 
 export const requestToJoin = (request, key) =>
-  client.post('/members/join-requests', request, once(key));
+  client.post('/members/join-requests', request, idempotent(key));
 export const signIn = (credentials) => client.post('/auth/login', credentials);
 export const resetPassword = (reset) => client.post('/auth/reset', reset);
 export const signOut = (token) =>
@@ -30,7 +30,7 @@ export const fetchProfile = (id) => get(`/members/${part(id)}`);
 
 export const fetchMessages = (query, signal) => get('/messages', query, signal);
 export const fetchMessage = (id) => get(`/messages/${part(id)}`);
-export const sendMessage = (message, key) => client.post('/messages', message, once(key));
+export const sendMessage = (message, key) => client.post('/messages', message, idempotent(key));
 export const markRead = (id) => client.post(`/messages/${part(id)}/read`);
 export const reportMessage = (id, report) => client.post(`/messages/${part(id)}/report`, report);
 
@@ -38,4 +38,4 @@ export const fetchBlocks = () => get('/me/blocks');
 export const block = (id) => client.put(`/me/blocks/${part(id)}`);
 export const unblock = (id) => client.delete(`/me/blocks/${part(id)}`);
 
-export const sendUpdate = (update, key) => client.post('/updates', update, once(key));
+export const sendUpdate = (update, key) => client.post('/updates', update, idempotent(key));

@@ -3,12 +3,12 @@ import { serverAddress } from '../config/server';
 import { setOnline } from '../stores/connection';
 import { currentToken, expireSession, setStatus } from '../stores/session';
 
-export const PATIENCE_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 
 /** A failed call. Screens translate its `code`; `fields` has a code for each bad field. */
 const failure = (code, details) => Object.assign(new Error(code), { code, ...details });
 
-export const client = axios.create({ baseURL: serverAddress, timeout: PATIENCE_MS });
+export const client = axios.create({ baseURL: serverAddress, timeout: TIMEOUT_MS });
 
 client.interceptors.request.use((config) => {
   const token = currentToken();

@@ -1,6 +1,6 @@
 import { SESSION_ENDED, SOCKET_REPLACED } from '@owners/rules';
 import { serverAddress } from '../config/server';
-import { PATIENCE_MS } from './client';
+import { TIMEOUT_MS } from './client';
 
 const QUIET_MS = 25_000;
 const FIRST_WAIT_MS = 1000;
@@ -38,12 +38,12 @@ export const keepSocket = ({ token, onEvent, onDrop, onSessionEnded }) => {
 
   const ping = () => {
     socket.send('{"type":"ping"}');
-    after(PATIENCE_MS, dropped);
+    after(TIMEOUT_MS, dropped);
   };
 
   const connect = () => {
     socket = new WebSocket(`${serverAddress.replace(/^http/, 'ws')}/ws`);
-    after(PATIENCE_MS, dropped);
+    after(TIMEOUT_MS, dropped);
     socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token }));
     socket.onclose = dropped;
     socket.onmessage = ({ data }) => {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { Hint } from './Type';
+import { Hint } from './AppText';
 
 /**
  * A line that a screen reader speaks when it changes, drawn by `as`. Text is a live region only on

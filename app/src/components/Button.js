@@ -1,6 +1,6 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { corners, palette, space, TOUCH_TARGET } from '../constants/theme';
-import { Type } from './Type';
+import { AppText } from './AppText';
 
 const KINDS = {
   main: { ground: palette.red, pressed: palette.redPressed, color: palette.white },
@@ -47,9 +47,9 @@ export const Button = ({
       ) : (
         Icon && <Icon color={color} size={18} />
       )}
-      <Type weight={filled ? 'bold' : 'medium'} color={color} centred style={styles.label}>
+      <AppText weight={filled ? 'bold' : 'medium'} color={color} centred style={styles.label}>
         {label}
-      </Type>
+      </AppText>
     </Pressable>
   );
 };

@@ -2,7 +2,7 @@ import { Children } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ChevronRight } from '../constants/icons';
 import { corners, palette, softShadow, space } from '../constants/theme';
-import { Type } from './Type';
+import { AppText } from './AppText';
 
 export const Card = ({ style, ...more }) => (
   <View style={[styles.card, styles.padded, style]} {...more} />
@@ -40,7 +40,7 @@ export const Grow = ({ style, ...more }) => <View style={[styles.grow, style]} {
 
 export const LinkRow = ({ label, onPress }) => (
   <Row onPress={onPress}>
-    <Type style={styles.grow}>{label}</Type>
+    <AppText style={styles.grow}>{label}</AppText>
   </Row>
 );
 
@@ -48,15 +48,15 @@ export const LinkRow = ({ label, onPress }) => (
 export const RecordRow = ({ label, value, color, onPress }) => (
   <Row onPress={onPress} {...(onPress && { role: 'link' })}>
     <Grow style={styles.record}>
-      <Type color={palette.quiet}>{label}</Type>
-      <Type
+      <AppText color={palette.quiet}>{label}</AppText>
+      <AppText
         weight="medium"
         color={onPress ? palette.link : color}
         selectable={!onPress}
         style={styles.value}
       >
         {value}
-      </Type>
+      </AppText>
     </Grow>
   </Row>
 );

@@ -3,7 +3,7 @@ import { Check } from '../constants/icons';
 import { corners, palette, softShadow, space, TOUCH_TARGET } from '../constants/theme';
 import { Grow, Row } from './Card';
 import { FieldLabel } from './Field';
-import { Hint, Type } from './Type';
+import { Hint, AppText } from './AppText';
 
 /** A checkbox or, by `role`, a radio button. */
 export const Choice = ({ role = 'checkbox', label, checked, disabled, onPress }) => (
@@ -23,7 +23,7 @@ export const Choice = ({ role = 'checkbox', label, checked, disabled, onPress })
     <View style={[styles.mark, role === 'radio' && styles.round, checked && styles.checked]}>
       {checked && <Check color={palette.white} size={16} strokeWidth={3} />}
     </View>
-    <Type style={styles.label}>{label}</Type>
+    <AppText style={styles.label}>{label}</AppText>
   </Pressable>
 );
 
@@ -57,9 +57,13 @@ export const Tabs = ({ options, value, onChange }) => (
           option === value && styles.checked,
         ]}
       >
-        <Type weight="medium" centred color={option === value ? palette.white : palette.charcoal}>
+        <AppText
+          weight="medium"
+          centred
+          color={option === value ? palette.white : palette.charcoal}
+        >
           {text}
-        </Type>
+        </AppText>
       </Pressable>
     ))}
   </View>
@@ -70,7 +74,7 @@ export const SwitchRow = ({ label, detail, value, onChange }) => (
     <Grow>
       {/* Widens the target for a thumb. Screen readers and keyboards use the switch itself. */}
       <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
-        <Type weight="medium">{label}</Type>
+        <AppText weight="medium">{label}</AppText>
         <Hint>{detail}</Hint>
       </Pressable>
     </Grow>

@@ -6,7 +6,7 @@ import { palette, space } from '../constants/theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Failure } from './Notice';
-import { Heading, Type } from './Type';
+import { Heading, AppText } from './AppText';
 
 /** Asks before something that is hard to undo. Alert.alert does nothing on the web. */
 export const Dialog = ({ title, text, confirmLabel, onConfirm, onCancel, action, children }) => {
@@ -17,7 +17,7 @@ export const Dialog = ({ title, text, confirmLabel, onConfirm, onCancel, action,
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
           <Card style={styles.card}>
             <Heading>{title}</Heading>
-            <Type>{text}</Type>
+            <AppText>{text}</AppText>
             {children}
             <Failure error={action?.error} onRetry={onConfirm} />
             <Button label={confirmLabel} busy={action?.busy} onPress={onConfirm} />

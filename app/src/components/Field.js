@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { countCharacters, readNumber } from '@owners/rules';
-import { corners, faces, palette, space, typeScale } from '../constants/theme';
+import { corners, fonts, palette, space, typeScale } from '../constants/theme';
 import { Announced } from './Announced';
 import { Button } from './Button';
-import { Hint, Type } from './Type';
+import { Hint, AppText } from './AppText';
 
 export const FieldLabel = (props) => (
-  <Type size="small" weight="medium" color={palette.charcoal} {...props} />
+  <AppText size="small" weight="medium" color={palette.charcoal} {...props} />
 );
 
 export const Problem = ({ code }) => {
@@ -137,7 +137,7 @@ export const fieldBox = {
 
 export const fieldText = {
   color: palette.text,
-  fontFamily: faces.regular,
+  fontFamily: fonts.regular,
   fontSize: typeScale.body,
 };
 

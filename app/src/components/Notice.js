@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { retryFailed } from '../api/queryClient';
 import { CircleCheck, Clock, Info, Warning } from '../constants/icons';
 import { corners, space, tones } from '../constants/theme';
-import { formatMoment } from '../locales/formats';
+import { formatDateTime } from '../locales/formats';
 import { Announced } from './Announced';
 import { Button } from './Button';
 import { Grow } from './Card';
-import { Type } from './Type';
+import { AppText } from './AppText';
 
 const ICONS = { plain: Clock, info: Info, good: CircleCheck, waiting: Clock, bad: Warning };
 
@@ -15,15 +15,15 @@ const ICONS = { plain: Clock, info: Info, good: CircleCheck, waiting: Clock, bad
 export const Notice = ({ tone = 'info', title, text, children }) => {
   const { color, backgroundColor } = tones[tone];
   const Icon = ICONS[tone];
-  const Line = tone === 'bad' ? Announced : Type;
+  const Line = tone === 'bad' ? Announced : AppText;
   return (
     <View role={tone === 'bad' ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
       <Icon color={color} size={20} />
       <Grow style={styles.words}>
         {title && (
-          <Type weight="bold" color={color}>
+          <AppText weight="bold" color={color}>
             {title}
-          </Type>
+          </AppText>
         )}
         <Line size="small" color={color} selectable>
           {text}
@@ -57,7 +57,9 @@ export const RefreshFailure = ({ query: { error } }) =>
 export const LastUpdated = ({ query: { staleSince } }) => {
   const { t } = useTranslation();
   if (!staleSince) return null;
-  return <Notice tone="plain" text={t('common.lastUpdated', { time: formatMoment(staleSince) })} />;
+  return (
+    <Notice tone="plain" text={t('common.lastUpdated', { time: formatDateTime(staleSince) })} />
+  );
 };
 
 const styles = StyleSheet.create({

@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { corners, palette, space } from '../constants/theme';
 import { Grow, Row } from './Card';
 import { Pill, Wrap } from './Pill';
-import { Hint, Type } from './Type';
+import { Hint, AppText } from './AppText';
 
 const Initials = ({ member: { first_name, last_name } }) => (
   <View aria-hidden style={styles.circle}>
-    <Type weight="bold" color={palette.white} maxFontSizeMultiplier={1.3}>
+    <AppText weight="bold" color={palette.white} maxFontSizeMultiplier={1.3}>
       {[first_name, last_name].map((name) => [...name][0].toUpperCase()).join('')}
-    </Type>
+    </AppText>
   </View>
 );
 
@@ -19,13 +19,13 @@ export const PersonRow = ({ member, detail, vins = [], onPress }) => {
     <Row onPress={onPress}>
       <Initials member={member} />
       <Grow>
-        <Type weight="medium">
+        <AppText weight="medium">
           {first_name} {last_name.slice(0, start)}
-          <Type testID="matched" weight="bold" color={palette.red}>
+          <AppText testID="matched" weight="bold" color={palette.red}>
             {last_name.slice(start, end)}
-          </Type>
+          </AppText>
           {last_name.slice(end)}
-        </Type>
+        </AppText>
         {Boolean(detail) && <Hint>{detail}</Hint>}
         {vins.length > 0 && (
           <Wrap style={styles.vins}>

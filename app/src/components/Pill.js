@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { space, tones } from '../constants/theme';
-import { Type } from './Type';
+import { AppText } from './AppText';
 
 export const Pill = ({ label, tone = 'plain' }) => (
   <View style={[styles.pill, { backgroundColor: tones[tone].backgroundColor }]}>
-    <Type size="caption" weight="bold" color={tones[tone].color}>
+    <AppText size="caption" weight="bold" color={tones[tone].color}>
       {label}
-    </Type>
+    </AppText>
   </View>
 );
 

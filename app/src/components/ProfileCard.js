@@ -4,7 +4,7 @@ import { RELEASABLE_FIELDS } from '@owners/rules';
 import { RecordRow, Row, RowCard } from './Card';
 import { PersonRow } from './Person';
 import { showToast } from './Toasts';
-import { Hint } from './Type';
+import { Hint } from './AppText';
 
 const LINKS = {
   // Encoded, so that an address cannot carry a subject or a second recipient.

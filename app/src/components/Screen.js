@@ -7,7 +7,7 @@ import { column, palette, space } from '../constants/theme';
 import { IconButton } from './Button';
 import { ConnectionStrip } from './ConnectionStrip';
 import { FailedChanges } from './FailedChanges';
-import { Type } from './Type';
+import { AppText } from './AppText';
 
 /** What a scroll view or list needs to be a screen's column, clear of keyboard and home bar. */
 export const useColumnProps = () => {
@@ -45,7 +45,7 @@ export const Screen = ({ title, actions, keepsDraft, scrolls = true, children })
       <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         <View style={styles.bar}>
           <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
-          <Type
+          <AppText
             role="heading"
             size="title"
             weight="bold"
@@ -53,7 +53,7 @@ export const Screen = ({ title, actions, keepsDraft, scrolls = true, children })
             style={styles.title}
           >
             {title ?? t(`titles.${name}`)}
-          </Type>
+          </AppText>
           {actions}
         </View>
       </View>

@@ -5,7 +5,7 @@ import { SearchX } from '../constants/icons';
 import { palette, space } from '../constants/theme';
 import { Announced } from './Announced';
 import { Failure, LastUpdated, RefreshFailure } from './Notice';
-import { Heading, Type } from './Type';
+import { Heading, AppText } from './AppText';
 
 export const Loading = () => {
   const { t } = useTranslation();
@@ -26,9 +26,9 @@ export const Empty = ({ icon: Icon, color = palette.disabled, title, text, child
     <Announced as={Heading} centred>
       {title}
     </Announced>
-    <Type centred color={palette.quiet}>
+    <AppText centred color={palette.quiet}>
       {text}
-    </Type>
+    </AppText>
     {children && <View style={styles.actions}>{children}</View>}
   </View>
 );

@@ -45,7 +45,7 @@ export const typeScale = {
 };
 
 const family = (name) => Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
-export const faces = {
+export const fonts = {
   regular: family('Roboto-Regular'),
   medium: family('Roboto-Medium'),
   bold: family('Roboto-Bold'),

@@ -8,7 +8,7 @@ import { probe } from './useConnectionWatch';
 import { SHOWING_ME, useMe } from './useMe';
 
 // What each event outdates. After `ready`, anything may have been missed.
-const OUTDATES = {
+const STALE_AFTER = {
   ready: ['me', 'messages', 'blocks'],
   'message.new': ['messages'],
   'message.released': ['messages'],
@@ -30,7 +30,7 @@ export const useLiveUpdates = () => {
       onSessionEnded: () => expireSession(token),
       onEvent: ({ type, status }) => {
         if (type === 'member.status') setStatus(token, status);
-        refresh(...(OUTDATES[type] ?? []));
+        refresh(...(STALE_AFTER[type] ?? []));
       },
     });
     const wakeIf = (back) => back && wake();

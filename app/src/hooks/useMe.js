@@ -37,7 +37,7 @@ export const forgetMember = (id) => {
 };
 
 /** Works with no connection too: without its token, the server's session is of use to nobody. */
-export const leave = () => {
+export const signOutNow = () => {
   const { access_token, member_id } = useSession.getState().session;
   forgetMember(member_id);
   signOut(access_token).catch(() => {});

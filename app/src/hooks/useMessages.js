@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { fetchBlocks, fetchMessage, fetchMessages, markRead } from '../api/calls';
 import { refresh } from '../api/queryClient';
-import { useStanding } from '../stores/session';
+import { useStatus } from '../stores/session';
 import { useServerData, useServerList } from './useServerData';
 
 const LIFT_CHECK_MS = 30_000;
@@ -12,7 +12,7 @@ export const useMessageBox = (box) =>
     fetchMessages,
     { box },
     {
-      enabled: useStanding() === 'verified',
+      enabled: useStatus() === 'verified',
       // No event says that the daily limit has lifted.
       refetchInterval: ({ state }) => state.data?.pages[0].sends_left === 0 && LIFT_CHECK_MS,
     },

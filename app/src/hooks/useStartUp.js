@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { loadFonts } from '../config/fonts';
 import { applyLanguage } from '../locales';
 import { useLanguage } from '../stores/language';
-import { loadStores } from '../stores/stored';
+import { loadStores } from '../stores/loadStores';
 
 /** True once the stored session, drafts, language and fonts are at hand. Needs no connection. */
 export const useStartUp = () => {

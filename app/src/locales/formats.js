@@ -10,8 +10,8 @@ export const formatCalendarDate = (date) => {
   return dayjs(new Date(year, month - 1, day ?? 1)).format(day ? 'LL' : 'MMMM YYYY');
 };
 
-export const formatMoment = (time) => dayjs(time).format('lll');
+export const formatDateTime = (time) => dayjs(time).format('lll');
 
 /** The time for today, otherwise the date. */
-export const formatBriefly = (time) =>
+export const formatTimeOrDate = (time) =>
   dayjs(time).format(dayjs().isSame(time, 'day') ? 'LT' : 'll');

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
-import { CrashFence } from '../components/CrashFence';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { palette } from '../constants/theme';
 import { Guard } from './Guard';
 import { SCREENS } from './screenMap';
@@ -19,11 +19,11 @@ const linking = {
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 
 const layout = ({ route, navigation, children }) => (
-  <CrashFence navigation={navigation}>
+  <ErrorBoundary navigation={navigation}>
     <Guard access={SCREENS[route.name].access} navigation={navigation}>
       {children}
     </Guard>
-  </CrashFence>
+  </ErrorBoundary>
 );
 
 export const Screens = () => {

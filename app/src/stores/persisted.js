@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 /**
- * A store that survives a restart. List it in `stored.js`, which loads it. To change its shape,
+ * A store that survives a restart. List it in `loadStores.js`, which loads it. To change its shape,
  * raise `version` and add a `migrate`.
  */
 export const persisted = (name, initial, { storage = AsyncStorage, version = 1, ...more } = {}) => {

@@ -34,4 +34,4 @@ export const setStatus = (token, status) => {
 };
 
 /** "visitor", "pending" or "verified". */
-export const useStanding = () => useSession(({ session }) => session?.status ?? 'visitor');
+export const useStatus = () => useSession(({ session }) => session?.status ?? 'visitor');

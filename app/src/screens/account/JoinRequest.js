@@ -20,7 +20,7 @@ import {
 } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { Submit } from '../../components/Submit';
-import { Heading, Hint, Type } from '../../components/Type';
+import { Heading, Hint, AppText } from '../../components/AppText';
 import { Plus } from '../../constants/icons';
 import { useForm } from '../../hooks/useForm';
 import { rememberLoginId } from '../../stores/session';
@@ -98,11 +98,11 @@ const Joined = ({ loginId, navigation }) => {
         </Announced>
         <View>
           <Hint centred>{t('settings.memberId')}</Hint>
-          <Type testID="member-id" size="large" weight="bold" centred selectable>
+          <AppText testID="member-id" size="large" weight="bold" centred selectable>
             {loginId}
-          </Type>
+          </AppText>
         </View>
-        <Type centred>{t('join.keepId')}</Type>
+        <AppText centred>{t('join.keepId')}</AppText>
       </Card>
       <AwaitingVerification />
       <Button label={t('join.addDetails')} onPress={() => navigation.replace('ContactDetails')} />
@@ -128,7 +128,7 @@ export const JoinRequest = ({ navigation }) => {
   );
   return (
     <Screen>
-      <Type>{t('join.intro')}</Type>
+      <AppText>{t('join.intro')}</AppText>
       <Card>
         {nameField('first_name', 'given-name')}
         {nameField('last_name', 'family-name')}
@@ -137,7 +137,7 @@ export const JoinRequest = ({ navigation }) => {
         <PasswordField isNew label={t('fields.password')} {...form.field('password')} />
       </Card>
       <Card>
-        <Type>{t('join.whatIsListed')}</Type>
+        <AppText>{t('join.whatIsListed')}</AppText>
         <Button
           kind="link"
           label={t('titles.Rules')}

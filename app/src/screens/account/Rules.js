@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
-import { Heading, Hint, Type } from '../../components/Type';
+import { Heading, Hint, AppText } from '../../components/AppText';
 import { useClub } from '../../hooks/usePublicData';
 
 export const Rules = () => {
@@ -14,7 +14,7 @@ export const Rules = () => {
           <Card>
             <Heading>{t('rules.rules')}</Heading>
             {club.rules.split(/\s*\n\s*/).map((rule, at) => (
-              <Type key={at}>{rule}</Type>
+              <AppText key={at}>{rule}</AppText>
             ))}
             <Hint selectable>{t('common.clubContact', club)}</Hint>
           </Card>
@@ -23,7 +23,7 @@ export const Rules = () => {
       <Card>
         <Heading>{t('rules.privacy')}</Heading>
         {['public', 'members', 'administrator', 'deletion'].map((topic) => (
-          <Type key={topic}>{t(`rules.${topic}`)}</Type>
+          <AppText key={topic}>{t(`rules.${topic}`)}</AppText>
         ))}
       </Card>
     </Screen>

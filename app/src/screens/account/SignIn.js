@@ -11,7 +11,7 @@ import { Field, PasswordField, verbatim } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Submit } from '../../components/Submit';
-import { Heading, Hint } from '../../components/Type';
+import { Heading, Hint } from '../../components/AppText';
 import { corners, space } from '../../constants/theme';
 import { required, useForm } from '../../hooks/useForm';
 import { dismissExpiry, startSession, useSession } from '../../stores/session';

@@ -8,7 +8,7 @@ import { PersonRow } from '../../components/Person';
 import { RowList } from '../../components/RowList';
 import { Pinned, Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
-import { Type } from '../../components/Type';
+import { AppText } from '../../components/AppText';
 import { Search, SearchX, Send, Users } from '../../constants/icons';
 import { useDirectorySearch } from '../../hooks/useDirectorySearch';
 
@@ -28,7 +28,7 @@ const NobodyFound = ({ vin, suggestions, onSuggestion, onMessage }) => {
   return (
     <Empty icon={SearchX} title={t('directory.nobody')} text={t('directory.checkSpelling')}>
       {suggestions.length > 0 && (
-        <Announced as={Type} weight="bold" centred>
+        <Announced as={AppText} weight="bold" centred>
           {t('directory.didYouMean')}
         </Announced>
       )}

@@ -6,14 +6,14 @@ import { Button, IconButton } from '../../components/Button';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { FailedChanges } from '../../components/FailedChanges';
 import { Notice, RefreshFailure } from '../../components/Notice';
-import { Type } from '../../components/Type';
+import { AppText } from '../../components/AppText';
 import { VinSearchForm } from '../../components/VinSearchForm';
 import { Clock, FilePen, Gear, LogIn, Mail, MapPin, User, Users } from '../../constants/icons';
 import { column, corners, palette, space, TOUCH_TARGET } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
 import { useMessageBox } from '../../hooks/useMessages';
 import { useClub } from '../../hooks/usePublicData';
-import { useStanding } from '../../stores/session';
+import { useStatus } from '../../stores/session';
 import { Tile } from './Tile';
 
 const CHIP_ICONS = { visitor: LogIn, pending: Clock, verified: User };
@@ -21,11 +21,11 @@ const CHIP_ICONS = { visitor: LogIn, pending: Clock, verified: User };
 export const Home = ({ navigation }) => {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const standing = useStanding();
+  const status = useStatus();
   const club = useClub();
   const me = useMe();
   const inbox = useMessageBox('inbox');
-  const locked = standing !== 'verified';
+  const locked = status !== 'verified';
 
   return (
     <View role="main" style={[styles.screen, { paddingTop: top }]}>
@@ -41,9 +41,9 @@ export const Home = ({ navigation }) => {
             <View style={styles.bar}>
               <Button
                 kind="outline"
-                icon={CHIP_ICONS[standing]}
-                label={t(`home.chip.${standing}`)}
-                onPress={() => navigation.navigate(standing === 'visitor' ? 'SignIn' : 'Settings')}
+                icon={CHIP_ICONS[status]}
+                label={t(`home.chip.${status}`)}
+                onPress={() => navigation.navigate(status === 'visitor' ? 'SignIn' : 'Settings')}
                 style={styles.chip}
               />
               <IconButton
@@ -52,18 +52,18 @@ export const Home = ({ navigation }) => {
                 onPress={() => navigation.navigate('Settings')}
               />
             </View>
-            <Type role="heading" size="hero" weight="bold" color={palette.white}>
+            <AppText role="heading" size="hero" weight="bold" color={palette.white}>
               {club.data?.name ?? t('titles.Home')}
-            </Type>
-            <Type size="small" color={palette.white}>
+            </AppText>
+            <AppText size="small" color={palette.white}>
               {t('home.tagline')}
-            </Type>
+            </AppText>
           </View>
         </View>
         <View style={[styles.body, { paddingBottom: space.large + bottom }]}>
           <VinSearchForm />
           <RefreshFailure query={[club, me, inbox].find(({ error }) => error) ?? club} />
-          {standing === 'pending' && <AwaitingVerification />}
+          {status === 'pending' && <AwaitingVerification />}
           <View style={styles.tiles}>
             <Tile screen="Locations" icon={MapPin} red />
             <Tile screen="DirectorySearch" icon={Users} locked={locked} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Type } from '../../components/Type';
+import { AppText } from '../../components/AppText';
 import { Lock } from '../../constants/icons';
 import { corners, palette, softShadow, space } from '../../constants/theme';
 
@@ -25,12 +25,12 @@ export const Tile = ({ screen, icon: Icon, red, locked, badge = 0 }) => {
       ]}
     >
       <View>
-        <Type size="lead" weight="bold" color={palette.white}>
+        <AppText size="lead" weight="bold" color={palette.white}>
           {t(`titles.${screen}`)}
-        </Type>
-        <Type size="small" color={palette.white}>
+        </AppText>
+        <AppText size="small" color={palette.white}>
           {t(`home.tiles.${screen}`)}
-        </Type>
+        </AppText>
       </View>
       <View style={styles.top}>
         <Icon color={palette.white} size={28} />
@@ -41,9 +41,9 @@ export const Tile = ({ screen, icon: Icon, red, locked, badge = 0 }) => {
         )}
         {badge > 0 && (
           <View role="img" aria-label={t('home.unread', { count: badge })} style={styles.badge}>
-            <Type size="small" weight="bold" color={palette.red} centred>
+            <AppText size="small" weight="bold" color={palette.red} centred>
               {badge}
-            </Type>
+            </AppText>
           </View>
         )}
       </View>

@@ -8,13 +8,13 @@ import { CountedField, fieldBox, FieldLabel, fieldText, NumberField } from '../.
 import { Failure, Notice, RefreshFailure } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
-import { Hint } from '../../components/Type';
+import { Hint } from '../../components/AppText';
 import { CircleCheck, Clock, Send } from '../../constants/icons';
 import { palette, space } from '../../constants/theme';
 import { useCompose } from '../../hooks/useCompose';
-import { formatMoment } from '../../locales/formats';
+import { formatDateTime } from '../../locales/formats';
 
-const outlook = (t, target) => {
+const deliveryHint = (t, target) => {
   if (!target) return null;
   const [owner] = target.items;
   const fate = owner ? t('compose.willDeliver', { name: fullName(owner) }) : t('compose.willHold');
@@ -77,7 +77,7 @@ export const Compose = ({ route, navigation }) => {
           value={draft.to}
           onChangeText={compose.setTo}
           readOnly={sending.busy}
-          hint={outlook(t, compose.target)}
+          hint={deliveryHint(t, compose.target)}
           problem={compose.ownVin ? 'own_vin' : optional(checkNumber)(draft.to)}
         />
         {ownVins.length > 1 && (
@@ -96,7 +96,7 @@ export const Compose = ({ route, navigation }) => {
         <Notice
           tone="waiting"
           title={t('errors.daily_limit')}
-          text={t('compose.limitLifts', { time: formatMoment(allowance.data.limit_lifts_at) })}
+          text={t('compose.limitLifts', { time: formatDateTime(allowance.data.limit_lifts_at) })}
         />
       ) : (
         sending.input?.key === draft.key && <Failure error={sending.error} onRetry={compose.send} />

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Grow, Row } from '../../components/Card';
 import { Pill, Wrap } from '../../components/Pill';
-import { Hint, Type } from '../../components/Type';
+import { Hint, AppText } from '../../components/AppText';
 import { palette, space } from '../../constants/theme';
-import { formatBriefly } from '../../locales/formats';
+import { formatTimeOrDate } from '../../locales/formats';
 
 export const partyName = (t, { other_party, state }) =>
   other_party?.name ?? t(state === 'held' ? 'messages.noOwnerYet' : 'messages.formerMember');
@@ -32,10 +32,10 @@ export const MessageRow = ({ message, onPress }) => {
     <Row onPress={onPress}>
       <Grow style={styles.lines}>
         <Wrap style={styles.top}>
-          <Type weight={unread ? 'bold' : 'medium'} style={styles.name}>
+          <AppText weight={unread ? 'bold' : 'medium'} style={styles.name}>
             {partyName(t, message)}
-          </Type>
-          <Hint>{formatBriefly(message.created_at)}</Hint>
+          </AppText>
+          <Hint>{formatTimeOrDate(message.created_at)}</Hint>
         </Wrap>
         <Hint numberOfLines={2} color={unread ? palette.text : palette.quiet}>
           {message.body}

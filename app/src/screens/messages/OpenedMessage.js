@@ -5,13 +5,13 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
-import { Heading, Hint, Type } from '../../components/Type';
+import { Heading, Hint, AppText } from '../../components/AppText';
 import { Reply, User } from '../../constants/icons';
 import { useOpenedMessage } from '../../hooks/useMessages';
-import { formatMoment } from '../../locales/formats';
+import { formatDateTime } from '../../locales/formats';
 import { useSession } from '../../stores/session';
 import { MessageMarks, partyName } from './MessageRow';
-import { BlockSender, ReportMessage } from './Safeguards';
+import { BlockSender, ReportMessage } from './ReportAndBlock';
 
 const Opened = ({ message, navigate }) => {
   const { t } = useTranslation();
@@ -23,10 +23,10 @@ const Opened = ({ message, navigate }) => {
       <Card>
         <View>
           <Heading>{partyName(t, message)}</Heading>
-          <Hint>{formatMoment(message.created_at)}</Hint>
+          <Hint>{formatDateTime(message.created_at)}</Hint>
         </View>
         <MessageMarks message={message} />
-        <Type selectable>{message.body}</Type>
+        <AppText selectable>{message.body}</AppText>
       </Card>
       {message.state === 'held' && (
         <Notice tone="waiting" text={t('compose.heldText', { number: target_vin })} />

@@ -7,7 +7,7 @@ import { Wrap } from '../../components/Pill';
 import { RowList } from '../../components/RowList';
 import { Pinned, Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
-import { Hint, Type } from '../../components/Type';
+import { Hint, AppText } from '../../components/AppText';
 import { ChevronRight, MapPin } from '../../constants/icons';
 import { corners, palette, space } from '../../constants/theme';
 import { useLocations } from '../../hooks/usePublicData';
@@ -43,9 +43,9 @@ const Breadcrumb = ({ path, navigation }) => {
           />,
           <ChevronRight key={`after ${depth}`} color={palette.charcoal} size={16} />,
         ])}
-      <Type weight="bold" style={styles.here}>
+      <AppText weight="bold" style={styles.here}>
         {names.at(-1)}
-      </Type>
+      </AppText>
     </Wrap>
   );
 };
@@ -56,10 +56,10 @@ const PlaceRow = ({ name, count, most, onPress }) => {
     <Row onPress={onPress} aria-label={`${name}, ${t('locations.cars', { count })}`}>
       <Grow style={styles.place}>
         <View style={styles.line}>
-          <Type weight="medium" style={styles.name}>
+          <AppText weight="medium" style={styles.name}>
             {name}
-          </Type>
-          <Type weight="bold">{t('common.count', { count })}</Type>
+          </AppText>
+          <AppText weight="bold">{t('common.count', { count })}</AppText>
         </View>
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${(100 * count) / most}%` }]} />

@@ -4,23 +4,23 @@ import { AwaitingVerification } from '../../components/AwaitingVerification';
 import { Button } from '../../components/Button';
 import { Card, RowCard } from '../../components/Card';
 import { PersonRow } from '../../components/Person';
-import { Type } from '../../components/Type';
+import { AppText } from '../../components/AppText';
 import { FilePen, Send } from '../../constants/icons';
 import { useMe } from '../../hooks/useMe';
-import { useStanding } from '../../stores/session';
+import { useStatus } from '../../stores/session';
 
 /** What follows a car's record. A non-member learns nothing of whether it has a listed owner. */
 export const OwnerSection = ({ number, owner }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const standing = useStanding();
+  const status = useStatus();
   const isOwn = useMe().data?.vins.includes(number);
 
-  if (standing === 'pending') return <AwaitingVerification />;
-  if (standing === 'visitor') {
+  if (status === 'pending') return <AwaitingVerification />;
+  if (status === 'visitor') {
     return (
       <Card>
-        <Type>{t('vehicle.membersCanMessage')}</Type>
+        <AppText>{t('vehicle.membersCanMessage')}</AppText>
         <Button label={t('signIn.join')} onPress={() => navigate('JoinRequest')} />
         <Button kind="outline" label={t('signIn.submit')} onPress={() => navigate('SignIn')} />
       </Card>

@@ -7,7 +7,7 @@ import { Card, RecordRow, RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Empty, Loaded } from '../../components/States';
-import { Type } from '../../components/Type';
+import { AppText } from '../../components/AppText';
 import { Search, SearchX } from '../../constants/icons';
 import { palette } from '../../constants/theme';
 import { useVehicle } from '../../hooks/usePublicData';
@@ -31,10 +31,10 @@ const Record = ({ vehicle, typedVin }) => {
   return (
     <>
       <Card style={styles.plate}>
-        <Type size="caption" weight="medium" color={palette.white} style={styles.stamped}>
+        <AppText size="caption" weight="medium" color={palette.white} style={styles.stamped}>
           {t('vehicle.number')}
-        </Type>
-        <Type
+        </AppText>
+        <AppText
           role="heading"
           aria-level={2}
           weight="bold"
@@ -42,11 +42,11 @@ const Record = ({ vehicle, typedVin }) => {
           style={styles.number}
         >
           {vin_number}
-        </Type>
+        </AppText>
         {full_vin && (
-          <Type size="small" color={palette.white} selectable style={styles.stamped}>
+          <AppText size="small" color={palette.white} selectable style={styles.stamped}>
             {full_vin}
-          </Type>
+          </AppText>
         )}
       </Card>
       {Boolean(typedVin && full_vin) && typedVin !== full_vin && (

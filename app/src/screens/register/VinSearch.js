@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { HIGHEST_NUMBER } from '@owners/rules';
 import { Screen } from '../../components/Screen';
-import { Hint } from '../../components/Type';
+import { Hint } from '../../components/AppText';
 import { VinSearchForm } from '../../components/VinSearchForm';
 
 export const VinSearch = () => {

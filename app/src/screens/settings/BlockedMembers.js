@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Grow, Row, RowCard } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Empty, Loaded } from '../../components/States';
-import { Type } from '../../components/Type';
+import { AppText } from '../../components/AppText';
 import { Ban } from '../../constants/icons';
 import { useBlocks } from '../../hooks/useMessages';
 import { saveInOrder, useChanges } from '../../stores/changes';
@@ -18,7 +18,7 @@ export const BlockedMembers = () => {
   const row = ({ id, name }) => (
     <Row key={id}>
       <Grow>
-        <Type weight="medium">{name}</Type>
+        <AppText weight="medium">{name}</AppText>
       </Grow>
       <Button
         kind="link"

@@ -6,7 +6,7 @@ import { PasswordField } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { Submit } from '../../components/Submit';
 import { showToast } from '../../components/Toasts';
-import { Hint } from '../../components/Type';
+import { Hint } from '../../components/AppText';
 import { required, useForm } from '../../hooks/useForm';
 
 export const ChangePassword = ({ navigation }) => {

@@ -5,7 +5,7 @@ import { PasswordField } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { Submit } from '../../components/Submit';
 import { showToast } from '../../components/Toasts';
-import { Type } from '../../components/Type';
+import { AppText } from '../../components/AppText';
 import { required, useForm } from '../../hooks/useForm';
 import { forgetMember } from '../../hooks/useMe';
 import { useSession } from '../../stores/session';
@@ -27,8 +27,8 @@ export const DeleteAccount = ({ navigation }) => {
   return (
     <Screen>
       <Card>
-        <Type>{t('rules.deletion')}</Type>
-        <Type weight="bold">{t('deletion.final')}</Type>
+        <AppText>{t('rules.deletion')}</AppText>
+        <AppText weight="bold">{t('deletion.final')}</AppText>
         <PasswordField
           label={t('fields.password')}
           {...form.field('password')}

@@ -4,7 +4,7 @@ import { setReleased } from '../../api/calls';
 import { RowCard } from '../../components/Card';
 import { SwitchRow } from '../../components/Choice';
 import { contactText, ProfileCard } from '../../components/ProfileCard';
-import { Heading, Hint } from '../../components/Type';
+import { Heading, Hint } from '../../components/AppText';
 import { showSavedMe } from '../../hooks/useMe';
 import { saveInOrder, useChanges } from '../../stores/changes';
 

@@ -10,11 +10,11 @@ import { PersonRow } from '../../components/Person';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { LogIn, LogOut } from '../../constants/icons';
-import { leave, useMe } from '../../hooks/useMe';
+import { signOutNow, useMe } from '../../hooks/useMe';
 import { LANGUAGES } from '../../locales';
 import { useDrafts } from '../../stores/drafts';
 import { chooseLanguage, useLanguage } from '../../stores/language';
-import { useStanding } from '../../stores/session';
+import { useStatus } from '../../stores/session';
 import { ReleaseSwitches } from './ReleaseSwitches';
 import { YourCars } from './YourCars';
 
@@ -55,7 +55,7 @@ const SignOut = () => {
   const [asking, setAsking] = useState(false);
   const signOut = () => {
     navigation.popToTop();
-    leave();
+    signOutNow();
   };
   return (
     <>
@@ -80,12 +80,12 @@ const SignOut = () => {
 
 export const Settings = ({ navigation: { navigate } }) => {
   const { t } = useTranslation();
-  const standing = useStanding();
+  const status = useStatus();
   const { chosen } = useLanguage();
   const languages = Object.entries(LANGUAGES).map(([code, { name }]) => [code, name]);
   return (
     <Screen>
-      {standing === 'visitor' ? (
+      {status === 'visitor' ? (
         <Button icon={LogIn} label={t('signIn.submit')} onPress={() => navigate('SignIn')} />
       ) : (
         <Membership />
@@ -99,11 +99,11 @@ export const Settings = ({ navigation: { navigate } }) => {
         />
       </Card>
       <RowCard>
-        {LINKS[standing].map((screen) => (
+        {LINKS[status].map((screen) => (
           <LinkRow key={screen} label={t(`titles.${screen}`)} onPress={() => navigate(screen)} />
         ))}
       </RowCard>
-      {standing !== 'visitor' && <SignOut />}
+      {status !== 'visitor' && <SignOut />}
     </Screen>
   );
 };

@@ -6,7 +6,7 @@ import { giveUpCar } from '../../api/calls';
 import { Button } from '../../components/Button';
 import { LinkRow, Row, RowCard } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
-import { Heading, Hint, Type } from '../../components/Type';
+import { Heading, Hint, AppText } from '../../components/AppText';
 import { space } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { showSavedMe } from '../../hooks/useMe';
@@ -39,7 +39,7 @@ export const YourCars = ({ me }) => {
       <RowCard>
         {me.vins.map((number) => (
           <Row key={number} style={styles.car}>
-            <Type weight="medium">{t('common.number', { number })}</Type>
+            <AppText weight="medium">{t('common.number', { number })}</AppText>
             <Button
               kind="link"
               label={t('cars.sold')}

@@ -15,7 +15,7 @@ import { CountedField, NumberField } from '../../components/Field';
 import { Failure } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
-import { Type } from '../../components/Type';
+import { AppText } from '../../components/AppText';
 import { CircleCheck, Send } from '../../constants/icons';
 import { palette } from '../../constants/theme';
 import { useUpdateDraft } from '../../hooks/useUpdateDraft';
@@ -93,7 +93,7 @@ export const AddCar = () => {
   const update = useUpdateDraft('add car', { type: 'add_car' });
   return (
     <Submission update={update} numberLabel={t('search.label')} textLabel={t('cars.proof')}>
-      <Type>{t('cars.addText')}</Type>
+      <AppText>{t('cars.addText')}</AppText>
     </Submission>
   );
 };

@@ -1,8 +1,8 @@
 import { StyleSheet, Text } from 'react-native';
-import { faces, palette, typeScale } from '../constants/theme';
+import { fonts, palette, typeScale } from '../constants/theme';
 
 /** All text in the app. */
-export const Type = ({
+export const AppText = ({
   size = 'body',
   weight = 'regular',
   color = palette.text,
@@ -11,16 +11,16 @@ export const Type = ({
   ...more
 }) => (
   <Text
-    style={[sizes[size], { fontFamily: faces[weight], color }, centred && styles.centred, style]}
+    style={[sizes[size], { fontFamily: fonts[weight], color }, centred && styles.centred, style]}
     {...more}
   />
 );
 
 export const Heading = (props) => (
-  <Type role="heading" aria-level={2} size="lead" weight="bold" {...props} />
+  <AppText role="heading" aria-level={2} size="lead" weight="bold" {...props} />
 );
 
-export const Hint = (props) => <Type size="small" color={palette.quiet} {...props} />;
+export const Hint = (props) => <AppText size="small" color={palette.quiet} {...props} />;
 
 const sizes = Object.fromEntries(
   Object.entries(typeScale).map(([name, fontSize]) => [

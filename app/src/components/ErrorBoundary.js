@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Screen } from './Screen';
 import { Empty } from './States';
 
-const WayBack = ({ onRetry, onHome }) => {
+const ErrorScreen = ({ onRetry, onHome }) => {
   const { t } = useTranslation();
   return (
     <Screen>
@@ -18,7 +18,7 @@ const WayBack = ({ onRetry, onHome }) => {
 };
 
 /** Keeps a crash inside its screen. Only a class can catch one. */
-export class CrashFence extends Component {
+export class ErrorBoundary extends Component {
   state = { crashed: false };
 
   static getDerivedStateFromError() {
@@ -28,7 +28,7 @@ export class CrashFence extends Component {
   render() {
     if (!this.state.crashed) return this.props.children;
     return (
-      <WayBack
+      <ErrorScreen
         onRetry={() => this.setState({ crashed: false })}
         onHome={() => this.props.navigation.reset({ routes: [{ name: 'Home' }] })}
       />

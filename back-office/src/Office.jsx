@@ -32,7 +32,7 @@ const Pages = () => (
   </Routes>
 );
 
-const Desk = () => {
+const SignedInPages = () => {
   const { token, expired } = useSession();
   if (!token && !expired) return <SignIn />;
   return (
@@ -52,6 +52,6 @@ const Desk = () => {
 export const Office = () => (
   <Routes>
     <Route path="setup" element={<SetUp />} />
-    <Route path="*" element={<Desk />} />
+    <Route path="*" element={<SignedInPages />} />
   </Routes>
 );

@@ -1,5 +1,5 @@
 import { Bar, BarChart, LabelList, XAxis, YAxis } from 'recharts';
-import { figure } from '../words.js';
+import { formatCount } from '../format.js';
 
 const MOST = 12;
 
@@ -23,7 +23,7 @@ const CountryChart = ({ countries }) => {
         <XAxis type="number" domain={[0, 'dataMax']} hide />
         <YAxis type="category" dataKey="country" width={140} tickLine={false} axisLine={false} />
         <Bar dataKey="count" fill="var(--red)" radius={4} barSize={18} isAnimationActive={false}>
-          <LabelList dataKey="count" position="right" formatter={figure} fill="var(--text)" />
+          <LabelList dataKey="count" position="right" formatter={formatCount} fill="var(--text)" />
         </Bar>
       </BarChart>
     </div>

@@ -38,7 +38,7 @@ export const FormDialog = ({ title, wide, onClose, onSuccess, ...form }) => (
 );
 
 /** A button that opens `dialog`, a component that gets `onClose` and the other props given here. */
-export const Opens = ({ dialog: Opened, label, main, ...props }) => {
+export const DialogButton = ({ dialog: Opened, label, main, ...props }) => {
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -51,7 +51,7 @@ export const Opens = ({ dialog: Opened, label, main, ...props }) => {
 };
 
 /** For a dialog that needs fresh data: calls `children` with it, or says why it could not be had. */
-export const OnceLoaded = ({ query, title, onClose, children }) => {
+export const DialogLoader = ({ query, title, onClose, children }) => {
   if (query.data) return children(query.data);
   return (
     query.error && (

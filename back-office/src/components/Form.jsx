@@ -76,8 +76,8 @@ export const Field = ({ label, name, hint, as: Control = 'input', ...control }) 
   );
 };
 
-export const Tick = ({ children, ...input }) => (
-  <label className="tick">
+export const Checkbox = ({ children, ...input }) => (
+  <label className="checkbox">
     <input type="checkbox" {...input} />
     {children}
   </label>

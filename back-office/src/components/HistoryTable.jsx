@@ -1,5 +1,5 @@
 import { useList } from '../api/data.js';
-import { moment } from '../words.js';
+import { formatDateTime } from '../format.js';
 import { Changes, ListTable, MemberLink } from './Table.jsx';
 
 const ACTIONS = {
@@ -28,7 +28,7 @@ const ACTIONS = {
 };
 
 const COLUMNS = {
-  When: (entry) => moment(entry.created_at),
+  When: (entry) => formatDateTime(entry.created_at),
   Who: (entry) => entry.actor,
   Action: (entry) => ACTIONS[entry.action],
   About: ({ member, vins }) => (

@@ -1,4 +1,4 @@
-import { counted, figure, placeOf, valueText } from '../words.js';
+import { pluralize, formatCount, formatPlace, formatValue } from '../format.js';
 import { Notice } from './Page.jsx';
 import { Changes, Table } from './Table.jsx';
 
@@ -6,16 +6,16 @@ const BAD = { Line: (row) => row.line, Cause: (row) => row.cause };
 const CHANGED = { Number: (row) => row.vin_number, 'Old and new': (row) => <Changes {...row} /> };
 const ADDED = {
   Number: (car) => car.vin_number,
-  'Full VIN': (car) => valueText(car.full_vin),
-  Built: (car) => <span className="date">{valueText(car.build_date)}</span>,
+  'Full VIN': (car) => formatValue(car.full_vin),
+  Built: (car) => <span className="date">{formatValue(car.build_date)}</span>,
   Details: (car) =>
-    valueText(
+    formatValue(
       [car.exterior, car.interior, car.transmission, ...car.options, car.original_market].filter(
         Boolean,
       ),
     ),
-  Place: (car) => valueText(placeOf(car)),
-  'Last seen': (car) => <span className="date">{valueText(car.last_seen)}</span>,
+  Place: (car) => formatValue(formatPlace(car)),
+  'Last seen': (car) => <span className="date">{formatValue(car.last_seen)}</span>,
 };
 
 const Section = ({ title, total, rows, columns }) =>
@@ -23,7 +23,7 @@ const Section = ({ title, total, rows, columns }) =>
     <>
       <h3>
         {title}
-        {total > rows.length && `: the first ${figure(rows.length)} of ${figure(total)}`}
+        {total > rows.length && `: the first ${formatCount(rows.length)} of ${formatCount(total)}`}
       </h3>
       <Table label={title} columns={columns} rows={rows} />
     </>
@@ -36,8 +36,8 @@ export const ImportPreview = ({ report, children }) => {
     <>
       <p role="status">
         <b>
-          {figure(counts.added)} to add, {figure(counts.changed)} to change,{' '}
-          {figure(counts.unchanged)} unchanged.
+          {formatCount(counts.added)} to add, {formatCount(counts.changed)} to change,{' '}
+          {formatCount(counts.unchanged)} unchanged.
         </b>{' '}
         Nothing is saved yet.
       </p>
@@ -45,7 +45,7 @@ export const ImportPreview = ({ report, children }) => {
       {ignored_sheets.length > 0 && <Notice>Ignored sheets: {ignored_sheets.join(', ')}</Notice>}
       {counts.bad > 0 && (
         <Notice tone="bad">
-          {counted(counts.bad, 'row')} cannot be read, so the file cannot be saved. Correct it in
+          {pluralize(counts.bad, 'row')} cannot be read, so the file cannot be saved. Correct it in
           your spreadsheet program, and choose it again.
         </Notice>
       )}

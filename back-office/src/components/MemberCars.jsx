@@ -1,4 +1,4 @@
-import { counted, placeOf } from '../words.js';
+import { pluralize, formatPlace } from '../format.js';
 import { Pill } from './Page.jsx';
 import { MemberLink, Table } from './Table.jsx';
 
@@ -11,7 +11,7 @@ const Record = ({ vehicle }) => {
         {[full_vin, build_date, exterior, interior, transmission].filter(Boolean).join(' · ') ||
           'No details'}
       </div>
-      <div className="quiet">{placeOf(vehicle)}</div>
+      <div className="quiet">{formatPlace(vehicle)}</div>
     </>
   );
 };
@@ -37,7 +37,7 @@ const COLUMNS = {
   Number: (car) => <b>{car.vin_number}</b>,
   Record: (car) => <Record {...car} />,
   'Holder and claims': (car) => <OtherPeople {...car} />,
-  Waiting: (car) => counted(car.held_messages, 'message'),
+  Waiting: (car) => pluralize(car.held_messages, 'message'),
 };
 
 /** What a decision needs to know about each car that a member holds or claims. */

@@ -2,9 +2,9 @@
 import { useState } from 'react';
 import { fullName, readNumber } from '@owners/rules';
 import { client } from '../api/client.js';
-import { counted, moment } from '../words.js';
+import { pluralize, formatDateTime } from '../format.js';
 import { Dialog, FormDialog } from './Dialog.jsx';
-import { Field, Form, Tick } from './Form.jsx';
+import { Field, Form, Checkbox } from './Form.jsx';
 
 const pathOf = (member, action = '') => `/admin/members/${member.id}${action && `/${action}`}`;
 const post = (member, action) => (values) => client.post(pathOf(member, action), values);
@@ -27,14 +27,14 @@ export const Verify = ({ member, ...dialog }) => {
     >
       <p>
         They will be listed, see other members and be able to write to them.
-        {waiting > 0 && ` ${counted(waiting, 'waiting message')} will be delivered to them.`}
+        {waiting > 0 && ` ${pluralize(waiting, 'waiting message')} will be delivered to them.`}
       </p>
       <Note label="How did you check ownership?" />
       {taken.length > 0 && (
-        <Tick name="transfer" required>
+        <Checkbox name="transfer" required>
           Transfer{' '}
           {taken.map((car) => `No. ${car.vin_number} from ${car.holder.name}`).join(' and ')}
-        </Tick>
+        </Checkbox>
       )}
     </FormDialog>
   );
@@ -84,7 +84,7 @@ export const Suspend = ({ member, ...dialog }) => (
       held.
     </p>
     <Note />
-    <Tick name="withdraw">Also withdraw the messages they sent that are still held</Tick>
+    <Checkbox name="withdraw">Also withdraw the messages they sent that are still held</Checkbox>
   </FormDialog>
 );
 
@@ -137,7 +137,7 @@ export const EditCars = ({ member, adding = [], ...dialog }) => {
         }}
         hint={`Read as: ${vins.map((line) => readNumber(line) ?? 'not valid').join(', ') || 'no cars'}`}
       />
-      {contested && <Tick name="transfer">Transfer from the member who holds it now</Tick>}
+      {contested && <Checkbox name="transfer">Transfer from the member who holds it now</Checkbox>}
     </FormDialog>
   );
 };
@@ -163,7 +163,7 @@ export const IssueCode = ({ member, onClose }) => {
       <p className="code">{issued.code}</p>
       <p>
         They enter it under “Forgot password”, with their member ID <b>{issued.login_id}</b>. It
-        works once, until {moment(issued.expires_at)}, and is not shown again.
+        works once, until {formatDateTime(issued.expires_at)}, and is not shown again.
       </p>
       <div className="actions">
         <button onClick={onClose}>Done</button>

@@ -1,5 +1,5 @@
 import { Link } from 'react-router';
-import { FIELD_LABELS, valueText } from '../words.js';
+import { FIELD_LABELS, formatValue } from '../format.js';
 import { Loaded } from './Page.jsx';
 
 /** `columns` maps each heading to a function from a row to its cell. */
@@ -59,7 +59,7 @@ export const Changes = ({ before, after }) => (
         <span className="quiet">{FIELD_LABELS[field]}:</span>{' '}
         {[before, after]
           .filter(Boolean)
-          .map((side) => valueText(side[field]))
+          .map((side) => formatValue(side[field]))
           .join(' → ')}
       </li>
     ))}

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { checkDigit, readFullVin, readNumber, splitOptions, TRANSMISSIONS } from '@owners/rules';
 import { client } from '../api/client.js';
 import { useData } from '../api/data.js';
-import { FIELD_LABELS } from '../words.js';
-import { FormDialog, OnceLoaded } from './Dialog.jsx';
+import { FIELD_LABELS } from '../format.js';
+import { FormDialog, DialogLoader } from './Dialog.jsx';
 import { Field } from './Form.jsx';
 
 const DATE_HINT = 'As 1981, 1981-03 or 1981-03-17';
@@ -90,8 +90,8 @@ export const AddVehicle = VehicleForm;
 export const EditVehicle = ({ number, ...dialog }) => {
   const query = useData('/admin/vehicles', { search: number }, { queryKey: ['editing', number] });
   return (
-    <OnceLoaded query={query} title={`No. ${number}`} onClose={dialog.onClose}>
+    <DialogLoader query={query} title={`No. ${number}`} onClose={dialog.onClose}>
       {({ items }) => <VehicleForm number={number} vehicle={items[0]} {...dialog} />}
-    </OnceLoaded>
+    </DialogLoader>
   );
 };

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { client } from '../api/client.js';
 import { useData } from '../api/data.js';
 import { endSession } from '../api/session.js';
-import { FormDialog, Opens } from '../components/Dialog.jsx';
+import { FormDialog, DialogButton } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
 import { Loaded, Notice, Page } from '../components/Page.jsx';
 import { Table } from '../components/Table.jsx';
-import { moment } from '../words.js';
+import { formatDateTime } from '../format.js';
 import { NewPasswordFields, postWithPassword } from './SignIn.jsx';
 
 const Add = (dialog) => (
@@ -55,18 +55,18 @@ export const Administrators = () => {
   const [changed, setChanged] = useState(false);
   const columns = ({ items, you }) => ({
     ID: ({ id, login_id }) => (id === you ? `${login_id} (you)` : login_id),
-    Added: ({ created_at }) => moment(created_at),
+    Added: ({ created_at }) => formatDateTime(created_at),
     Actions: (one) => (
       <>
         {one.id === you && (
-          <Opens
+          <DialogButton
             dialog={ChangePassword}
             label="Change password"
             onSuccess={() => setChanged(true)}
           />
         )}
         {items.length > 1 && (
-          <Opens
+          <DialogButton
             dialog={Remove}
             label="Remove"
             administrator={one}
@@ -77,7 +77,10 @@ export const Administrators = () => {
     ),
   });
   return (
-    <Page title="Administrators" actions={<Opens dialog={Add} label="Add an administrator" main />}>
+    <Page
+      title="Administrators"
+      actions={<DialogButton dialog={Add} label="Add an administrator" main />}
+    >
       {changed && <Notice tone="good">Your password is changed.</Notice>}
       <Loaded query={useData('/admin/administrators')}>
         {(data) => <Table label="Administrators" rows={data.items} columns={columns(data)} />}

@@ -6,7 +6,7 @@ import { client, download } from '../api/client.js';
 import { useChange, useData } from '../api/data.js';
 import { ImportPreview } from '../components/ImportPreview.jsx';
 import { Failure, Notice, Page } from '../components/Page.jsx';
-import { figure } from '../words.js';
+import { formatCount } from '../format.js';
 
 const STEPS = { reading: 'Reading the file…', checking: 'Checking the rows…', saving: 'Saving…' };
 const MOST_MB = LIMITS.importBytes / 1024 / 1024;
@@ -76,8 +76,8 @@ const Import = () => {
       />
       {report?.saved && (
         <Notice tone="good">
-          Saved: {figure(report.counts.added)} added, {figure(report.counts.changed)} changed.{' '}
-          <Link to="/vehicles">See the vehicles</Link>
+          Saved: {formatCount(report.counts.added)} added, {formatCount(report.counts.changed)}{' '}
+          changed. <Link to="/vehicles">See the vehicles</Link>
         </Notice>
       )}
       {report?.date_question && (

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { fullName } from '@owners/rules';
 import { useList } from '../api/data.js';
-import { Opens } from '../components/Dialog.jsx';
+import { DialogButton } from '../components/Dialog.jsx';
 import { MemberCars } from '../components/MemberCars.jsx';
 import { EditCars, Reject, Unverify, Verify } from '../components/MemberDialogs.jsx';
 import { Loaded, Notice, Page } from '../components/Page.jsx';
 import { MemberLink, ShowMore } from '../components/Table.jsx';
-import { moment } from '../words.js';
+import { formatDateTime } from '../format.js';
 
 const Request = ({ member, onVerified }) => (
   <section className="card" aria-label={`${fullName(member)}, ${member.login_id}`}>
@@ -17,13 +17,13 @@ const Request = ({ member, onVerified }) => (
         </h2>
         <p>
           {member.email ?? 'No e-mail address'}{' '}
-          <span className="quiet">· asked {moment(member.created_at)}</span>
+          <span className="quiet">· asked {formatDateTime(member.created_at)}</span>
         </p>
       </div>
       <div className="actions">
-        <Opens dialog={EditCars} label="Edit cars" member={member} />
-        <Opens dialog={Reject} label="Reject" member={member} />
-        <Opens dialog={Verify} label="Verify" main member={member} onSuccess={onVerified} />
+        <DialogButton dialog={EditCars} label="Edit cars" member={member} />
+        <DialogButton dialog={Reject} label="Reject" member={member} />
+        <DialogButton dialog={Verify} label="Verify" main member={member} onSuccess={onVerified} />
       </div>
     </header>
     <MemberCars member={member} />
@@ -38,7 +38,7 @@ export const JoinRequests = () => {
       {verified && (
         <Notice tone="good">
           {fullName(verified)} is verified.{' '}
-          <Opens
+          <DialogButton
             dialog={Unverify}
             label="Undo"
             member={verified}

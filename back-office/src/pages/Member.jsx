@@ -1,18 +1,18 @@
 import { useNavigate, useParams } from 'react-router';
 import { fullName } from '@owners/rules';
 import { queryClient, useData } from '../api/data.js';
-import { Opens } from '../components/Dialog.jsx';
+import { DialogButton } from '../components/Dialog.jsx';
 import { HistoryTable } from '../components/HistoryTable.jsx';
 import { MemberCars } from '../components/MemberCars.jsx';
 import * as dialogs from '../components/MemberDialogs.jsx';
 import { Loaded, Notice, Page, Pill } from '../components/Page.jsx';
-import { moment, valueText } from '../words.js';
+import { formatDateTime, formatValue } from '../format.js';
 
 const Details = ({ member }) => {
   const navigate = useNavigate();
   const { status } = member;
   const offer = (label, dialog, more) => (
-    <Opens label={label} dialog={dialog} member={member} {...more} />
+    <DialogButton label={label} dialog={dialog} member={member} {...more} />
   );
   const leaving = {
     onSuccess: () => {
@@ -24,10 +24,10 @@ const Details = ({ member }) => {
   const facts = {
     Status: <Pill>{status}</Pill>,
     'Member ID': member.login_id,
-    'E-mail': valueText(member.email),
-    Phone: valueText(member.phone),
-    City: valueText(member.city),
-    'Asked to join': moment(member.created_at),
+    'E-mail': formatValue(member.email),
+    Phone: formatValue(member.phone),
+    City: formatValue(member.city),
+    'Asked to join': formatDateTime(member.created_at),
   };
   return (
     <>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { fullName } from '@owners/rules';
 import { useList } from '../api/data.js';
-import { Tick } from '../components/Form.jsx';
+import { Checkbox } from '../components/Form.jsx';
 import { Filter, Page, Pill, SearchBox } from '../components/Page.jsx';
 import { ListTable, MemberLink } from '../components/Table.jsx';
-import { valueText } from '../words.js';
+import { formatValue } from '../format.js';
 
 const STATUSES = [
   ['', 'All'],
@@ -18,7 +18,7 @@ const COLUMNS = {
   Status: (member) => <Pill>{member.status}</Pill>,
   Cars: ({ vins }) => (vins.length > 0 ? vins.join(', ') : <Pill tone="bad">No car</Pill>),
   'Member ID': (member) => member.login_id,
-  'E-mail': (member) => valueText(member.email),
+  'E-mail': (member) => formatValue(member.email),
 };
 
 export const Members = () => {
@@ -35,9 +35,9 @@ export const Members = () => {
       <div className="tools">
         <SearchBox label="Name, e-mail, ID or car" value={search} onChange={setSearch} />
         <Filter label="Status" options={STATUSES} value={status} onChange={setStatus} />
-        <Tick checked={withoutCar} onChange={() => setWithoutCar(!withoutCar)}>
+        <Checkbox checked={withoutCar} onChange={() => setWithoutCar(!withoutCar)}>
           Only those with no car
-        </Tick>
+        </Checkbox>
       </div>
       <ListTable label="Members" list={list} columns={COLUMNS} empty="No member matches." />
     </Page>

@@ -2,7 +2,7 @@ import { lazy, Suspense } from 'react';
 import { Link } from 'react-router';
 import { useData } from '../api/data.js';
 import { Loaded, Notice, Page } from '../components/Page.jsx';
-import { figure } from '../words.js';
+import { formatCount } from '../format.js';
 
 // The chart library is most of the office's weight, and only this page needs it.
 const CountryChart = lazy(() => import('../components/CountryChart.jsx'));
@@ -25,7 +25,7 @@ export const Overview = () => (
               const Card = to ? Link : 'div';
               return (
                 <Card key={name} to={to}>
-                  <b>{figure(overview[name])}</b> {label}
+                  <b>{formatCount(overview[name])}</b> {label}
                 </Card>
               );
             })}

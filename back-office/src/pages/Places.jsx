@@ -3,11 +3,11 @@ import { Link, useSearchParams } from 'react-router';
 import { PLACE_LEVELS, placeAt, UNKNOWN } from '@owners/rules';
 import { client } from '../api/client.js';
 import { useData } from '../api/data.js';
-import { FormDialog, Opens } from '../components/Dialog.jsx';
+import { FormDialog, DialogButton } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
 import { Loaded, Notice, Page } from '../components/Page.jsx';
 import { Table } from '../components/Table.jsx';
-import { counted, FIELD_LABELS, figure } from '../words.js';
+import { pluralize, FIELD_LABELS, formatCount } from '../format.js';
 
 const linkTo = (path) => `/places?${new URLSearchParams(placeAt(path))}`;
 
@@ -19,7 +19,7 @@ const Rename = ({ path, count, neighbours, ...dialog }) => (
     {...dialog}
   >
     <p>
-      This changes {counted(count, 'car')}. To merge two places, give this one the other’s name.
+      This changes {pluralize(count, 'car')}. To merge two places, give this one the other’s name.
     </p>
     <Field label="New name" name="name" list="neighbours" defaultValue={path.at(-1)} required />
     <datalist id="neighbours">
@@ -39,10 +39,10 @@ export const Places = () => {
   const columns = (neighbours) => ({
     [FIELD_LABELS[level]]: (row) =>
       level === 'city' ? row.city : <Link to={linkTo([...path, row[level]])}>{row[level]}</Link>,
-    Cars: (row) => figure(row.count),
+    Cars: (row) => formatCount(row.count),
     Actions: (row) =>
       row[level] !== UNKNOWN && (
-        <Opens
+        <DialogButton
           dialog={Rename}
           label="Rename or merge"
           path={[...path, row[level]]}
@@ -68,7 +68,7 @@ export const Places = () => {
       </nav>
       {renamed && (
         <Notice tone="good">
-          {counted(renamed.cars, 'car')} now in {renamed.name}.
+          {pluralize(renamed.cars, 'car')} now in {renamed.name}.
         </Notice>
       )}
       <Loaded query={useData('/locations', placeAt(path))}>

@@ -2,10 +2,10 @@ import { useLocation, useNavigate } from 'react-router';
 import { client } from '../api/client.js';
 import { startSession } from '../api/session.js';
 import { Field, Form } from '../components/Form.jsx';
-import { PASSWORD_HINT } from '../words.js';
+import { PASSWORD_HINT } from '../format.js';
 
-const Doorway = ({ title, children }) => (
-  <main className="doorway">
+const SignInLayout = ({ title, children }) => (
+  <main className="sign-in">
     <title>{title}</title>
     <div className="card">
       <h1>{title}</h1>
@@ -36,10 +36,10 @@ export const SignInForm = () => (
 );
 
 export const SignIn = () => (
-  <Doorway title="Back office">
+  <SignInLayout title="Back office">
     <SignInForm />
     <p className="quiet">New club? Use the set-up link that the server printed when it started.</p>
-  </Doorway>
+  </SignInLayout>
 );
 
 /** A new password, typed twice: a slip here would lock the administrator out. */
@@ -79,7 +79,7 @@ export const SetUp = () => {
     navigate('/', { replace: true });
   };
   return (
-    <Doorway title="Set up your club">
+    <SignInLayout title="Set up your club">
       <p>Choose the ID and password of the first administrator. You can add others later.</p>
       <Form
         submitLabel="Create administrator"
@@ -89,6 +89,6 @@ export const SetUp = () => {
         <IdField />
         <NewPasswordFields />
       </Form>
-    </Doorway>
+    </SignInLayout>
   );
 };

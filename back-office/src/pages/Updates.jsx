@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { client } from '../api/client.js';
 import { useChange, useData, useList } from '../api/data.js';
-import { OnceLoaded, Opens } from '../components/Dialog.jsx';
+import { DialogLoader, DialogButton } from '../components/Dialog.jsx';
 import { EditCars, Suspend } from '../components/MemberDialogs.jsx';
 import { Failure, Filter, Notice, Page, Pill } from '../components/Page.jsx';
 import { ListTable, MemberLink } from '../components/Table.jsx';
 import { EditVehicle } from '../components/VehicleDialog.jsx';
-import { moment } from '../words.js';
+import { formatDateTime } from '../format.js';
 
 const TYPES = {
   vin_correction: 'VIN correction',
@@ -38,30 +38,32 @@ const Text = ({ update }) => (
 const GrantCar = ({ update, onClose }) => {
   const query = useData(`/admin/members/${update.member_id}`);
   return (
-    <OnceLoaded query={query} title="Add the car" onClose={onClose}>
+    <DialogLoader query={query} title="Add the car" onClose={onClose}>
       {(member) => <EditCars member={member} adding={[update.vin_number]} onClose={onClose} />}
-    </OnceLoaded>
+    </DialogLoader>
   );
 };
 
-const Remedies = ({ update }) => {
+const UpdateActions = ({ update }) => {
   const { type, vin_number, reported_member } = update;
   if (type === 'report') {
     return (
       reported_member?.status === 'verified' && (
-        <Opens dialog={Suspend} label="Suspend sender" member={reported_member} />
+        <DialogButton dialog={Suspend} label="Suspend sender" member={reported_member} />
       )
     );
   }
   if (type === 'add_car')
-    return update.member_id && <Opens dialog={GrantCar} label="Add the car" update={update} />;
+    return (
+      update.member_id && <DialogButton dialog={GrantCar} label="Add the car" update={update} />
+    );
   return (
     vin_number && (
-      <Opens dialog={EditVehicle} label="Open car" number={vin_number}>
+      <DialogButton dialog={EditVehicle} label="Open car" number={vin_number}>
         <Notice>
           <span className="text">{`${update.reference}: ${update.text}`}</span>
         </Notice>
-      </Opens>
+      </DialogButton>
     )
   );
 };
@@ -80,13 +82,13 @@ export const Updates = () => {
     From: ({ member_id, member_name, created_at }) => (
       <>
         <Person member={member_id && { id: member_id, name: member_name }} />
-        <div className="quiet">{moment(created_at)}</div>
+        <div className="quiet">{formatDateTime(created_at)}</div>
       </>
     ),
     Update: (update) => <Text update={update} />,
     Actions: (update) => (
       <>
-        <Remedies update={update} />
+        <UpdateActions update={update} />
         {update.status === 'open' && (
           <button
             className="main"

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { Link } from 'react-router';
 import { client } from '../api/client.js';
 import { useList } from '../api/data.js';
-import { FormDialog, Opens } from '../components/Dialog.jsx';
+import { FormDialog, DialogButton } from '../components/Dialog.jsx';
 import { Notice, Page, SearchBox } from '../components/Page.jsx';
 import { ListTable } from '../components/Table.jsx';
 import { AddVehicle, EditVehicle } from '../components/VehicleDialog.jsx';
-import { counted, placeOf, valueText } from '../words.js';
+import { pluralize, formatPlace, formatValue } from '../format.js';
 
 const DeleteVehicle = ({ number, ...dialog }) => (
   <FormDialog
@@ -28,14 +28,14 @@ export const Vehicles = () => {
   const onSaved = ({ vin_number }) => setDone(`No. ${vin_number} is saved.`);
   const columns = {
     Number: (car) => <b>{car.vin_number}</b>,
-    'Full VIN': (car) => valueText(car.full_vin),
-    Built: (car) => <span className="date">{valueText(car.build_date)}</span>,
-    Details: (car) => valueText([car.exterior, car.interior, car.transmission].filter(Boolean)),
-    Place: (car) => valueText(placeOf(car)),
+    'Full VIN': (car) => formatValue(car.full_vin),
+    Built: (car) => <span className="date">{formatValue(car.build_date)}</span>,
+    Details: (car) => formatValue([car.exterior, car.interior, car.transmission].filter(Boolean)),
+    Place: (car) => formatValue(formatPlace(car)),
     Actions: ({ vin_number }) => (
       <>
-        <Opens dialog={EditVehicle} label="Edit" number={vin_number} onSuccess={onSaved} />
-        <Opens
+        <DialogButton dialog={EditVehicle} label="Edit" number={vin_number} onSuccess={onSaved} />
+        <DialogButton
           dialog={DeleteVehicle}
           label="Delete"
           number={vin_number}
@@ -48,11 +48,11 @@ export const Vehicles = () => {
   return (
     <Page
       title="Vehicles"
-      actions={<Opens dialog={AddVehicle} label="Add a car" main onSuccess={onSaved} />}
+      actions={<DialogButton dialog={AddVehicle} label="Add a car" main onSuccess={onSaved} />}
     >
       <div className="tools">
         <SearchBox label="Number, VIN, place or any detail" value={search} onChange={setSearch} />
-        <span className="quiet">{list.data && counted(list.data.total, 'car')}</span>
+        <span className="quiet">{list.data && pluralize(list.data.total, 'car')}</span>
       </div>
       {done && <Notice tone="good">{done}</Notice>}
       <ListTable

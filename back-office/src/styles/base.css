@@ -146,12 +146,12 @@ form {
 .problem {
   color: var(--red-pressed);
 }
-.tick {
+.checkbox {
   display: flex;
   align-items: center;
   gap: 8px;
 }
-.tick input {
+.checkbox input {
   flex: none;
   width: 20px;
   accent-color: var(--red);

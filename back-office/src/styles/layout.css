@@ -209,14 +209,14 @@ dialog.opaque::backdrop {
   background: #dc2626;
 }
 
-.doorway {
+.sign-in {
   display: grid;
   place-items: center;
   min-height: 100vh;
   padding: 16px;
   background: var(--red);
 }
-.doorway .card {
+.sign-in .card {
   gap: 16px;
   width: min(420px, 100%);
   padding: 32px;

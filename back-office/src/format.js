@@ -27,12 +27,12 @@ export const FIELD_LABELS = {
 
 export const PASSWORD_HINT = `At least ${LIMITS.passwordMin} characters. A few words work well.`;
 
-export const moment = (time) => dayjs(time).format('D MMM YYYY, HH:mm');
-export const figure = (count) => count.toLocaleString('en');
-export const counted = (count, noun) => `${figure(count)} ${noun}${count === 1 ? '' : 's'}`;
-export const valueText = (value) => (Array.isArray(value) ? value.join(', ') : value) || '—';
+export const formatDateTime = (time) => dayjs(time).format('D MMM YYYY, HH:mm');
+export const formatCount = (count) => count.toLocaleString('en');
+export const pluralize = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+export const formatValue = (value) => (Array.isArray(value) ? value.join(', ') : value) || '—';
 
-export const placeOf = (vehicle) =>
+export const formatPlace = (vehicle) =>
   PLACE_LEVELS.map((level) => vehicle[level])
     .filter(Boolean)
     .reverse()

@@ -3,9 +3,12 @@ import { fullName } from '@owners/rules';
 import { useList } from '../api/data.js';
 import { DialogButton } from '../components/Dialog.jsx';
 import { MemberCars } from '../components/MemberCars.jsx';
-import { EditCars, Reject, Unverify, Verify } from '../components/MemberDialogs.jsx';
 import { Loaded, Notice, Page } from '../components/Page.jsx';
 import { MemberLink, ShowMore } from '../components/Table.jsx';
+import { EditCars } from '../dialogs/EditCars.jsx';
+import { Reject } from '../dialogs/Reject.jsx';
+import { Unverify } from '../dialogs/Unverify.jsx';
+import { Verify } from '../dialogs/Verify.jsx';
 import { formatDateTime } from '../format.js';
 
 const Request = ({ member, onVerified }) => (

@@ -4,8 +4,16 @@ import { queryClient, useData } from '../api/data.js';
 import { DialogButton } from '../components/Dialog.jsx';
 import { HistoryTable } from '../components/HistoryTable.jsx';
 import { MemberCars } from '../components/MemberCars.jsx';
-import * as dialogs from '../components/MemberDialogs.jsx';
 import { Loaded, Notice, Page, Pill } from '../components/Page.jsx';
+import { DeleteMember } from '../dialogs/DeleteMember.jsx';
+import { EditCars } from '../dialogs/EditCars.jsx';
+import { EditName } from '../dialogs/EditName.jsx';
+import { Reinstate } from '../dialogs/Reinstate.jsx';
+import { Reject } from '../dialogs/Reject.jsx';
+import { ResetCode } from '../dialogs/ResetCode.jsx';
+import { Suspend } from '../dialogs/Suspend.jsx';
+import { Unverify } from '../dialogs/Unverify.jsx';
+import { Verify } from '../dialogs/Verify.jsx';
 import { formatDateTime, formatValue } from '../format.js';
 
 const Details = ({ member }) => {
@@ -46,16 +54,16 @@ const Details = ({ member }) => {
           ))}
         </dl>
         <div className="tools">
-          {status === 'pending' && offer('Verify', dialogs.Verify, { main: true })}
-          {status === 'suspended' && offer('Reinstate', dialogs.Reinstate, { main: true })}
-          {offer('Edit name', dialogs.EditName)}
-          {offer('Edit cars', dialogs.EditCars)}
-          {offer('Reset code', dialogs.IssueCode)}
-          {status === 'verified' && offer('Suspend', dialogs.Suspend)}
-          {status !== 'pending' && offer('Verified in error', dialogs.Unverify)}
+          {status === 'pending' && offer('Verify', Verify, { main: true })}
+          {status === 'suspended' && offer('Reinstate', Reinstate, { main: true })}
+          {offer('Edit name', EditName)}
+          {offer('Edit cars', EditCars)}
+          {offer('Reset code', ResetCode)}
+          {status === 'verified' && offer('Suspend', Suspend)}
+          {status !== 'pending' && offer('Verified in error', Unverify)}
           {status === 'pending'
-            ? offer('Reject', dialogs.Reject, leaving)
-            : offer('Delete', dialogs.Erase, leaving)}
+            ? offer('Reject', Reject, leaving)
+            : offer('Delete', DeleteMember, leaving)}
         </div>
       </section>
       <h2>Cars</h2>

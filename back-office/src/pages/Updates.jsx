@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { client } from '../api/client.js';
 import { useChange, useData, useList } from '../api/data.js';
 import { DialogLoader, DialogButton } from '../components/Dialog.jsx';
-import { EditCars, Suspend } from '../components/MemberDialogs.jsx';
 import { Failure, Filter, Notice, Page, Pill } from '../components/Page.jsx';
 import { ListTable, MemberLink } from '../components/Table.jsx';
-import { EditVehicle } from '../components/VehicleDialog.jsx';
+import { EditVehicle } from '../dialogs/VehicleDialog.jsx';
+import { EditCars } from '../dialogs/EditCars.jsx';
+import { Suspend } from '../dialogs/Suspend.jsx';
 import { formatDateTime } from '../format.js';
 
 const TYPES = {

@@ -5,7 +5,7 @@ import { useList } from '../api/data.js';
 import { FormDialog, DialogButton } from '../components/Dialog.jsx';
 import { Notice, Page, SearchBox } from '../components/Page.jsx';
 import { ListTable } from '../components/Table.jsx';
-import { AddVehicle, EditVehicle } from '../components/VehicleDialog.jsx';
+import { AddVehicle, EditVehicle } from '../dialogs/VehicleDialog.jsx';
 import { pluralize, formatPlace, formatValue } from '../format.js';
 
 const DeleteVehicle = ({ number, ...dialog }) => (

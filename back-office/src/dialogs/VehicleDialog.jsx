@@ -3,8 +3,8 @@ import { checkDigit, readFullVin, readNumber, splitOptions, TRANSMISSIONS } from
 import { client } from '../api/client.js';
 import { useData } from '../api/data.js';
 import { FIELD_LABELS } from '../format.js';
-import { FormDialog, DialogLoader } from './Dialog.jsx';
-import { Field } from './Form.jsx';
+import { FormDialog, DialogLoader } from '../components/Dialog.jsx';
+import { Field } from '../components/Form.jsx';
 
 const DATE_HINT = 'As 1981, 1981-03 or 1981-03-17';
 

@@ -121,7 +121,9 @@ test('Send Update is off while offline, and keeps its draft', async ({ open, clu
 
 test('a crash in a screen shows a way back', async ({ open, club }) => {
   const page = await open(club, '/', { expected: /TypeError/ });
-  await page.route('**/vehicles/525', (route) => route.fulfill({ json: { vin_number: 525 } }));
+  await page.route('**/vehicles/525', (route) =>
+    route.fulfill({ json: { vin_number: 525, options: 7 } }),
+  );
   await page.goto('/car/525');
   await button(page, 'Go to Home').click();
   await expect(heading(page, 'Owners Directory')).toBeVisible();

@@ -1,52 +1,65 @@
-/** Stands for a missing country, region or city, in location rows and in queries. */
-export const UNKNOWN = 'Unknown';
+// Each field of a car and of a member's contact details, described once. Request schemas, the
+// import, the forms and the app's rows are made from these tables, by each field's `kind`.
+import {
+  checkDate,
+  checkEmail,
+  checkFullVin,
+  checkName,
+  checkNumber,
+  checkPhone,
+} from './checks.js';
+import { LIMITS } from './limits.js';
 
-export const PLACE_LEVELS = ['country', 'region', 'city'];
 export const TRANSMISSIONS = ['manual', 'automatic'];
+export const PREFERENCES = ['open_to_visits', 'parts_swap', 'technical_help', 'events'];
+
+const TEXT = { kind: 'text', check: checkName, limit: LIMITS.name };
+const DATE = { kind: 'date', check: checkDate, limit: 10 };
+const PLACE = { ...TEXT, kind: 'place' };
 
 /** The club's record of a car, in the order of the export file. All of it is public. */
-export const VEHICLE_FIELDS = [
-  'vin_number',
-  'full_vin',
-  'build_date',
-  'exterior',
-  'interior',
-  'transmission',
-  'options',
-  'original_market',
-  ...PLACE_LEVELS,
-  'last_seen',
-];
-
-export const MEMBER_STATUSES = ['pending', 'verified', 'suspended'];
-export const RELEASABLE_FIELDS = ['email', 'phone', 'city', 'club', 'preferences'];
-export const PREFERENCES = ['open_to_visits', 'parts_swap', 'technical_help', 'events'];
-export const UPDATE_TYPES = ['vin_correction', 'comment', 'suggestion'];
-
-/** The socket's close code for a session that is not, or no longer, live. */
-export const SESSION_ENDED = 4401;
-/** The close code for a member's oldest socket, when they open one too many. */
-export const SOCKET_REPLACED = 4409;
-
-export const fullName = (member) => `${member.first_name} ${member.last_name}`;
-
-/** Which of `choices` are on, once `switches` (true or false, by choice) are applied to `on`. */
-export const switched = (choices, on, switches) =>
-  choices.filter((choice) => switches[choice] ?? on.includes(choice));
-
-/**
- * What another verified member sees of `member`. Profiles, search rows, owner cards and the
- * member's own preview all come from here, and nothing else decides it.
- */
-export const releasedView = (member, { viewerIsBlocked = false } = {}) => {
-  const { id, first_name, last_name, vins } = member;
-  const view = { id, first_name, last_name, vins };
-  for (const field of member.released) {
-    const withheld = viewerIsBlocked && (field === 'email' || field === 'phone');
-    if (!withheld && member[field] != null) view[field] = member[field];
-  }
-  return view;
+export const VEHICLE = {
+  vin_number: { kind: 'number', check: checkNumber },
+  full_vin: { kind: 'vin', check: checkFullVin, limit: LIMITS.name },
+  build_date: DATE,
+  exterior: TEXT,
+  interior: TEXT,
+  transmission: { kind: 'choice', choices: TRANSMISSIONS },
+  options: { ...TEXT, kind: 'list', most: LIMITS.options },
+  original_market: TEXT,
+  country: PLACE,
+  region: PLACE,
+  city: PLACE,
+  last_seen: DATE,
 };
+
+/** What a member may release to other members. */
+export const CONTACT = {
+  email: { kind: 'email', check: checkEmail, limit: LIMITS.email },
+  phone: { kind: 'phone', check: checkPhone, limit: LIMITS.phone },
+  city: TEXT,
+  club: TEXT,
+  preferences: { kind: 'choices', choices: PREFERENCES },
+};
+
+/** The names of a table's fields that are of one of `kinds`. */
+export const fieldsOfKind = (table, ...kinds) =>
+  Object.keys(table).filter((field) => kinds.includes(table[field].kind));
+
+/** `{[field]: make(description, field)}` for each field of a table. */
+export const mapFields = (table, make) =>
+  Object.fromEntries(Object.entries(table).map(([field, rule]) => [field, make(rule, field)]));
+
+/** A record with none of a table's fields filled in. */
+export const blankRecord = (table) =>
+  mapFields(table, ({ kind }) => (kind === 'list' || kind === 'choices' ? [] : null));
+
+export const VEHICLE_FIELDS = Object.keys(VEHICLE);
+export const PLACE_LEVELS = fieldsOfKind(VEHICLE, 'place');
+export const RELEASABLE_FIELDS = Object.keys(CONTACT);
+
+/** Stands for a missing country, region or city, in location rows and in queries. */
+export const UNKNOWN = 'Unknown';
 
 /** `['Canada', 'Ontario']` as `{country, region}`, the way queries name a place. */
 export const placeAt = (path) =>

@@ -6,6 +6,7 @@ export const LIMITS = {
   phone: 40,
   passwordMin: 12,
   passwordMax: 128,
+  resetCodeHours: 48,
   vinsPerMember: 50,
   options: 50,
   queryMin: 2,

@@ -1,6 +1,6 @@
 // How the API's codes and values read on the page.
 import dayjs from 'dayjs';
-import { LIMITS, PLACE_LEVELS } from '@owners/rules';
+import { fieldsOfKind, LIMITS, PLACE_LEVELS, VEHICLE } from '@owners/rules';
 
 export const FIELD_LABELS = {
   vin_number: 'Number',
@@ -15,6 +15,8 @@ export const FIELD_LABELS = {
   region: 'Region',
   city: 'City',
   last_seen: 'Last seen',
+  email: 'E-mail',
+  phone: 'Phone',
   first_name: 'First name',
   last_name: 'Last name',
   status: 'Status',
@@ -37,3 +39,9 @@ export const formatPlace = (vehicle) =>
     .filter(Boolean)
     .reverse()
     .join(', ');
+
+/** All that a car's record says besides its numbers, dates and place. */
+export const formatDetails = (vehicle) =>
+  formatValue(
+    fieldsOfKind(VEHICLE, 'text', 'choice', 'list').flatMap((field) => vehicle[field] ?? []),
+  );

@@ -29,10 +29,10 @@ const checked = (check, text) => {
   return text;
 };
 
-const readText = (text) => {
+const readText = (text, { check }) => {
   if (/^#(#+|REF!|DIV\/0!|VALUE!|NAME\?|NUM!|NULL!)$/.test(text))
     throw new BadCell('is a spreadsheet’s error');
-  return checked(rules.checkName, text);
+  return checked(check, text);
 };
 
 // Stripping non-digits would make some car out of "52.5", "5/6", "1.02E+04" or a "Total: 4" row.
@@ -58,37 +58,38 @@ const readDate = (text, dateOrder) => {
   return date && checked(rules.checkDate, date);
 };
 
-const TRANSMISSION_WORDS = {
+/** Other ways to write a choice than its own name. */
+const CHOICE_WORDS = {
   automatic:
     /^(3(speed|spd|sp)?)?(a|at|auto|automatic|automatik|automatique)(3speed)?$|^3(speed|spd)$/,
   manual:
     /^(5(speed|spd|sp)?)?(m|mt|man|manual|manuell|manuelle|stick|schaltgetriebe)(5speed)?$|^5(speed|spd|gang)$/,
 };
 
-const readTransmission = (text) => {
+const readChoice = (text, { choices }) => {
   const word = fold(text.slice(0, 40));
-  const transmission = rules.TRANSMISSIONS.find((one) => TRANSMISSION_WORDS[one].test(word));
-  if (!transmission) throw new BadCell('is neither manual nor automatic');
-  return transmission;
+  const choice = choices.find((one) => word === fold(one) || CHOICE_WORDS[one]?.test(word));
+  if (!choice) throw new BadCell(`is neither ${choices.join(' nor ')}`);
+  return choice;
 };
 
-const readOptions = (text) => {
-  const options = rules.splitOptions(text).map(readText);
-  if (options.length > rules.LIMITS.options) throw new BadCell(rules.PROBLEMS.too_many);
-  return options.length > 0 ? options : undefined;
+const readList = (text, rule) => {
+  const entries = rules.splitOptions(text).map((entry) => readText(entry, rule));
+  if (entries.length > rule.most) throw new BadCell(rules.PROBLEMS.too_many);
+  return entries.length > 0 ? entries : undefined;
 };
 
-export const CELL_READERS = {
-  vin_number: readVinNumber,
-  full_vin: (text) => rules.readFullVin(checked(rules.checkFullVin, text)),
-  build_date: readDate,
-  exterior: readText,
-  interior: readText,
-  transmission: readTransmission,
-  options: readOptions,
-  original_market: readText,
-  country: (text) => placeName('country', readText(text)),
-  region: (text) => placeName('region', readText(text)),
-  city: (text) => placeName('city', readText(text)),
-  last_seen: readDate,
+const READERS = {
+  number: readVinNumber,
+  vin: (text, { check }) => rules.readFullVin(checked(check, text)),
+  date: (text, { dateOrder }) => readDate(text, dateOrder),
+  text: readText,
+  choice: readChoice,
+  list: readList,
+  place: (text, rule) => placeName(rule.field, readText(text, rule)),
 };
+
+export const CELL_READERS = rules.mapFields(
+  rules.VEHICLE,
+  (rule, field) => (text, dateOrder) => READERS[rule.kind](text, { ...rule, field, dateOrder }),
+);

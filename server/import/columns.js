@@ -1,10 +1,11 @@
 // Finds the register in a file: its sheet, its header row, and what each column holds.
-import { readFullVin } from '#rules';
+import { readFullVin, VEHICLE_FIELDS } from '#rules';
 import { fold } from '../search/fold.js';
 import { unreadable } from './index.js';
 
 const HEADER_WITHIN = 50;
 
+/** What a column may be headed, besides its field's own name. */
 const HEADINGS = {
   vin_number:
     'vin number, vin no, vin nr, vin #, number, no, nr, #, vehicle number, vehicle no, car number, car no, car #, serial, serial number, serial no, chassis, chassis number, chassis no, nummer, numéro',
@@ -28,11 +29,12 @@ const HEADINGS = {
 
 const keyOf = (heading) => fold(heading.slice(0, 100)).replace(/[_*:]/g, '');
 
-const FIELD_BY_HEADING = new Map(
-  Object.entries(HEADINGS).flatMap(([field, headings]) =>
+const FIELD_BY_HEADING = new Map([
+  ...VEHICLE_FIELDS.map((field) => [keyOf(field), field]),
+  ...Object.entries(HEADINGS).flatMap(([field, headings]) =>
     headings.split(', ').map((heading) => [keyOf(heading), field]),
   ),
-);
+]);
 
 const NUMBER_FIELDS = ['vin_number', 'vin', 'full_vin'];
 

@@ -1,10 +1,10 @@
 // From a table's rows to what they say about each car, and the rows that cannot be read.
-import { PROBLEMS, readFullVin, readNumber } from '#rules';
+import { fieldsOfKind, PROBLEMS, readFullVin, readNumber, VEHICLE } from '#rules';
 import { BadCell, CELL_READERS, cleanCell } from './cells.js';
 import { orderShownBy, splitDate } from './dates.js';
 import { remembering } from './remembering.js';
 
-const DATE_FIELDS = ['build_date', 'last_seen'];
+const DATE_FIELDS = fieldsOfKind(VEHICLE, 'date');
 
 const quoted = (text) => JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text);
 

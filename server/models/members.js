@@ -1,3 +1,4 @@
+import { RELEASABLE_FIELDS } from '#rules';
 import { fold, sortKey } from '../search/fold.js';
 import { noteChange } from './changes.js';
 import { countRows, insertAll, readPage } from './queries.js';
@@ -9,11 +10,7 @@ const OWN_COLUMNS = [
   'last_name',
   'status',
   'released',
-  'email',
-  'phone',
-  'city',
-  'club',
-  'preferences',
+  ...RELEASABLE_FIELDS,
   'created_at',
 ];
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { checkEmail, checkPhone, LIMITS, PREFERENCES, RELEASABLE_FIELDS } from '#rules';
+import { checkEmail, CONTACT, LIMITS, RELEASABLE_FIELDS } from '#rules';
 import * as account from '../controllers/account.js';
 import { requestToJoin } from '../services/joining.js';
 import { changePassword, resetPassword, signIn, signOut } from '../services/signIn.js';
 import * as answers from './answers.js';
 import * as inputs from './inputs.js';
 
-const { clearable, loginId, name, newPassword, optionalName, someOf, typedPassword } = inputs;
+const { loginId, name, newPassword, someOf, typedPassword } = inputs;
 
 const fields = someOf(RELEASABLE_FIELDS).optional();
 
@@ -18,10 +18,6 @@ const releaseChange = z
   .refine(({ release = [], withdraw = [] }) => !release.some((field) => withdraw.includes(field)), {
     path: ['release'],
   });
-
-const preferences = z
-  .union([someOf(PREFERENCES), z.partialRecord(z.enum(PREFERENCES), z.boolean())])
-  .meta({ description: 'The whole list, or true or false for each one that changes' });
 
 export const accountRoutes = [
   {
@@ -70,13 +66,7 @@ export const accountRoutes = [
     call: 'PATCH /me',
     summary: 'Changes the contact details that are given',
     access: 'member',
-    body: z.strictObject({
-      email: clearable(checkEmail, LIMITS.email),
-      phone: clearable(checkPhone, LIMITS.phone),
-      city: optionalName,
-      club: optionalName,
-      preferences: preferences.optional(),
-    }),
+    body: z.strictObject(inputs.fieldSchemas(CONTACT)),
     answer: answers.member,
     handle: account.edit,
   },

@@ -9,7 +9,14 @@ const time = z.string().meta({ format: 'date-time' });
 const count = z.number();
 const numbers = z.array(count);
 const status = z.enum(rules.MEMBER_STATUSES);
-const preferences = z.array(z.enum(rules.PREFERENCES));
+
+const FIELD_SHAPES = {
+  number: () => count,
+  choice: ({ choices }) => z.enum(choices).nullable(),
+  choices: ({ choices }) => z.array(z.enum(choices)),
+  list: () => z.array(string),
+};
+const fieldShape = (rule, text = maybe) => FIELD_SHAPES[rule.kind]?.(rule) ?? text;
 
 export const list = (item, more) => shape({ items: z.array(item), ...more });
 export const page = (item, more) => list(item, { next: maybe, ...more });
@@ -32,30 +39,20 @@ export const directory = page(directoryRow.extend({ matched: numbers.optional() 
   has_record: z.boolean().optional(),
 });
 
-export const profile = directoryRow.extend({
-  email: string.optional(),
-  phone: string.optional(),
-  club: string.optional(),
-  preferences: preferences.optional(),
-});
+export const profile = directoryRow.extend(
+  rules.mapFields(rules.CONTACT, (rule) => fieldShape(rule, string).optional()),
+);
 
 export const member = listed.extend({
   login_id: string,
   status,
-  email: maybe,
-  phone: maybe,
-  city: maybe,
-  club: maybe,
-  preferences,
+  ...rules.mapFields(rules.CONTACT, (rule) => fieldShape(rule)),
   released: z.array(z.enum(rules.RELEASABLE_FIELDS)),
   created_at: time,
 });
 
 export const vehicle = shape({
-  ...Object.fromEntries(rules.VEHICLE_FIELDS.map((field) => [field, maybe])),
-  vin_number: count,
-  transmission: z.enum(rules.TRANSMISSIONS).nullable(),
-  options: z.array(string),
+  ...rules.mapFields(rules.VEHICLE, (rule) => fieldShape(rule)),
   updated_at: time,
 });
 
@@ -110,7 +107,7 @@ export const update = shape({
   reference: string,
   member_id: maybe,
   member_name: maybe,
-  type: z.enum([...rules.UPDATE_TYPES, 'add_car', 'report']),
+  type: z.enum(rules.QUEUED_TYPES),
   vin_number: count.nullable(),
   text: string,
   status: z.enum(['open', 'resolved']),

@@ -48,6 +48,34 @@ export const vinNumbers = (least) =>
 export const someOf = (choices) =>
   z.array(z.enum(choices)).transform((chosen) => choices.filter((one) => chosen.includes(one)));
 
+const FIELD_SCHEMAS = {
+  number: () => vinNumber.optional(),
+  vin: ({ check, limit }) =>
+    clearable(check, limit)
+      .transform((typed) => (typed ? rules.readFullVin(typed) : null))
+      .optional(),
+  choice: ({ choices }) => z.enum(choices).nullish(),
+  choices: ({ choices }) =>
+    z
+      .union([someOf(choices), z.partialRecord(z.enum(choices), z.boolean())])
+      .meta({ description: 'The whole list, or true or false for each one that changes' })
+      .optional(),
+  list: ({ check, limit, most }) =>
+    z
+      .array(text(check, limit))
+      // Split as an import would, so that an export reads back the same.
+      .transform((entries) => rules.splitOptions(entries.join(';')))
+      .refine((entries) => entries.length <= most, 'too_many')
+      .optional(),
+};
+
+/** A schema for each field of a table in rules/fields.js. Any kind not named above is text. */
+export const fieldSchemas = (table) =>
+  rules.mapFields(
+    table,
+    (rule) => FIELD_SCHEMAS[rule.kind]?.(rule) ?? clearable(rule.check, rule.limit),
+  );
+
 export const idParam = z.object({ id: z.string() });
 export const vinParam = z.object({ vin_number: vinNumber });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { checkMessage, checkUpdate, LIMITS, UPDATE_TYPES } from '#rules';
+import { checkMessage, checkUpdate, LIMITS, needsNumber, SUBMITTED_TYPES } from '#rules';
 import * as messages from '../controllers/messages.js';
 import { sendMessage } from '../services/delivery.js';
 import { reportMessage, submitUpdate } from '../services/submissions.js';
@@ -80,11 +80,11 @@ export const messageRoutes = [
     summary: 'Sends the administrator a correction, comment, suggestion or "Add a car" request',
     body: z
       .strictObject({
-        type: z.enum([...UPDATE_TYPES, 'add_car']),
+        type: z.enum(SUBMITTED_TYPES),
         vin_number: vinNumber.nullish(),
         text: text(checkUpdate, LIMITS.update),
       })
-      .refine(({ type, vin_number }) => type !== 'add_car' || vin_number, {
+      .refine(({ type, vin_number }) => !needsNumber(type) || vin_number, {
         error: 'required',
         path: ['vin_number'],
       }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MEMBER_STATUSES } from '#rules';
+import { LIMITS, MEMBER_STATUSES } from '#rules';
 import * as desk from '../controllers/desk.js';
 import * as history from '../models/history.js';
 import * as updates from '../models/updates.js';
@@ -89,7 +89,7 @@ export const officeMemberRoutes = [
   }),
   decision({
     call: 'POST /admin/members/:id/reset-code',
-    summary: 'Issues a one-time code for a forgotten password, good for 48 hours',
+    summary: `Issues a one-time code for a forgotten password, good for ${LIMITS.resetCodeHours} hours`,
     answer: answers.resetCode,
     handle: issueResetCode,
   }),

@@ -6,29 +6,10 @@ import { deleteVehicle, renamePlace, saveVehicle } from '../services/registerEdi
 import * as answers from './answers.js';
 import * as inputs from './inputs.js';
 
-const { blankAsAbsent, clearable, name, optionalName, vinParam } = inputs;
-const date = clearable(rules.checkDate, 10);
+const { blankAsAbsent, name, optionalName, vinParam } = inputs;
 
 const vehicleBody = z.strictObject({
-  vin_number: inputs.vinNumber.optional(),
-  full_vin: clearable(rules.checkFullVin, rules.LIMITS.name)
-    .transform((typed) => (typed ? rules.readFullVin(typed) : null))
-    .optional(),
-  build_date: date,
-  exterior: optionalName,
-  interior: optionalName,
-  transmission: z.enum(rules.TRANSMISSIONS).nullish(),
-  options: z
-    .array(name)
-    // Split as an import would, so that an export reads back the same.
-    .transform((options) => rules.splitOptions(options.join(';')))
-    .refine((options) => options.length <= rules.LIMITS.options, 'too_many')
-    .optional(),
-  original_market: optionalName,
-  country: optionalName,
-  region: optionalName,
-  city: optionalName,
-  last_seen: date,
+  ...inputs.fieldSchemas(rules.VEHICLE),
   updated_at: z
     .string()
     .nullish()

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { blankRecord, CONTACT } from '#rules';
 import { now } from '../clock.js';
 import * as credentials from '../models/credentials.js';
 import * as members from '../models/members.js';
@@ -26,11 +27,7 @@ export const newMember = (details) => ({
   id: randomId(),
   status: 'pending',
   released: [],
-  preferences: [],
-  email: null,
-  phone: null,
-  city: null,
-  club: null,
+  ...blankRecord(CONTACT),
   created_at: now(),
   ...details,
 });

@@ -1,18 +1,12 @@
 // The administrator's changes to cars and places, each with its history entry.
-import { PLACE_LEVELS, UNKNOWN, VEHICLE_FIELDS, readNumber } from '#rules';
+import { blankRecord, PLACE_LEVELS, readNumber, UNKNOWN, VEHICLE } from '#rules';
 import { now } from '../clock.js';
 import * as history from '../models/history.js';
 import * as vehicles from '../models/vehicles.js';
 import { found, Refusal, refuseFields } from '../refusal.js';
 import { placeName } from './places.js';
 
-const NOT_RECORDED = Object.fromEntries(VEHICLE_FIELDS.map((field) => [field, null]));
-
-export const blankVehicle = (vin_number) => ({
-  ...NOT_RECORDED,
-  options: [],
-  vin_number,
-});
+export const blankVehicle = (vin_number) => ({ ...blankRecord(VEHICLE), vin_number });
 
 /** Always later than the stamp it replaces, since editors tell versions apart by it. */
 export const nextStamp = (stored) =>

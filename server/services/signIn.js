@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { LIMITS } from '#rules';
 import { DAY, fromNow, HOUR, now } from '../clock.js';
 import * as credentials from '../models/credentials.js';
 import * as history from '../models/history.js';
@@ -10,7 +11,7 @@ import { hashChosenPassword, passwordMatches } from './passwords.js';
 import { currentMember } from './standing.js';
 
 const SESSION_LENGTH = 30 * DAY;
-const CODE_LIFE = 48 * HOUR;
+const CODE_LIFE = LIMITS.resetCodeHours * HOUR;
 // No 0, 1, I, L or O: a code is read out over the phone.
 const CODE_LETTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 

@@ -1,4 +1,5 @@
 // The update queue: corrections, comments, "Add a car" requests and reported messages.
+import { REPORT } from '#rules';
 import { now } from '../clock.js';
 import * as history from '../models/history.js';
 import * as messages from '../models/messages.js';
@@ -34,7 +35,7 @@ export const reportMessage = (club, { session, params, body }) =>
     const { id } =
       (await updates.findReport(trx, member.id, message.id)) ??
       (await enqueue(trx, member.id, {
-        type: 'report',
+        type: REPORT,
         text: body.reason ?? '',
         vin_number: message.target_vin,
         reported_message_id: message.id,

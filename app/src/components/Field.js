@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { countCharacters, readNumber } from '@owners/rules';
+import { CONTACT, countCharacters, readNumber } from '@owners/rules';
 import { corners, fonts, palette, space, typeScale } from '../constants/theme';
 import { Announced } from './Announced';
 import { Button } from './Button';
@@ -59,17 +59,15 @@ export const Field = ({
   );
 };
 
-export const EmailField = (field) => {
+const KEYBOARDS = {
+  email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
+};
+
+/** One of a member's contact details, by its `name`. */
+export const ContactField = ({ name, ...field }) => {
   const { t } = useTranslation();
-  return (
-    <Field
-      {...verbatim}
-      label={t('fields.email')}
-      inputMode="email"
-      autoComplete="email"
-      {...field}
-    />
-  );
+  return <Field {...KEYBOARDS[CONTACT[name].kind]} label={t(`fields.${name}`)} {...field} />;
 };
 
 export const PasswordField = ({ isNew, ...field }) => {

@@ -1,4 +1,4 @@
-import { checkUpdate, readNumber } from '@owners/rules';
+import { checkUpdate, needsNumber, readNumber } from '@owners/rules';
 import { sendUpdate } from '../api/calls';
 import { useOnline } from '../stores/connection';
 import { discardDraft, saveDraft, useDrafts } from '../stores/drafts';
@@ -13,7 +13,7 @@ export const useUpdateDraft = (slot, blank) => {
       sendUpdate({ type, vin_number: readNumber(number), text }, key),
     () => discardDraft(slot),
   );
-  const numberIsOptional = draft.type !== 'add_car';
+  const numberIsOptional = !needsNumber(draft.type);
   const numberFits = readNumber(draft.number) || (numberIsOptional && !draft.number.trim());
   return {
     draft,

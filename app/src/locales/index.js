@@ -5,6 +5,7 @@ import 'dayjs/locale/fr';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
+import { LIMITS } from '@owners/rules';
 import { deviceLanguages } from '../config/deviceLanguages';
 import de from './de.json';
 import en from './en.json';
@@ -23,8 +24,11 @@ i18next.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
-  // React shows text as text, so escaping would show as &amp;.
-  interpolation: { escapeValue: false },
+  interpolation: {
+    // React shows text as text, so escaping would show as &amp;.
+    escapeValue: false,
+    defaultVariables: { limits: LIMITS },
+  },
 });
 
 /** Switches words, dates and numbers to `chosen`, or to the device's language when it is null. */

@@ -1,21 +1,27 @@
-import { pluralize, formatCount, formatPlace, formatValue } from '../format.js';
+import { fieldsOfKind, VEHICLE } from '@owners/rules';
+import {
+  FIELD_LABELS,
+  formatDetails,
+  pluralize,
+  formatCount,
+  formatPlace,
+  formatValue,
+} from '../format.js';
 import { Notice } from './Page.jsx';
 import { Changes, Table } from './Table.jsx';
 
 const BAD = { Line: (row) => row.line, Cause: (row) => row.cause };
 const CHANGED = { Number: (row) => row.vin_number, 'Old and new': (row) => <Changes {...row} /> };
+const dateColumn = (field) => [
+  FIELD_LABELS[field],
+  (car) => <span className="date">{formatValue(car[field])}</span>,
+];
 const ADDED = {
   Number: (car) => car.vin_number,
   'Full VIN': (car) => formatValue(car.full_vin),
-  Built: (car) => <span className="date">{formatValue(car.build_date)}</span>,
-  Details: (car) =>
-    formatValue(
-      [car.exterior, car.interior, car.transmission, ...car.options, car.original_market].filter(
-        Boolean,
-      ),
-    ),
+  ...Object.fromEntries(fieldsOfKind(VEHICLE, 'date').map(dateColumn)),
+  Details: formatDetails,
   Place: (car) => formatValue(formatPlace(car)),
-  'Last seen': (car) => <span className="date">{formatValue(car.last_seen)}</span>,
 };
 
 const Section = ({ title, total, rows, columns }) =>

@@ -1,12 +1,38 @@
 import { useState } from 'react';
-import { checkDigit, readFullVin, readNumber, splitOptions, TRANSMISSIONS } from '@owners/rules';
+import {
+  checkDigit,
+  fieldsOfKind,
+  mapFields,
+  PLACE_LEVELS,
+  readFullVin,
+  readNumber,
+  splitOptions,
+  VEHICLE,
+} from '@owners/rules';
 import { client } from '../api/client.js';
 import { useData } from '../api/data.js';
 import { FIELD_LABELS } from '../format.js';
 import { FormDialog, DialogLoader } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
 
-const DATE_HINT = 'As 1981, 1981-03 or 1981-03-17';
+const HINTS = { date: 'As 1981, 1981-03 or 1981-03-17', list: 'Separated by ;' };
+// The place comes last, so that it has a row to itself.
+const DETAILS = [...fieldsOfKind(VEHICLE, 'date', 'text', 'choice', 'list'), ...PLACE_LEVELS];
+
+const DetailField = ({ name, value }) => {
+  const { kind, choices } = VEHICLE[name];
+  const field = { name, label: FIELD_LABELS[name], hint: HINTS[kind] };
+  if (!choices)
+    return <Field {...field} defaultValue={kind === 'list' ? value?.join('; ') : value} />;
+  return (
+    <Field {...field} as="select" defaultValue={value ?? ''}>
+      <option value="">not recorded</option>
+      {choices.map((one) => (
+        <option key={one}>{one}</option>
+      ))}
+    </Field>
+  );
+};
 
 const checkDigitHint = (typed) => {
   const vin = readFullVin(typed);
@@ -21,18 +47,15 @@ const VehicleForm = ({ number, vehicle: current, children, ...dialog }) => {
   const [fullVin, setFullVin] = useState(vehicle?.full_vin ?? '');
   const target = readNumber(typedNumber);
 
-  const save = async ({ vin_number, options, transmission, ...fields }) => {
+  const save = async (typed) => {
     if (!target) throw Object.assign(new Error(), { fields: { vin_number: 'invalid_number' } });
     return client.put(`/admin/vehicles/${target}`, {
-      ...fields,
-      options: splitOptions(options),
-      transmission: transmission || null,
+      ...mapFields(VEHICLE, ({ kind }, name) =>
+        kind === 'list' ? splitOptions(typed[name]) : typed[name] || null,
+      ),
       updated_at: vehicle?.updated_at ?? null,
     });
   };
-  const field = (name, more) => (
-    <Field name={name} label={FIELD_LABELS[name]} defaultValue={vehicle?.[name]} {...more} />
-  );
 
   return (
     <FormDialog
@@ -59,26 +82,9 @@ const VehicleForm = ({ number, vehicle: current, children, ...dialog }) => {
           onChange={(event) => setFullVin(event.target.value)}
           hint={checkDigitHint(fullVin)}
         />
-        {field('build_date', { hint: DATE_HINT })}
-        {field('exterior')}
-        {field('interior')}
-        <Field
-          as="select"
-          name="transmission"
-          label="Transmission"
-          defaultValue={vehicle?.transmission ?? ''}
-        >
-          <option value="">not recorded</option>
-          {TRANSMISSIONS.map((one) => (
-            <option key={one}>{one}</option>
-          ))}
-        </Field>
-        {field('options', { defaultValue: vehicle?.options.join('; '), hint: 'Separated by ;' })}
-        {field('original_market')}
-        {field('last_seen', { hint: DATE_HINT })}
-        {field('country')}
-        {field('region')}
-        {field('city')}
+        {DETAILS.map((name) => (
+          <DetailField key={name} name={name} value={vehicle?.[name]} />
+        ))}
       </div>
     </FormDialog>
   );

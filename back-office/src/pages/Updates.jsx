@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ADD_CAR, REPORT } from '@owners/rules';
 import { client } from '../api/client.js';
 import { useChange, useData, useList } from '../api/data.js';
 import { DialogLoader, DialogButton } from '../components/Dialog.jsx';
@@ -13,8 +14,8 @@ const TYPES = {
   vin_correction: 'VIN correction',
   comment: 'Comment',
   suggestion: 'Suggestion',
-  add_car: 'Add a car',
-  report: 'Reported message',
+  [ADD_CAR]: 'Add a car',
+  [REPORT]: 'Reported message',
 };
 
 const Person = ({ member }) => (member ? <MemberLink member={member} /> : 'a former member');
@@ -26,7 +27,7 @@ const Text = ({ update }) => (
       {update.vin_number && `, No. ${update.vin_number}`}
     </b>
     <div className="text">{update.text}</div>
-    {update.type === 'report' && (
+    {update.type === REPORT && (
       <>
         <blockquote className="text">{update.reported_text}</blockquote>
         Sent by <Person member={update.reported_member} />{' '}
@@ -47,14 +48,14 @@ const GrantCar = ({ update, onClose }) => {
 
 const UpdateActions = ({ update }) => {
   const { type, vin_number, reported_member } = update;
-  if (type === 'report') {
+  if (type === REPORT) {
     return (
       reported_member?.status === 'verified' && (
         <DialogButton dialog={Suspend} label="Suspend sender" member={reported_member} />
       )
     );
   }
-  if (type === 'add_car')
+  if (type === ADD_CAR)
     return (
       update.member_id && <DialogButton dialog={GrantCar} label="Add the car" update={update} />
     );

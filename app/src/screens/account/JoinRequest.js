@@ -11,7 +11,7 @@ import { Card } from '../../components/Card';
 import { Choice } from '../../components/Choice';
 import { AskBeforeLeaving } from '../../components/Dialog';
 import {
-  EmailField,
+  ContactField,
   Field,
   NumberField,
   PasswordField,
@@ -133,7 +133,7 @@ export const JoinRequest = ({ navigation }) => {
         {nameField('first_name', 'given-name')}
         {nameField('last_name', 'family-name')}
         <VinFields form={form} />
-        <EmailField {...form.field('email')} />
+        <ContactField name="email" {...form.field('email')} />
         <PasswordField isNew label={t('fields.password')} {...form.field('password')} />
       </Card>
       <Card>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { readNumber } from '@owners/rules';
+import { PLACE_LEVELS, readNumber, VEHICLE } from '@owners/rules';
 import { Button, IconButton } from '../../components/Button';
 import { Card, RecordRow, RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -14,16 +14,23 @@ import { useVehicle } from '../../hooks/usePublicData';
 import { formatCalendarDate } from '../../locales/formats';
 import { OwnerSection } from './OwnerSection';
 
-const factsOf = (t, vehicle) => ({
-  build_date: vehicle.build_date && formatCalendarDate(vehicle.build_date),
-  exterior: vehicle.exterior,
-  interior: vehicle.interior,
-  transmission: vehicle.transmission && t(`vehicle.${vehicle.transmission}`),
-  options: vehicle.options.join(', '),
-  original_market: vehicle.original_market,
-  place: [vehicle.city, vehicle.region, vehicle.country].filter(Boolean).join(', '),
-  last_seen: vehicle.last_seen && formatCalendarDate(vehicle.last_seen),
-});
+const FORMATS = {
+  date: formatCalendarDate,
+  text: (text) => text,
+  choice: (choice, t) => t(`vehicle.${choice}`),
+  list: (entries) => entries.join(', '),
+};
+
+/** The record's rows as `[label's key, text]`. The number and VIN are on the plate above them. */
+const factsOf = (t, vehicle) =>
+  Object.entries(VEHICLE).flatMap(([field, { kind }]) => {
+    if (field === PLACE_LEVELS[0]) {
+      const parts = PLACE_LEVELS.map((level) => vehicle[level]).filter(Boolean);
+      return [['place', parts.reverse().join(', ')]];
+    }
+    const value = vehicle[field];
+    return kind in FORMATS ? [[field, value && FORMATS[kind](value, t)]] : [];
+  });
 
 const Record = ({ vehicle, typedVin }) => {
   const { t } = useTranslation();
@@ -53,7 +60,7 @@ const Record = ({ vehicle, typedVin }) => {
         <Notice text={t('vehicle.vinDiffers', { vin: typedVin })} />
       )}
       <RowCard>
-        {Object.entries(factsOf(t, vehicle)).map(([fact, value]) => (
+        {factsOf(t, vehicle).map(([fact, value]) => (
           <RecordRow
             key={fact}
             label={t(`vehicle.${fact}`)}

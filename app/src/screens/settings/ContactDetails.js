@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { checkEmail, checkName, checkPhone, optional, PREFERENCES } from '@owners/rules';
+import { CONTACT, mapFields, optional, PREFERENCES } from '@owners/rules';
 import { saveContactDetails } from '../../api/calls';
 import { Card } from '../../components/Card';
 import { Choice } from '../../components/Choice';
 import { AskBeforeLeaving } from '../../components/Dialog';
-import { EmailField, Field, FieldLabel } from '../../components/Field';
+import { ContactField, FieldLabel } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Submit } from '../../components/Submit';
@@ -14,15 +14,11 @@ import { useForm } from '../../hooks/useForm';
 import { showSavedMe, useMe } from '../../hooks/useMe';
 import { ReleaseSwitches } from './ReleaseSwitches';
 
-const CHECKS = {
-  email: optional(checkEmail),
-  phone: optional(checkPhone),
-  city: optional(checkName),
-  club: optional(checkName),
-};
+const { preferences: _, ...TYPED_FIELDS } = CONTACT;
+const CHECKS = mapFields(TYPED_FIELDS, ({ check }) => optional(check));
 
 const valuesOf = (me) => ({
-  ...Object.fromEntries(Object.keys(CHECKS).map((name) => [name, me[name] ?? ''])),
+  ...mapFields(TYPED_FIELDS, (_, name) => me[name] ?? ''),
   ...Object.fromEntries(PREFERENCES.map((one) => [one, me.preferences.includes(one)])),
 });
 
@@ -48,15 +44,9 @@ const DetailsForm = ({ me }) => {
   return (
     <>
       <Card>
-        <EmailField {...form.field('email')} />
-        <Field
-          label={t('fields.phone')}
-          inputMode="tel"
-          autoComplete="tel"
-          {...form.field('phone')}
-        />
-        <Field label={t('fields.city')} {...form.field('city')} />
-        <Field label={t('fields.club')} {...form.field('club')} />
+        {Object.keys(TYPED_FIELDS).map((name) => (
+          <ContactField key={name} name={name} {...form.field(name)} />
+        ))}
         <View>
           <FieldLabel>{t('fields.preferences')}</FieldLabel>
           {PREFERENCES.map((one) => (

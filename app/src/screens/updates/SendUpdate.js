@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
+  ADD_CAR,
   checkNumber,
   checkUpdate,
   LIMITS,
@@ -90,7 +91,7 @@ export const SendUpdate = ({ route }) => {
 
 export const AddCar = () => {
   const { t } = useTranslation();
-  const update = useUpdateDraft('add car', { type: 'add_car' });
+  const update = useUpdateDraft('add car', { type: ADD_CAR });
   return (
     <Submission update={update} numberLabel={t('search.label')} textLabel={t('cars.proof')}>
       <AppText>{t('cars.addText')}</AppText>

@@ -12,23 +12,12 @@ export const inBatches = async (rows, save) => {
   }
 };
 
-/**
- * Inserts rows that have the same keys, inside a transaction; with `key`, over any that exist.
- * Knex writes the statement once: having it write one for every batch slows a large import.
- */
-export const insertAll = async (trx, table, rows, key) => {
-  if (rows.length === 0) return;
-  // With each column's name as its value, the bindings say which order Knex put them in.
-  const insert = trx(table).insert(
-    Object.fromEntries(Object.keys(rows[0]).map((name) => [name, name])),
-  );
-  const { sql, bindings: columns } = (key ? insert.onConflict(key).merge() : insert).toSQL();
-  const statement = (await trx.client.acquireConnection()).prepare(sql);
-  const bindable = (value) => (typeof value === 'boolean' ? Number(value) : value);
-  await inBatches(rows, (batch) => {
-    for (const row of batch) statement.run(columns.map((name) => bindable(row[name])));
+/** Inserts `rows` inside a transaction; with `key`, over any that exist. */
+export const insertAll = (trx, table, rows, key) =>
+  inBatches(rows, (batch) => {
+    const insert = trx(table).insert(batch);
+    return key ? insert.onConflict(key).merge() : insert;
   });
-};
 
 export const countRows = async (query) => Number((await query.count({ rows: '*' }))[0].rows);
 

@@ -1,10 +1,23 @@
 // axe-core and a check for clipped text, on every screen. Set SCREENSHOTS to a folder to keep pictures.
+import { readFileSync } from 'node:fs';
 import { DEMO_PASSWORD } from '../server/demo/accounts.js';
-import { DESK, expect, inspect, NETWORK_DOWN, signInToOffice, test } from './support.js';
+import { DESK, expect, inspect, NETWORK_DOWN, signInToOffice, test, text } from './support.js';
 
 const LONG_NAME = {
   first_name: 'Maximiliane',
   last_name: 'Hartmannsgruber-Wolfeschlegelsteinhausen',
+};
+
+/** Gives a function from a translation's key to the longest stretch of it that has no blank. */
+const wordsIn = (locale) => {
+  const file = new URL(`../app/src/locales/${locale.slice(0, 2)}.json`, import.meta.url);
+  const translations = JSON.parse(readFileSync(file));
+  return (key) =>
+    key
+      .split('.')
+      .reduce((within, part) => within[part], translations)
+      .split(/{{.*?}}/)
+      .reduce((a, b) => (b.length > a.length ? b : a));
 };
 
 for (const [locale, width] of [
@@ -44,11 +57,13 @@ for (const [locale, width] of [
         expected: new RegExp(`404|500|${NETWORK_DOWN.source}`),
       });
     };
-    const look = async (name, path, act) => {
+    const t = wordsIn(locale);
+    /** Opens `path` if given, does `act`, and inspects the screen once it `shows` those words. */
+    const look = async (name, path, shows, act) => {
       if (path) await page.goto(path);
       await expect(page.getByRole('heading').first()).toBeVisible();
       await act?.();
-      await page.waitForTimeout(300);
+      await expect(text(page, shows).first(), name).toBeVisible();
       await inspect(page, `${locale}-${width}-${shot++}-${name}`);
     };
     const type =
@@ -63,46 +78,53 @@ for (const [locale, width] of [
         .evaluate((one, y) => (one.scrollTop = y), top);
 
     await as(undefined);
-    await look('home', '/', type('#00525'));
-    await look('search', '/search', press(-1));
-    await look('car', '/car/525');
-    await look('no-record', '/car/1');
-    await look('countries', '/places');
-    await look('city', '/places?country=United States&region=Texas&city=Austin');
-    await look('sign-in', '/owners');
-    await look('join', '/join');
-    await look('join-problems', null, press(-1));
-    await look('forgot', '/forgot-password');
-    await look('rules', '/rules');
+    await look('home', '/', t('search.looksUp'), type('#00525'));
+    await look('search', '/search', t('problems.invalid_number'), press(-1));
+    await look('car', '/car/525', t('vehicle.build_date'));
+    await look('no-record', '/car/1', t('problems.no_record'));
+    await look('countries', '/places', /^(Canada|Kanada)$/);
+    await look('city', '/places?country=United States&region=Texas&city=Austin', '4300');
+    await look('sign-in', '/owners', t('signIn.why'));
+    await look('join', '/join', t('join.intro'));
+    await look('join-problems', null, t('problems.must_agree'), press(-1));
+    await look('forgot', '/forgot-password', t('common.clubContact'));
+    await look('rules', '/rules', t('common.clubContact'));
     await as(pending);
-    await look('home-pending');
-    await look('locked', '/inbox');
+    await look('home-pending', null, t('common.clubContact'));
+    await look('locked', '/inbox', t('common.clubContact'));
     await as(club.alex);
-    await look('home-member');
-    await look('car-owner', '/car/4410', scrollTo(999));
-    await look('directory-start', '/owners');
-    await look('directory', null, type('Har'));
-    await look('suggestions', null, type('Harpre'));
-    await look('profile', `/owners/${long.id}`);
-    await look('inbox', '/inbox');
-    await look('sent', '/inbox?box=sent');
-    await look('message', `/inbox/${message.id}`);
-    await look('report', null, press(-2));
-    await look('too-long', '/compose?to=4300', type('Too long. '.repeat(26), 1));
-    await look('compose', null, type('Is it for sale?', 1));
-    await look('held', null, press(-1));
-    await look('update', '/send-update?number=525');
-    await look('add-car', '/add-car');
-    await look('settings', '/settings');
-    await look('settings-middle', null, scrollTo(640));
-    await look('settings-end', null, scrollTo(9999));
-    await look('contact', '/contact-details');
-    await look('password', '/password');
-    await look('delete', '/delete-account');
-    await look('blocked', '/blocked');
+    await look('home-member', null, /^2$/);
+    await look('car-owner', '/car/4410', 'Sam Harding', scrollTo(999));
+    await look('directory-start', '/owners', t('directory.startText'));
+    await look('directory', null, 'Garmisch', type('Har'));
+    await look('suggestions', null, t('directory.didYouMean'), type('Harpre'));
+    await look('profile', `/owners/${long.id}`, '+49 8821');
+    await look('inbox', '/inbox', 'spring meet');
+    await look('sent', '/inbox?box=sent', 'still gold');
+    await look('message', `/inbox/${message.id}`, 'service book');
+    await look('report', null, t('report.text'), press(-2));
+    await look(
+      'too-long',
+      '/compose?to=4300',
+      t('compose.willHold'),
+      type('Too long. '.repeat(26), 1),
+    );
+    await look('compose', null, '15/250', type('Is it for sale?', 1));
+    await look('held', null, t('compose.held'), press(-1));
+    await look('update', '/send-update?number=525', t('update.text'));
+    await look('add-car', '/add-car', t('cars.addText'));
+    await look('settings', '/settings', t('settings.memberId'));
+    await look('settings-middle', null, t('release.preview'), scrollTo(640));
+    await look('settings-end', null, t('settings.signOut'), scrollTo(9999));
+    await look('contact', '/contact-details', t('release.title'));
+    await look('password', '/password', t('password.otherDevices'));
+    await look('delete', '/delete-account', t('deletion.final'));
+    await look('blocked', '/blocked', LONG_NAME.last_name);
     club.fail(/GET \/vehicles/);
-    await look('server-error', '/car/4410');
-    await look('offline', '/compose?to=4410', () => page.context().setOffline(true));
+    await look('server-error', '/car/4410', t('errors.server_error'));
+    await look('offline', '/compose?to=4410', t('common.offlineDraft'), () =>
+      page.context().setOffline(true),
+    );
   });
 }
 

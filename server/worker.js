@@ -1,11 +1,18 @@
 // Runs one exported function in a process of its own, so that lookups keep answering meanwhile
 // and the memory that a large file needs goes back to the system afterwards.
 import { fork } from 'node:child_process';
+import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { Refusal } from './refusal.js';
 
 const THIS_FILE = fileURLToPath(import.meta.url);
 const HEAP_MB = 512;
+const CAUSE_LENGTH = 8000;
+
+const cutShort = (code, signal, errorOutput) => {
+  const message = `The work was cut short (${signal ?? code}).\n${errorOutput.slice(-CAUSE_LENGTH)}`;
+  return Object.assign(new Error(message.trim()), { signal });
+};
 
 /** Calls `name(input, onProgress)` from the module at `url`, and gives its result. */
 export const inWorker = (url, name, input, onProgress) =>
@@ -13,18 +20,19 @@ export const inWorker = (url, name, input, onProgress) =>
     const worker = fork(THIS_FILE, {
       execArgv: [`--max-old-space-size=${HEAP_MB}`],
       serialization: 'advanced',
-      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+      stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     });
+    // A crash leaves its cause nowhere else.
+    const errorOutput = text(worker.stderr).catch(() => '');
     let outcome;
     worker.on('message', (message) => {
       if (message.progress) return onProgress?.(message.progress);
       outcome = message;
       worker.disconnect();
     });
-    worker.on('error', reject).on('exit', (code, signal) => {
-      const { result, refusal, error } = outcome ?? {
-        error: { message: `The work was cut short (${signal ?? code}).`, signal },
-      };
+    worker.on('error', reject).on('exit', async (code, signal) => {
+      if (!outcome) return reject(cutShort(code, signal, await errorOutput));
+      const { result, refusal, error } = outcome;
       if (refusal) reject(new Refusal(refusal.code, refusal));
       else if (error) reject(Object.assign(new Error(), error));
       else resolve(result);

@@ -39,11 +39,17 @@ export const setUp = async (club, { body: { token, login_id, password } }) => {
   });
 };
 
-export const changePassword = async (club, { body, administrator, address }) => {
-  const { login_id } = administrator;
-  if (!(await findByPassword(club, address, login_id, body.current_password))) {
+/** For what an unattended browser or a stolen token must not be enough for. */
+export const confirmPassword = async (club, { administrator, address }, password) => {
+  if (!(await findByPassword(club, address, administrator.login_id, password))) {
     throw new Refusal('wrong_password');
   }
+};
+
+export const changePassword = async (club, call) => {
+  const { body, administrator } = call;
+  const { login_id } = administrator;
+  await confirmPassword(club, call, body.current_password);
   const passwordHash = await hashChosenPassword(body.password);
   await club.write((trx) => setAdministratorPassword(trx, login_id, administrator, passwordHash));
 };

@@ -3,21 +3,24 @@ import { rm } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { today } from '../clock.js';
 import { exportVehicles, importVehicles } from '../import/index.js';
+import * as history from '../models/history.js';
 import * as members from '../models/members.js';
 import * as messages from '../models/messages.js';
 import * as updates from '../models/updates.js';
 import { Refusal } from '../refusal.js';
-import { backUp, backupPath } from '../storage/backups.js';
+import { backupStatus, backUpToFolder } from '../storage/backups.js';
 import { randomId } from '../tokens.js';
 import { numberSearchedFor } from './desk.js';
+import { confirmPassword } from './officeAccounts.js';
 
-export const showOverview = async ({ db, memory: { register } }) => ({
+export const showOverview = async ({ db, file, memory: { register } }) => ({
   cars: register.size,
   members: await members.count(db, 'verified'),
   waiting_requests: await members.count(db, 'pending'),
   open_updates: await updates.countOpen(db),
   held_messages: await messages.countHeld(db),
   countries: register.locations([]),
+  backup: await backupStatus(file),
 });
 
 export const listVehicles = ({ memory: { register } }, { query: { search = '', cursor } }) => {
@@ -52,9 +55,20 @@ export const exportFile = async ({ file }) => ({
   stream: Readable.from(await exportVehicles(file)),
 });
 
-export const downloadBackup = async ({ file, log }) => {
-  const copy = backupPath(file, `${randomId()}-download`);
-  await backUp(file, copy);
-  const remove = () => rm(copy).catch((error) => log.error(error, 'A download was left behind'));
+/** It holds every private message, so none leaves without the password and a line in History. */
+export const downloadBackup = async (club, call) => {
+  await confirmPassword(club, call, call.body.password);
+  const copy = await backUpToFolder(club.file, `${randomId()}-download`).catch(({ message }) => {
+    throw new Refusal('server_error', { message: `No backup could be made: ${message}` });
+  });
+  const remove = () =>
+    rm(copy).catch((error) => club.log.error(error, 'A download was left behind'));
+  try {
+    const entry = { action: 'download_backup' };
+    await club.write((trx) => history.record(trx, call.administrator.login_id, entry));
+  } catch (error) {
+    await remove();
+    throw error;
+  }
   return { name: `club-${today()}.sqlite`, stream: createReadStream(copy).on('close', remove) };
 };

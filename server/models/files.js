@@ -25,12 +25,50 @@ export const inspectFile = (file) =>
     };
   });
 
-export const isIntact = (file) =>
-  reading(file, (database) => database.pragma('integrity_check(1)', { simple: true }) === 'ok');
+/** SQLite's ways of saying that the file is at fault, and not the disk or a lock. */
+export const isDamage = ({ code }) => /^SQLITE_(CORRUPT|NOTADB)/.test(code);
 
-/** A consistent copy in one file, whoever else is writing. */
-export const copyDatabase = ({ from, to }) =>
-  reading(from, (database) => void database.prepare('vacuum into ?').run(to));
+const passes = (file, check) =>
+  reading(file, (database) => database.pragma(`${check}(1)`, { simple: true }) === 'ok');
+
+/** Reads every page, and compares every index with its table. */
+export const isIntact = (file) => passes(file, 'integrity_check');
+
+/** A consistent copy in one file, whoever else is writing. Fails if either is damaged. */
+export const copyDatabase = ({ from, to }) => {
+  try {
+    // A bad page can drop rows from a copy that is then sound. A bad index is copied as it is.
+    if (passes(from, 'quick_check')) {
+      reading(from, (database) => database.prepare('vacuum into ?').run(to));
+      if (isIntact(to)) return;
+    }
+  } catch (error) {
+    if (!isDamage(error)) throw error;
+  }
+  throw Object.assign(new Error(`${from} is damaged.`), { code: 'SQLITE_CORRUPT' });
+};
+
+/** The number in the last UPD reference that was issued. */
+export const lastReference = (file) =>
+  reading(file, (database) => {
+    const counter = database.prepare("select seq from sqlite_sequence where name = 'updates'");
+    return Number(counter.pluck().get()) || 0;
+  });
+
+/** Moves all that the write-ahead log holds into the file, which nobody else may have open. */
+export const foldLog = (file) => {
+  const database = new Database(file, { fileMustExist: true });
+  try {
+    database.pragma('locking_mode = EXCLUSIVE');
+    database.pragma('synchronous = FULL');
+    database.pragma('wal_checkpoint(TRUNCATE)');
+  } catch (error) {
+    if (!error.code?.startsWith('SQLITE_BUSY')) throw error;
+    throw new Error(`Another program has ${file} open: try again when it ends.`);
+  } finally {
+    database.close();
+  }
+};
 
 /**
  * Takes an exclusive lock on `file`, which the system frees even after `kill -9`.

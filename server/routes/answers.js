@@ -137,6 +137,10 @@ export const overview = shape({
   open_updates: count,
   held_messages: count,
   countries: z.array(locationCount),
+  backup: shape({
+    made_at: time.nullable(),
+    failure: shape({ failed_at: time, cause: string }).nullable(),
+  }),
 });
 
 export const renamedPlace = shape({ name: string, cars: count });

@@ -19,7 +19,7 @@ const vehicleBody = z.strictObject({
 export const officeRegisterRoutes = [
   {
     call: 'GET /admin/overview',
-    summary: 'The counts on the back office’s first page',
+    summary: 'The counts on the back office’s first page, and the state of the backups',
     answer: answers.overview,
     handle: office.showOverview,
   },
@@ -90,9 +90,12 @@ export const officeRegisterRoutes = [
     handle: office.exportFile,
   },
   {
-    call: 'GET /admin/backup',
-    summary: 'A fresh copy of the whole database',
+    call: 'POST /admin/backup',
+    summary:
+      'A fresh copy of the whole database, for the administrator’s password. Recorded in History',
+    body: z.strictObject({ password: inputs.typedPassword }),
     download: 'application/vnd.sqlite3',
+    refusals: ['wrong_password'],
     handle: office.downloadBackup,
   },
 ].map((route) => ({ access: 'administrator', ...route }));

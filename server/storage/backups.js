@@ -1,54 +1,106 @@
-import { mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { existsSync, mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { now, today } from '../clock.js';
+import { inspectFile } from '../models/files.js';
 import { inWorker } from '../worker.js';
+import { readBackupState, recordBackup, recordFailure } from './backupState.js';
+import { writeWhole } from './wholeFile.js';
 
-const KEPT = 14;
-const AUTOMATIC = /^\d{4}-.*-(daily|before-migration)\.sqlite$/;
+const DAYS_KEPT = 14;
+const NAME = /^(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d)(\d{3})Z-(.+)\.sqlite$/;
+const LEFTOVER = /\.unfinished|-download\.sqlite$/;
 
-const backupFolder = (file) => {
-  const folder = join(dirname(file), 'backups');
-  mkdirSync(folder, { recursive: true });
-  return folder;
-};
+export const backupFolder = (file) => join(dirname(file), 'backups');
 
 /** A path in the backup folder. Names start with the time, so they sort by age. */
-export const backupPath = (file, reason) =>
-  join(backupFolder(file), `${now().replace(/[:.]/g, '')}-${reason}.sqlite`);
+export const backupPath = (file, reason) => {
+  mkdirSync(backupFolder(file), { recursive: true });
+  return join(backupFolder(file), `${now().replace(/[:.]/g, '')}-${reason}.sqlite`);
+};
 
-/** `to` appears whole or not at all. */
-export const backUp = async (from, to) => {
-  const unfinished = `${to}.unfinished`;
-  // SQLite will not write over what an interrupted backup left.
-  rmSync(unfinished, { force: true });
-  try {
+const pathsIn = (folder) =>
+  statSync(folder, { throwIfNoEntry: false })?.isDirectory()
+    ? readdirSync(folder).map((name) => join(folder, name))
+    : [];
+
+// A file that someone else named has no reason, and the time of its last change.
+const describe = (path) => {
+  const name = basename(path);
+  const reason = name.match(NAME)?.[5];
+  const madeAt = reason ? name.replace(NAME, '$1:$2:$3.$4Z') : statSync(path).mtime.toISOString();
+  return { path, reason, madeAt, day: madeAt.slice(0, 10), future: madeAt > now() };
+};
+
+/** Newest first. Those dated in the future come last: the clock was wrong, or is now. */
+export const listBackups = (file) =>
+  pathsIn(backupFolder(file))
+    .filter((path) => path.endsWith('.sqlite') && !LEFTOVER.test(basename(path)))
+    .filter(existsSync)
+    .map(describe)
+    .sort((a, b) => a.future - b.future || b.madeAt.localeCompare(a.madeAt));
+
+/** `to` appears checked and on disk, or not at all. */
+export const backUp = (from, to) =>
+  writeWhole(to, (unfinished) => {
     const files = new URL('../models/files.js', import.meta.url);
-    await inWorker(files, 'copyDatabase', { from, to: unfinished });
-    renameSync(unfinished, to);
-  } finally {
-    rmSync(unfinished, { force: true });
+    return inWorker(files, 'copyDatabase', { from, to: unfinished });
+  });
+
+/** Gives the new file's path. A failure is on record until an automatic backup succeeds. */
+export const backUpToFolder = async (file, reason) => {
+  try {
+    const path = backupPath(file, reason);
+    await backUp(file, path);
+    return path;
+  } catch (error) {
+    await recordFailure(file, error);
+    throw error;
   }
 };
 
-const automaticBackups = (file) =>
-  readdirSync(backupFolder(file))
-    .filter((name) => AUTOMATIC.test(name))
-    .sort();
-
-export const backUpAutomatically = async (file, reason) => {
-  await backUp(file, backupPath(file, reason));
-  for (const name of automaticBackups(file).slice(0, -KEPT)) rmSync(join(backupFolder(file), name));
+/** Only dailies count towards the days kept. A file dated in the future neither counts nor goes. */
+const removeExpired = (file) => {
+  const past = listBackups(file).filter(({ future }) => !future);
+  const days = new Set(past.filter(({ reason }) => reason === 'daily').map(({ day }) => day));
+  if (days.size < DAYS_KEPT) return;
+  const oldestKept = [...days][DAYS_KEPT - 1];
+  for (const { path, reason, day } of past) {
+    if (['daily', 'before-migration'].includes(reason) && day < oldestKept) rmSync(path);
+  }
 };
 
+/** Gives `{made_at, failure}`: the last checked backup's time, and what has failed since. */
+export const backupStatus = async (file) => {
+  const { name, failure = null } = await readBackupState(file);
+  const last = listBackups(file).find(({ path }) => basename(path) === name);
+  return { made_at: last?.madeAt ?? null, failure };
+};
+
+/** Makes today's backup if it is still to be made, and tries again after a failure. */
 export const backUpDaily = async (file) => {
-  if (!automaticBackups(file).some((name) => name.startsWith(today()))) {
-    await backUpAutomatically(file, 'daily');
+  const { made_at, failure } = await backupStatus(file);
+  if (made_at?.startsWith(today()) && !failure) return;
+  await recordBackup(file, basename(await backUpToFolder(file, 'daily')));
+  removeExpired(file);
+};
+
+const migrationsOf = (path) => {
+  try {
+    return inspectFile(path).migrations;
+  } catch {
+    return null;
   }
+};
+
+/** Replaces the copy from an earlier try at the same migration, so failed starts fill no disk. */
+export const backUpBeforeMigration = async (file) => {
+  const earlier = listBackups(file).filter(({ reason }) => reason === 'before-migration');
+  const applied = migrationsOf(await backUpToFolder(file, 'before-migration'));
+  for (const { path } of earlier) if (isDeepStrictEqual(migrationsOf(path), applied)) rmSync(path);
 };
 
 /** Removes what a killed server left half made. Only for the holder of the folder's lock. */
 export const clearLeftovers = (file) => {
-  for (const name of readdirSync(backupFolder(file))) {
-    if (/\.unfinished|-download\.sqlite$/.test(name)) rmSync(join(backupFolder(file), name));
-  }
+  for (const path of pathsIn(backupFolder(file))) if (LEFTOVER.test(basename(path))) rmSync(path);
 };

@@ -1,20 +1,32 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, statSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { MIGRATIONS } from '../migrations/index.js';
 import { connect, migrate } from '../models/database.js';
 import { inspectFile, lockFile } from '../models/files.js';
-import { backUpAutomatically } from './backups.js';
+import { backUpBeforeMigration } from './backups.js';
 
 export const databaseIn = (folder) => join(folder, 'club.sqlite');
 
+export const hasBytes = (file) => statSync(file, { throwIfNoEntry: false })?.size > 0;
+
+const inspect = (file) => {
+  try {
+    return inspectFile(file);
+  } catch ({ code, message }) {
+    throw Object.assign(new Error(`${file} cannot be read as a database: ${message}.`), { code });
+  }
+};
+
+/** Missing, empty, or never migrated. An empty file is not opened: SQLite would delete its log. */
+export const isBlank = (file) => {
+  if (!hasBytes(file)) return true;
+  const { foreign, migrations } = inspect(file);
+  return !foreign && migrations.length === 0;
+};
+
 /** Looks at a database without changing it, and refuses one that this release must not open. */
 export const examine = (file, { demo = false, migrations = MIGRATIONS } = {}) => {
-  let state;
-  try {
-    state = inspectFile(file);
-  } catch (error) {
-    throw new Error(`${file} cannot be read as a database: ${error.message}.`);
-  }
+  const state = inspect(file);
   const known = migrations.map(({ name }) => name);
   if (state.foreign) throw new Error(`${file} is not a database of this program.`);
   if (state.migrations.some((name) => !known.includes(name))) {
@@ -30,7 +42,7 @@ export const openDatabase = async (file, options = {}) => {
   mkdirSync(dirname(file), { recursive: true });
   if (existsSync(file)) {
     const { empty, outdated } = examine(file, options);
-    if (outdated && !empty) await backUpAutomatically(file, 'before-migration');
+    if (outdated && !empty) await backUpBeforeMigration(file);
   }
   const db = connect(file);
   try {

@@ -39,7 +39,7 @@ const TABLE = [
      POST /admin/updates/:id/resolve, GET /admin/history, GET /admin/overview, GET /admin/vehicles,
      GET /admin/vehicles/:vin_number, PUT /admin/vehicles/:vin_number,
      DELETE /admin/vehicles/:vin_number, POST /admin/places/rename, POST /admin/import,
-     GET /admin/import, GET /admin/export, GET /admin/backup, POST /admin/logout,
+     GET /admin/import, GET /admin/export, POST /admin/backup, POST /admin/logout,
      POST /admin/password, GET /admin/administrators, POST /admin/administrators,
      DELETE /admin/administrators/:id, PUT /admin/club`,
   ],

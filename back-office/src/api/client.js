@@ -23,8 +23,8 @@ client.interceptors.response.use(
 );
 
 /** Saves a file that needs the token, which a plain link would not send. */
-export const download = async (path) => {
-  const { data, headers } = await client.get(path, { responseType: 'blob' });
+export const download = async (url, request) => {
+  const { data, headers } = await client({ url, responseType: 'blob', ...request });
   const link = document.createElement('a');
   link.href = URL.createObjectURL(data);
   link.download = headers['content-disposition'].match(/filename="(.*)"/)[1];

@@ -25,6 +25,8 @@ const ACTIONS = {
   remove_administrator: 'Removed an administrator',
   administrator_password: 'Set an administrator’s password',
   edit_club: 'Edited the club',
+  download_backup: 'Downloaded a backup',
+  restore: 'Restored a backup',
 };
 
 const COLUMNS = {

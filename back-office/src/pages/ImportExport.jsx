@@ -4,6 +4,8 @@ import { Link } from 'react-router';
 import { LIMITS } from '@owners/rules';
 import { client, download } from '../api/client.js';
 import { useChange, useData } from '../api/data.js';
+import { FormDialog, Opens } from '../components/Dialog.jsx';
+import { Field } from '../components/Form.jsx';
 import { ImportPreview } from '../components/ImportPreview.jsx';
 import { Failure, Notice, Page } from '../components/Page.jsx';
 import { formatCount } from '../format.js';
@@ -104,32 +106,63 @@ const Import = () => {
   );
 };
 
-const Download = ({ title, path, label, children }) => {
-  const { mutate, isPending, error } = useMutation({ mutationFn: () => download(path) });
+const Export = () => {
+  const { mutate, isPending, error } = useMutation({ mutationFn: () => download('/admin/export') });
   return (
     <section className="card">
-      <h2>{title}</h2>
-      <p>{children}</p>
+      <h2>Export</h2>
+      <p>
+        Every car, as a file that opens in Excel and imports again. It holds no members. It also
+        shows the headings that an import understands.
+      </p>
       <Failure error={error} />
       <div className="tools">
         <button disabled={isPending} onClick={() => mutate()}>
-          {label}
+          Download CSV
         </button>
       </div>
     </section>
   );
 };
 
+const ConfirmBackup = (dialog) => (
+  <FormDialog
+    title="Download a backup"
+    submitLabel="Download"
+    perform={(data) => download('/admin/backup', { method: 'post', data })}
+    {...dialog}
+  >
+    <p>
+      It holds every member’s details and private messages, so History records who downloaded it.
+      Making and checking it can take a few seconds.
+    </p>
+    <Field
+      label="Your password"
+      name="password"
+      type="password"
+      autoComplete="current-password"
+      required
+    />
+  </FormDialog>
+);
+
+const Backup = () => (
+  <section className="card">
+    <h2>Backup</h2>
+    <p>
+      The whole database, with members’ details and messages: keep it somewhere private. The server
+      also makes one each day, and keeps the last 14.
+    </p>
+    <div className="tools">
+      <Opens dialog={ConfirmBackup} label="Download backup" />
+    </div>
+  </section>
+);
+
 export const ImportExport = () => (
   <Page title="Import and export">
     <Import />
-    <Download title="Export" path="/admin/export" label="Download CSV">
-      Every car, as a file that opens in Excel and imports again. It holds no members. It also shows
-      the headings that an import understands.
-    </Download>
-    <Download title="Backup" path="/admin/backup" label="Download backup">
-      The whole database, with members’ details and messages: keep it somewhere private. The server
-      also makes one each day, and keeps the last 14.
-    </Download>
+    <Export />
+    <Backup />
   </Page>
 );

@@ -1,16 +1,24 @@
 #!/usr/bin/env node
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
 import { Option, program } from 'commander';
 import { readSettings } from './settings.js';
 
 // All that this program writes is people's data: for its owner's eyes only.
 process.umask(0o077);
 
-/** Each command loads only the code it needs. */
+/** Each command loads only the code it needs, and says which folder it used. */
 const run =
-  (module, name) =>
-  async (...input) =>
-    (await import(`./commands/${module}.js`))[name](readSettings(process.env), ...input);
+  (module, name, subfolder = '') =>
+  async (...input) => {
+    const settings = readSettings(process.env);
+    const DATA_DIR = join(settings.DATA_DIR, subfolder);
+    try {
+      await (await import(`./commands/${module}.js`))[name]({ ...settings, DATA_DIR }, ...input);
+    } finally {
+      console.log(`Data folder: ${DATA_DIR}`);
+    }
+  };
 
 const { name, description, version } = createRequire(import.meta.url)('../package.json');
 program.name(name).description(description).version(version);
@@ -22,7 +30,7 @@ program
 program
   .command('demo')
   .description('the same on made-up data, in a folder of its own')
-  .action(run('serving', 'serveDemo'));
+  .action(run('serving', 'serveDemo', 'demo'));
 
 const admin = program.command('admin').description('manage administrators');
 admin

@@ -10,7 +10,8 @@ import {
   setAdministratorPassword,
 } from '../services/administrators.js';
 import { hashChosenPassword } from '../services/passwords.js';
-import { databaseIn, openDatabase } from '../storage/dataFolder.js';
+import { openDatabase } from '../storage/dataFolder.js';
+import { existingDatabase } from '../storage/lostClub.js';
 
 const askForPassword = async () => {
   if (!process.stdin.isTTY) return (await text(process.stdin)).split(/\r?\n/)[0];
@@ -21,10 +22,11 @@ const askForPassword = async () => {
 };
 
 const withNewPassword = (save) => async (settings, id) => {
+  const file = existingDatabase(settings.DATA_DIR);
   const typed = { login_id: id, password: await askForPassword() };
   const { login_id, password } = validate(newAdministrator, typed);
   const passwordHash = await hashChosenPassword(password);
-  const db = await openDatabase(databaseIn(settings.DATA_DIR));
+  const db = await openDatabase(file);
   try {
     console.log(await transact(db, (trx) => save(trx, login_id, passwordHash)));
   } finally {

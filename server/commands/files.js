@@ -1,9 +1,14 @@
-import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { exportVehicles, importVehicles, requireImportSize } from '../import/index.js';
+import { isDamage } from '../models/files.js';
 import { COMMAND_LINE } from '../services/administrators.js';
 import { backUp } from '../storage/backups.js';
-import { databaseIn, examine, openDatabase } from '../storage/dataFolder.js';
+import { recordFailure } from '../storage/backupState.js';
+import { databaseIn, openDatabase } from '../storage/dataFolder.js';
+import { existingDatabase, withRecoveryAdvice } from '../storage/lostClub.js';
 import { restore } from '../storage/restore.js';
+import { writeWhole } from '../storage/wholeFile.js';
 
 const requireFile = (path) => {
   const stats = statSync(path, { throwIfNoEntry: false });
@@ -13,10 +18,8 @@ const requireFile = (path) => {
 
 /** The database to copy from, once it is sure that writing `target` loses nothing. */
 const sourceFor = ({ DATA_DIR }, target) => {
-  const file = databaseIn(DATA_DIR);
-  if (!existsSync(file)) throw new Error(`There is no club in ${DATA_DIR}: check DATA_DIR.`);
+  const file = existingDatabase(DATA_DIR);
   if (existsSync(target)) throw new Error(`${target} already exists: choose another name.`);
-  examine(file);
   return file;
 };
 
@@ -28,7 +31,7 @@ const describeChange = ({ vin_number, before, after }) => {
 
 export const importFile = async (settings, path, { dryRun, dateOrder }) => {
   requireImportSize(requireFile(path).size);
-  const file = databaseIn(settings.DATA_DIR);
+  const file = existingDatabase(settings.DATA_DIR);
   await (await openDatabase(file)).destroy();
   const bytes = readFileSync(path);
   const report = await importVehicles({ file, bytes, actor: COMMAND_LINE, dryRun, dateOrder });
@@ -48,17 +51,36 @@ export const importFile = async (settings, path, { dryRun, dateOrder }) => {
 };
 
 export const exportFile = async (settings, path) => {
-  writeFileSync(path, await exportVehicles(sourceFor(settings, path)));
+  const csv = await exportVehicles(sourceFor(settings, path));
+  await writeWhole(path, (unfinished) => writeFile(unfinished, csv));
   console.log(`Wrote ${path}.`);
 };
 
-export const backUpTo = async (settings, path) => {
-  await backUp(sourceFor(settings, path), path);
-  console.log(`Wrote ${path}.`);
-};
+export const backUpTo = (settings, path) =>
+  withRecoveryAdvice(settings.DATA_DIR, async () => {
+    try {
+      await backUp(sourceFor(settings, path), path);
+    } catch (error) {
+      // Overview must tell of a damaged database, but not of a mistyped path.
+      if (isDamage(error)) await recordFailure(databaseIn(settings.DATA_DIR), error);
+      throw error;
+    }
+    console.log(`Wrote ${path}.`);
+  });
+
+const GONE_BACK = `Every session and reset code is ended, so everyone signs in again.
+All else has gone back to the time of the backup. Whatever was done since must be done again:
+  - Suspensions and blocks: those members can write again.
+  - Deletions: deleted members and removed administrators are back.
+  - Withdrawn details: other members can see them again. Ask members to check theirs.
+  - Changed passwords: the earlier ones work again.`;
 
 export const restoreFrom = async (settings, path) => {
   requireFile(path);
-  const kept = await restore(settings.DATA_DIR, path);
+  const { kept, referencesKnown } = await restore(settings.DATA_DIR, path);
   console.log(`Restored ${path}.${kept ? ` The database it replaced is now ${kept}` : ''}`);
+  console.log(GONE_BACK);
+  if (!referencesKnown) {
+    console.log('No earlier database could be read, so recent UPD references may be issued again.');
+  }
 };

@@ -1,22 +1,21 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { DEMO_ACCOUNTS, DEMO_ADMINISTRATOR, DEMO_PASSWORD } from '../demo/accounts.js';
 import { serve } from '../serve.js';
+import { isBlank } from '../storage/dataFolder.js';
+import { withRecoveryAdvice } from '../storage/lostClub.js';
 import { inWorker } from '../worker.js';
 
 const addresses = (address) => `App:         ${address}\nBack office: ${address}/office\n`;
 
 export const serveClub = async (settings) => {
-  const { address, setupLink } = await serve(settings);
+  const { address, setupLink } = await withRecoveryAdvice(settings.DATA_DIR, () => serve(settings));
   const firstRun = `\nThere is no administrator yet. Create one with this link, which works once:\n${setupLink}\n`;
   process.stdout.write(addresses(address) + (setupLink ? firstRun : ''));
 };
 
 export const serveDemo = async (settings) => {
-  const folder = join(settings.DATA_DIR, 'demo');
   const prepare = (file) =>
-    existsSync(file) || inWorker(new URL('../demo/seed.js', import.meta.url), 'seedDemo', file);
-  const { address } = await serve(settings, { folder, demo: true, prepare });
+    isBlank(file) && inWorker(new URL('../demo/seed.js', import.meta.url), 'seedDemo', file);
+  const { address } = await serve(settings, { demo: true, prepare });
   const accounts = [
     ...DEMO_ACCOUNTS.map(({ login_id, status, vins }) => [
       login_id,
@@ -29,7 +28,7 @@ export const serveDemo = async (settings) => {
       addresses(address),
       `Demo accounts, all with the password ${DEMO_PASSWORD}`,
       ...accounts.map(([id, role]) => `  ${id.padEnd(10)} ${role}`),
-      `\nThe data is made up. To start afresh, delete ${folder}`,
+      `\nThe data is made up. To start afresh, delete the data folder.`,
     ].join('\n'),
   );
 };

@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import test from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { checkDigit } from '#rules';
 import { DEMO_PASSWORD } from '../demo/accounts.js';
+import { assertRefused, FIXTURE, fixtureFolder } from './support/folders.js';
 import {
   casePath,
   clientFor,
+  eventually,
   PASSWORD,
   runCommand,
   startServer,
@@ -16,18 +17,43 @@ import {
 
 const CLEAN = casePath('import/clean.csv');
 
-const assertRefused = async (command, reason) => {
-  const { code, output } = await command;
-  assert.equal(code, 1, output);
-  assert.match(output, reason);
-  assert.doesNotMatch(output, /\n +at /);
-};
-
 const serverFor = async (t, folder, options) => {
   const server = await startServer(folder, options);
   t.after(() => server.stop());
   return { ...server, visitor: clientFor(server.address) };
 };
+
+const newClub = async () => {
+  const folder = temporaryFolder();
+  await (await startServer(folder)).stop();
+  return folder;
+};
+
+test('a command that hangs fails its test', async () => {
+  await assert.rejects(runCommand(temporaryFolder(), ['serve'], { patience: 500 }), /hung/);
+});
+
+test('only serve, demo and restore create a club, and every command names its folder', async (t) => {
+  const [folder, elsewhere] = [fixtureFolder(), temporaryFolder()];
+  const mistyped = join(temporaryFolder(), 'dtaa');
+  for (const words of [
+    ['import', CLEAN],
+    ['admin', 'add', 'deputy'],
+    ['admin', 'reset', 'deputy'],
+    ['export', join(elsewhere, 'cars.csv')],
+    ['backup', join(elsewhere, 'backup.sqlite')],
+  ]) {
+    const run = (where) => runCommand(where, words, { input: PASSWORD });
+    await assertRefused(run(mistyped), /no club in \S+dtaa/);
+    assert.ok(!existsSync(mistyped));
+    const { code, output } = await run(folder);
+    assert.ok(code === 0 && output.includes(`Data folder: ${folder}\n`), output);
+  }
+  assert.match((await runCommand(mistyped, ['restore', FIXTURE])).output, /Data folder: \S+dtaa/);
+  const server = await startServer(mistyped);
+  t.after(() => server.stop());
+  await eventually(() => server.output.includes(`Data folder: ${mistyped}\n`));
+});
 
 test('a bad setting stops the start, in one sentence', async () => {
   const bad = {
@@ -61,7 +87,7 @@ test('a new club has no administrator until its set-up link is used, once', asyn
 });
 
 test('admin add and admin reset read the password from piped input', async (t) => {
-  const folder = temporaryFolder();
+  const folder = await newClub();
   const admin = (action, input) => runCommand(folder, ['admin', action, 'Registrar'], { input });
   await assertRefused(admin('add', 'short\n'), /at least 12 characters/);
   await assertRefused(admin('reset', PASSWORD), /no administrator registrar/);
@@ -88,7 +114,7 @@ test('an import from the command line reaches a running server', async (t) => {
   );
   assert.match((await run(CLEAN, '--dry-run')).output, /nothing saved: 4 added/);
   assert.match((await run(CLEAN)).output, /^4 added/);
-  while ((await visitor.get('/vehicles/525')).status !== 200) await sleep(50);
+  await eventually(async () => (await visitor.get('/vehicles/525')).status === 200);
   assert.equal((await visitor.read('/locations')).items.length, 4);
 });
 
@@ -99,8 +125,8 @@ test('backup works while serving; restore checks the file and keeps what it repl
     join(elsewhere, name),
   );
   await assertRefused(run('backup', backup), /no club in/);
-  await run('import', CLEAN);
   const server = await serverFor(t, folder);
+  await run('import', CLEAN);
   writeFileSync(`${backup}.unfinished`, 'left by an interrupted backup');
   assert.equal((await run('backup', backup)).code, 0);
   await assertRefused(run('backup', backup), /already exists/);
@@ -155,4 +181,12 @@ test('the demo is what it says, and can never become a club’s database', async
     runCommand(folder, ['restore', join(folder, 'demo/club.sqlite')]),
     /holds demo data/,
   );
+  await assertRefused(runCommand(join(folder, 'demo'), ['restore', FIXTURE]), /holds demo data/);
+
+  // Made-up data is made again, whatever backups lie beside it.
+  writeFileSync(join(folder, 'demo/club.sqlite'), '');
+  const again = await startServer(folder, { command: 'demo' });
+  t.after(() => again.stop());
+  assert.equal((await clientFor(again.address).get('/vehicles/525')).status, 200);
+  await eventually(() => again.output.includes(`Data folder: ${join(folder, 'demo')}\n`));
 });

@@ -2,7 +2,7 @@ import { lazy, Suspense } from 'react';
 import { Link } from 'react-router';
 import { useData } from '../api/data.js';
 import { Loaded, Notice, Page } from '../components/Page.jsx';
-import { formatCount } from '../format.js';
+import { formatCount, formatDateTime } from '../format.js';
 
 // The chart library is most of the office's weight, and only this page needs it.
 const CountryChart = lazy(() => import('../components/CountryChart.jsx'));
@@ -15,11 +15,28 @@ const COUNTS = [
   ['held_messages', 'Held messages'],
 ];
 
+const BackupState = ({ made_at, failure }) => {
+  const last = made_at
+    ? `Last good backup: ${moment(made_at)}.`
+    : 'There is no checked backup yet.';
+  if (!failure) return <p className="quiet">{last}</p>;
+  return (
+    <Notice tone="bad">
+      <b>Backups are failing.</b> {last} Tell whoever runs the club’s server. It tries again every
+      hour, and when it starts.
+      <div className="text">
+        Last try, {moment(failure.failed_at)}: {failure.cause}
+      </div>
+    </Notice>
+  );
+};
+
 export const Overview = () => (
   <Page title="Overview">
     <Loaded query={useData('/admin/overview')}>
       {(overview) => (
         <>
+          <BackupState {...overview.backup} />
           <div className="counts">
             {COUNTS.map(([name, label, to]) => {
               const Card = to ? Link : 'div';

@@ -29,7 +29,11 @@ export const inspectFile = (file) =>
 export const isDamage = ({ code }) => /^SQLITE_(CORRUPT|NOTADB)/.test(code);
 
 const passes = (file, check) =>
-  reading(file, (database) => database.pragma(`${check}(1)`, { simple: true }) === 'ok');
+  reading(file, (database) => {
+    // Up to 100 MB: a check goes back and forth between indexes and tables.
+    database.pragma('cache_size = -100000');
+    return database.pragma(`${check}(1)`, { simple: true }) === 'ok';
+  });
 
 /** Reads every page, and compares every index with its table. */
 export const isIntact = (file) => passes(file, 'integrity_check');

@@ -22,11 +22,11 @@ const BackupState = ({ made_at, failure }) => {
   if (!failure) return <p className="quiet">{last}</p>;
   return (
     <Notice tone="bad">
-      <b>Backups are failing.</b> {last} Tell whoever runs the club’s server. It tries again every
-      hour, and when it starts.
+      <b>Backups are failing.</b> {last} Tell whoever runs the club’s server.
       <div className="text">
         Last try, {moment(failure.failed_at)}: {failure.cause}
       </div>
+      The server tries again every hour.
     </Notice>
   );
 };

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import test from 'node:test';
 import { DAY, today } from '../clock.js';
@@ -16,6 +16,7 @@ import {
   damageTable,
   FIXTURE,
   fixtureFolder,
+  folderThatFailsBackups,
   openOffice,
   valueIn,
   withFileLimit,
@@ -118,8 +119,7 @@ test('Overview tells of a damaged database, across a restart, until it is mended
 });
 
 test('Overview tells of a failure that the disk has no room to record', async (t) => {
-  const folder = fixtureFolder();
-  writeFileSync(join(folder, 'backups'), 'not a folder');
+  const folder = await folderThatFailsBackups();
   mkdirSync(join(folder, 'backup-state.json'));
   const { office } = await openOffice(t, folder);
   const failure = await eventually(async () => (await backupState(office)).failure);

@@ -14,6 +14,7 @@ import {
   ADMINISTRATOR,
   backupsIn,
   fixtureFolder,
+  folderThatFailsBackups,
   openOffice,
   withFileLimit,
 } from './support/folders.js';
@@ -160,11 +161,9 @@ test('every hour, what has expired is cleared and a new day’s backup is made',
 });
 
 test('with the log on a full disk lookups go on, and the log resumes once there is room', async (t) => {
-  const folder = fixtureFolder();
+  const folder = await folderThatFailsBackups();
   const log = join(temporaryFolder(), 'log');
   writeFileSync(log, '');
-  // With no folder to put it in, each backup fails and is logged.
-  writeFileSync(join(folder, 'backups'), '');
   const server = launch(folder, ['serve'], withFileLimit(2000, `>>'${log}'`));
   t.after(() => server.stop('SIGKILL'));
   const logged = () => readFileSync(log, 'utf8');

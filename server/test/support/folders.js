@@ -1,9 +1,9 @@
 // Data folders in the states that a club can find them in.
 import assert from 'node:assert/strict';
-import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { databaseIn } from '../../storage/dataFolder.js';
+import { databaseIn, openDatabase } from '../../storage/dataFolder.js';
 import { casePath, clientFor, PASSWORD, startServer, temporaryFolder } from './index.js';
 
 export const FIXTURE = casePath('release-1.0.0.sqlite');
@@ -13,6 +13,15 @@ export const fixtureFolder = (sql = '') => {
   const folder = temporaryFolder();
   copyFileSync(FIXTURE, databaseIn(folder));
   new Database(databaseIn(folder)).exec(sql).close();
+  return folder;
+};
+
+/** A club that needs no migration, and a file where its backup folder should be. */
+export const folderThatFailsBackups = async () => {
+  const folder = fixtureFolder();
+  await (await openDatabase(databaseIn(folder))).destroy();
+  rmSync(join(folder, 'backups'), { recursive: true, force: true });
+  writeFileSync(join(folder, 'backups'), '');
   return folder;
 };
 

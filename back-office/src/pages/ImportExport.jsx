@@ -4,7 +4,7 @@ import { Link } from 'react-router';
 import { LIMITS } from '@owners/rules';
 import { client, download } from '../api/client.js';
 import { useChange, useData } from '../api/data.js';
-import { FormDialog, Opens } from '../components/Dialog.jsx';
+import { DialogButton, FormDialog } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
 import { ImportPreview } from '../components/ImportPreview.jsx';
 import { Failure, Notice, Page } from '../components/Page.jsx';
@@ -154,7 +154,7 @@ const Backup = () => (
       also makes one each day, and keeps the last 14.
     </p>
     <div className="tools">
-      <Opens dialog={ConfirmBackup} label="Download backup" />
+      <DialogButton dialog={ConfirmBackup} label="Download backup" />
     </div>
   </section>
 );

@@ -17,14 +17,14 @@ const COUNTS = [
 
 const BackupState = ({ made_at, failure }) => {
   const last = made_at
-    ? `Last good backup: ${moment(made_at)}.`
+    ? `Last good backup: ${formatDateTime(made_at)}.`
     : 'There is no checked backup yet.';
   if (!failure) return <p className="quiet">{last}</p>;
   return (
     <Notice tone="bad">
       <b>Backups are failing.</b> {last} Tell whoever runs the club’s server.
       <div className="text">
-        Last try, {moment(failure.failed_at)}: {failure.cause}
+        Last try, {formatDateTime(failure.failed_at)}: {failure.cause}
       </div>
       The server tries again every hour.
     </Notice>

@@ -45,8 +45,10 @@ const runJob = async ({ url, name, input }) => {
     const work = (await import(url))[name];
     process.send({ result: await work(input, (progress) => process.send({ progress })) });
   } catch (error) {
-    const { code, message, stack } = error;
-    process.send({ [error instanceof Refusal ? 'refusal' : 'error']: { code, message, stack } });
+    const { code, message, stack, rolledBack } = error;
+    process.send({
+      [error instanceof Refusal ? 'refusal' : 'error']: { code, message, stack, rolledBack },
+    });
   }
 };
 

@@ -19,6 +19,10 @@ export const scrubFile = (file) => {
     const erasures = database.prepare('select unscrubbed from club').pluck().get();
     // First as well, since that takes no time and is nearly always enough.
     emptyLog();
+    // Written anew, a damaged file could lose rows and still pass every later check.
+    if (database.pragma('quick_check(1)', { simple: true }) !== 'ok') {
+      throw new Error('The database is damaged.');
+    }
     database.exec('vacuum');
     emptyLog();
     database.prepare('update club set unscrubbed = unscrubbed - ?').run(erasures);

@@ -3,7 +3,7 @@ import { scrubIsDue } from '../models/scrubbing.js';
 import { inWorker } from '../worker.js';
 
 const LOOK_EVERY_MS = 250;
-const PAUSE_AFTER_FAILURE_MS = 10_000;
+const LONGEST_PAUSE_MS = 600_000;
 const SCRUBBING = new URL('../models/scrubbing.js', import.meta.url);
 
 /** Scrubs `file` after each erasure. Gives a function that stops it and waits for a round under way. */
@@ -11,13 +11,14 @@ export const startScrubber = ({ db, file, log }) => {
   const stopping = new AbortController();
   const { signal } = stopping;
   const run = async () => {
+    let pause = LOOK_EVERY_MS;
     while (!signal.aborted) {
-      let pause = LOOK_EVERY_MS;
       try {
         if (await scrubIsDue(db)) await inWorker(SCRUBBING, 'scrubFile', file);
+        pause = LOOK_EVERY_MS;
       } catch (error) {
         log.error(error, 'Erased details could not be scrubbed from the file');
-        pause = PAUSE_AFTER_FAILURE_MS;
+        pause = Math.min(pause * 2, LONGEST_PAUSE_MS);
       }
       await sleep(pause, null, { signal }).catch(() => {});
     }

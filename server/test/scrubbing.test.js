@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
 import test from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { scrubIsDue } from '../models/scrubbing.js';
+import Database from 'better-sqlite3';
+import { scrubFile, scrubIsDue } from '../models/scrubbing.js';
 import { eraseMember } from '../services/erasure.js';
+import { openDatabase } from '../storage/dataFolder.js';
 import { digest } from '../tokens.js';
-import { clubFor, PASSWORD } from './support/index.js';
+import { clubFor, PASSWORD, temporaryFolder } from './support/index.js';
 
 const namesOnDisk = async ({ club: { db, file } }, names) => {
   while (await scrubIsDue(db)) await sleep(20);
@@ -57,4 +60,11 @@ test('so do the copies that SQLite left behind when it rearranged its pages', as
     ),
     [],
   );
+});
+
+test('a damaged file is not written anew, which would hide the damage', async () => {
+  const file = join(temporaryFolder(), 'club.sqlite');
+  await (await openDatabase(file)).destroy();
+  new Database(file).exec('pragma ignore_check_constraints = on; update club set id = 2').close();
+  assert.throws(() => scrubFile(file), /damaged/);
 });

@@ -14,8 +14,8 @@ const notFound = () => {
 };
 
 /** Every call takes the same steps: who is calling, what they sent, the work, the answer. */
-const serveRoute = (club, route) => async (request, response) => {
-  const call = await gates[route.access](club, request.headers.authorization);
+const serveRoute = (context, route) => async (request, response) => {
+  const call = await gates[route.access](context, request.headers.authorization);
   if (route.params) call.params = validate(route.params, request.params, route.refusals);
   if (route.query) call.query = validate(route.query, request.query, route.refusals);
   if (route.retries) call.key = readRetryKey(request);
@@ -23,27 +23,27 @@ const serveRoute = (club, route) => async (request, response) => {
     call.address = request.ip;
     call.body = await readBody(route, request, response);
   }
-  const answer = await route.handle(club, call);
+  const answer = await route.handle(context, call);
   if (route.download) return sendDownload(response, route.download, answer);
   if (answer?.next) answer.next = writeCursor(answer.next);
   sendJson(response, route.status, answer);
 };
 
-const createApp = (club, before) => {
-  const { TRUST_PROXY, CORS_ORIGINS } = club.settings;
+const createApp = (context, before) => {
+  const { TRUST_PROXY, CORS_ORIGINS } = context.settings;
   const app = express().disable('x-powered-by').set('trust proxy', TRUST_PROXY);
   if (CORS_ORIGINS.length > 0)
     app.use(cors({ origin: CORS_ORIGINS, exposedHeaders: 'Retry-After' }));
   if (before) app.use(before);
-  for (const route of routes) app[route.method](route.path, serveRoute(club, route));
-  app.use('/admin', serveRoute(club, { access: 'administrator', handle: notFound }));
+  for (const route of routes) app[route.method](route.path, serveRoute(context, route));
+  app.use('/admin', serveRoute(context, { access: 'administrator', handle: notFound }));
   app.use([...new Set(routes.map(({ path }) => `/${path.split('/')[1]}`))], notFound);
-  return app.use(pages(), notFound, answerErrors(club.log));
+  return app.use(pages(), notFound, answerErrors(context.log));
 };
 
 /** `before` is middleware that sees each request first. */
-export const createHttpServer = (club, { before } = {}) => {
-  const app = createApp(club, before);
+export const createHttpServer = (context, { before } = {}) => {
+  const app = createApp(context, before);
   // Express swaps the prototype of each request and response, which makes V8 treat them as new
   // shapes and triples the cost of a lookup. Made with its prototypes, they need no swap.
   class Request extends IncomingMessage {}
@@ -53,6 +53,6 @@ export const createHttpServer = (club, { before } = {}) => {
 
   return createServer({ IncomingMessage: Request, ServerResponse: Response }, app).on(
     'upgrade',
-    (...upgrade) => club.sockets.upgrade(...upgrade),
+    (...upgrade) => context.sockets.upgrade(...upgrade),
   );
 };

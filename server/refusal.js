@@ -49,7 +49,7 @@ export const refuseFields = (fields) => {
 };
 
 /** `record` itself, or a 404 when there is none. */
-export const found = (record) => {
+export const orNotFound = (record) => {
   if (!record) throw new Refusal('not_found');
   return record;
 };

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { isIPv6 } from 'node:net';
 import { setFlagsFromString } from 'node:v8';
-import { openClub } from './club.js';
+import { openContext } from './context.js';
 import { createHttpServer } from './http.js';
 import { createLog } from './log.js';
 import * as administrators from './models/administrators.js';
@@ -24,16 +24,16 @@ const listen = async (server, { PORT, HOST }) => {
 };
 
 /** Stops taking requests, and waits for the open ones. */
-const drain = async (server, club) => {
+const drain = async (server, context) => {
   const closed = new Promise((resolve) => server.close(resolve));
-  club.sockets.close();
+  context.sockets.close();
   // A kept-alive connection would otherwise go on bringing new requests.
   server.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
   const sweep = setInterval(() => server.closeIdleConnections(), 50);
-  const patience = setTimeout(() => server.closeAllConnections(), FINISH_WAIT_MS);
+  const deadline = setTimeout(() => server.closeAllConnections(), FINISH_WAIT_MS);
   await closed;
   clearInterval(sweep);
-  clearTimeout(patience);
+  clearTimeout(deadline);
 };
 
 /** Serves the club in DATA_DIR until SIGTERM or SIGINT. `prepare(file)` runs before it opens. */
@@ -46,18 +46,18 @@ export const serve = async (settings, { demo, prepare } = {}) => {
   refuseLostClub(settings.DATA_DIR);
   clearLeftovers(file);
   const db = await openDatabase(file, { demo });
-  const club = await openClub({ db, file, settings, log: createLog() });
+  const context = await openContext({ db, file, settings, log: createLog() });
   const setupToken = (await administrators.all(db)).length === 0 && randomToken();
-  if (setupToken) club.setupTokenHash = digest(setupToken);
-  const server = createHttpServer(club);
+  if (setupToken) context.setupTokenHash = digest(setupToken);
+  const server = createHttpServer(context);
   const address = await listen(server, settings);
-  const stopUpkeep = startUpkeep(club);
+  const stopUpkeep = startUpkeep(context);
 
   let stopping;
   const stop = async () => {
-    await drain(server, club);
+    await drain(server, context);
     await stopUpkeep();
-    await club.close();
+    await context.close();
     release();
   };
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (stopping ??= stop()));

@@ -2,7 +2,7 @@ import { DEMO_ACCOUNTS, DEMO_ADMINISTRATOR, DEMO_PASSWORD } from '../demo/accoun
 import { serve } from '../serve.js';
 import { isBlank } from '../storage/dataFolder.js';
 import { withRecoveryAdvice } from '../storage/lostClub.js';
-import { inWorker } from '../worker.js';
+import { runInChildProcess } from '../childProcess.js';
 
 const addresses = (address) => `App:         ${address}\nBack office: ${address}/office\n`;
 
@@ -14,7 +14,8 @@ export const serveClub = async (settings) => {
 
 export const serveDemo = async (settings) => {
   const prepare = (file) =>
-    isBlank(file) && inWorker(new URL('../demo/seed.js', import.meta.url), 'seedDemo', file);
+    isBlank(file) &&
+    runInChildProcess(new URL('../demo/seed.js', import.meta.url), 'seedDemo', file);
   const { address } = await serve(settings, { demo: true, prepare });
   const accounts = [
     ...DEMO_ACCOUNTS.map(({ login_id, status, vins }) => [

@@ -1,7 +1,7 @@
 import { releasedView } from '#rules';
 import * as blocks from '../models/blocks.js';
 import * as members from '../models/members.js';
-import { found, Refusal } from '../refusal.js';
+import { orNotFound, Refusal } from '../refusal.js';
 
 export const search = async ({ memory, throttles }, { query, session }) => {
   const { last_name, vin, cursor } = query;
@@ -18,7 +18,7 @@ export const search = async ({ memory, throttles }, { query, session }) => {
 export const showProfile = async ({ db, throttles }, { params, session }) => {
   await throttles.directory(session.member_id);
   const member = await members.find(db, params.id);
-  found(member?.status === 'verified');
+  orNotFound(member?.status === 'verified');
   const viewerIsBlocked = await blocks.exists(db, member.id, session.member_id);
   return releasedView(member, { viewerIsBlocked });
 };

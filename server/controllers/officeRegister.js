@@ -10,7 +10,7 @@ import * as updates from '../models/updates.js';
 import { Refusal } from '../refusal.js';
 import { backupStatus, backUpToFolder } from '../storage/backups.js';
 import { randomId } from '../tokens.js';
-import { numberSearchedFor } from './desk.js';
+import { numberSearchedFor } from './officeMembers.js';
 import { confirmPassword } from './officeAccounts.js';
 
 export const showOverview = async ({ db, file, memory: { register } }) => ({
@@ -30,23 +30,23 @@ export const listVehicles = ({ memory: { register } }, { query: { search = '', c
   return { items, next: null, total: items.length };
 };
 
-export const importFile = async (club, { body, query, administrator }) => {
-  if (club.importStep) throw new Refusal('import_running');
-  club.importStep = 'reading';
+export const importFile = async (context, { body, query, administrator }) => {
+  if (context.importStep) throw new Refusal('import_running');
+  context.importStep = 'reading';
   try {
     const job = {
-      file: club.file,
+      file: context.file,
       bytes: body,
       actor: administrator.login_id,
       dryRun: query.dry_run,
       dateOrder: query.date_order,
       previewedPlan: query.plan,
     };
-    const report = await importVehicles(job, (step) => (club.importStep = step));
-    await club.memory.catchUp();
+    const report = await importVehicles(job, (step) => (context.importStep = step));
+    await context.memory.catchUp();
     return report;
   } finally {
-    club.importStep = null;
+    context.importStep = null;
   }
 };
 
@@ -56,16 +56,16 @@ export const exportFile = async ({ file }) => ({
 });
 
 /** It holds every private message, so none leaves without the password and a line in History. */
-export const downloadBackup = async (club, call) => {
-  await confirmPassword(club, call, call.body.password);
-  const copy = await backUpToFolder(club.file, `${randomId()}-download`).catch(({ message }) => {
+export const downloadBackup = async (context, call) => {
+  await confirmPassword(context, call, call.body.password);
+  const copy = await backUpToFolder(context.file, `${randomId()}-download`).catch(({ message }) => {
     throw new Refusal('server_error', { message: `No backup could be made: ${message}` });
   });
   const remove = () =>
-    rm(copy).catch((error) => club.log.error(error, 'A download was left behind'));
+    rm(copy).catch((error) => context.log.error(error, 'A download was left behind'));
   try {
     const entry = { action: 'download_backup' };
-    await club.write((trx) => history.record(trx, call.administrator.login_id, entry));
+    await context.write((trx) => history.record(trx, call.administrator.login_id, entry));
   } catch (error) {
     await remove();
     throw error;

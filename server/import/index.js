@@ -1,7 +1,7 @@
 // The one way in and out for the page and the command. The work runs in a process of its own.
 import { LIMITS } from '#rules';
 import { Refusal } from '../refusal.js';
-import { inWorker } from '../worker.js';
+import { runInChildProcess } from '../childProcess.js';
 
 const tooLarge = (message) => new Refusal('too_large', { message });
 const megabytes = (bytes) => `${bytes / 1024 / 1024} MB`;
@@ -26,11 +26,11 @@ export const unreadable = (message) => new Refusal('unreadable_file', { message 
 
 /** `job` is `{file, bytes, actor, dryRun?, dateOrder?, previewedPlan?}`. Gives the report. */
 export const importVehicles = (job, onStep) =>
-  inWorker(new URL('run.js', import.meta.url), 'runImport', job, onStep).catch((error) => {
+  runInChildProcess(new URL('run.js', import.meta.url), 'runImport', job, onStep).catch((error) => {
     // How Node ends when its heap is full.
     if (error.signal !== 'SIGABRT') throw error;
     throw tooLarge('The file has too many cells. Copy the register’s columns to a new sheet.');
   });
 
 export const exportVehicles = (file) =>
-  inWorker(new URL('export.js', import.meta.url), 'writeCsv', file);
+  runInChildProcess(new URL('export.js', import.meta.url), 'writeCsv', file);

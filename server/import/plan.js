@@ -2,9 +2,9 @@
 import { PLACE_LEVELS, VEHICLE_FIELDS } from '#rules';
 import { difference } from '../models/history.js';
 import { blankVehicle } from '../services/registerEdits.js';
-import { remembering } from './remembering.js';
+import { memoize } from './memoize.js';
 
-const keyOf = remembering((name) => name?.toLowerCase().replace(/\s/g, ''));
+const keyOf = memoize((name) => name?.toLowerCase().replace(/\s/g, ''));
 
 const isMixedCase = (name) => name !== name.toLowerCase() && name !== name.toUpperCase();
 

@@ -2,7 +2,7 @@
 import { fieldsOfKind, PROBLEMS, readFullVin, readNumber, VEHICLE } from '#rules';
 import { BadCell, CELL_READERS, cleanCell } from './cells.js';
 import { orderShownBy, splitDate } from './dates.js';
-import { remembering } from './remembering.js';
+import { memoize } from './memoize.js';
 
 const DATE_FIELDS = fieldsOfKind(VEHICLE, 'date');
 
@@ -12,7 +12,7 @@ const quoted = (text) => JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}
 const decideDateOrder = ({ fields, body, firstLine }) => {
   const shown = { dmy: 0, mdy: 0 };
   let question = null;
-  const orderOf = remembering((cell) => orderShownBy(splitDate(cleanCell(cell) ?? '') ?? {}));
+  const orderOf = memoize((cell) => orderShownBy(splitDate(cleanCell(cell) ?? '') ?? {}));
   body.forEach((cells, at) => {
     for (const field of DATE_FIELDS) {
       const text = cells[fields.indexOf(field)];
@@ -27,7 +27,7 @@ const decideDateOrder = ({ fields, body, firstLine }) => {
 };
 
 const columnReader = (field, heading, dateOrder) =>
-  remembering((cell) => {
+  memoize((cell) => {
     const text = cleanCell(cell);
     try {
       return { value: text ? CELL_READERS[field](text, dateOrder) : undefined };

@@ -1,7 +1,7 @@
 // Who may make a call. Each gate takes the bearer token, if any, and gives the caller.
 import * as administrators from '../models/administrators.js';
 import { Refusal } from '../refusal.js';
-import { requireVetted } from '../services/standing.js';
+import { requireVetted } from '../services/membership.js';
 import { digest } from '../tokens.js';
 
 const live = async (authorization, find) => {
@@ -19,10 +19,10 @@ export const gates = {
   /** Anyone; a token is ignored. */
   open: () => ({}),
   /** Anyone; but a token that is sent must be a member's live one. */
-  public: (club, authorization) => (authorization ? member(club, authorization) : {}),
+  public: (context, authorization) => (authorization ? member(context, authorization) : {}),
   member,
-  verified: async (club, authorization) => {
-    const caller = await member(club, authorization);
+  verified: async (context, authorization) => {
+    const caller = await member(context, authorization);
     requireVetted(caller.session);
     return caller;
   },

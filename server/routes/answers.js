@@ -90,7 +90,7 @@ export const messageBox = page(message, {
 
 const personWithStatus = person.extend({ status });
 
-export const memberAtDesk = member.extend({
+export const memberWithCars = member.extend({
   cars: z.array(
     shape({
       vin_number: count,

@@ -14,7 +14,7 @@ import { registerRoutes } from './register.js';
  * - `params`, `query`, `body`: schemas; `upload` for a file as the body; `retries` to take an
  *   Idempotency-Key
  * - `answer`, `status`, `refusals`: the shape of success (none means 204) and the call's own errors
- * - `handle(club, call)`: gives the answer
+ * - `handle(context, call)`: gives the answer
  */
 export const routes = [
   ...registerRoutes,

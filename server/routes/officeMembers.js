@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS, MEMBER_STATUSES } from '#rules';
-import * as desk from '../controllers/desk.js';
+import * as members from '../controllers/officeMembers.js';
 import * as history from '../models/history.js';
 import * as updates from '../models/updates.js';
 import { issueResetCode } from '../services/signIn.js';
@@ -28,16 +28,16 @@ export const officeMemberRoutes = [
       without_car: z.stringbool().optional(),
       cursor: cursor(z.union([z.int(), z.string()])),
     }),
-    answer: answers.page(answers.memberAtDesk),
-    handle: desk.listMembers,
+    answer: answers.page(answers.memberWithCars),
+    handle: members.listMembers,
   },
   {
     call: 'GET /admin/members/:id',
     summary: 'One member, with their cars',
     params: idParam,
-    answer: answers.memberAtDesk,
+    answer: answers.memberWithCars,
     refusals: ['not_found'],
-    handle: desk.showMember,
+    handle: members.showMember,
   },
   decision({
     call: 'POST /admin/members/:id/verify',

@@ -81,7 +81,7 @@ export const officeRegisterRoutes = [
     call: 'GET /admin/import',
     summary: 'The step that a running import has reached',
     answer: answers.importProgress,
-    handle: (club) => ({ step: club.importStep }),
+    handle: (context) => ({ step: context.importStep }),
   },
   {
     call: 'GET /admin/export',

@@ -4,19 +4,19 @@ import { now } from '../clock.js';
 import * as blocks from '../models/blocks.js';
 import * as members from '../models/members.js';
 import * as messages from '../models/messages.js';
-import { found, Refusal, refuseFields } from '../refusal.js';
+import { orNotFound, Refusal, refuseFields } from '../refusal.js';
 import { randomId } from '../tokens.js';
-import { once } from './retries.js';
-import { requireRoom, vettedMember } from './standing.js';
+import { runIdempotently } from './idempotency.js';
+import { requireWithinLimit, vettedMember } from './membership.js';
 
-const store = async (trx, tell, sender, { target_vin, body, sender_vin }) => {
+const store = async (trx, notify, sender, { target_vin, body, sender_vin }) => {
   if (sender.vins.includes(target_vin)) throw new Refusal('own_vin');
   if (sender_vin && !sender.vins.includes(sender_vin)) {
     throw refuseFields({ sender_vin: 'not_your_vin' });
   }
   const [owner] = await members.verifiedOwnersOf(trx, [target_vin]);
   if (owner && (await blocks.exists(trx, owner.id, sender.id))) throw new Refusal('blocked');
-  requireRoom(await messages.allowance(trx, sender.id), 'daily_limit');
+  requireWithinLimit(await messages.allowance(trx, sender.id), 'daily_limit');
 
   const id = randomId();
   await messages.addAll(trx, [
@@ -32,7 +32,7 @@ const store = async (trx, tell, sender, { target_vin, body, sender_vin }) => {
     },
   ]);
   if (owner) {
-    tell(owner.id, {
+    notify(owner.id, {
       type: 'message.new',
       message: await messages.findFor(trx, owner.id, id),
       unread: await messages.countUnread(trx, owner.id),
@@ -41,16 +41,16 @@ const store = async (trx, tell, sender, { target_vin, body, sender_vin }) => {
   return { id, member_id: sender.id };
 };
 
-export const sendMessage = (club, { session, body, key }) =>
-  club.write(async (trx, tell) => {
+export const sendMessage = (context, { session, body, key }) =>
+  context.write(async (trx, notify) => {
     const sender = await vettedMember(trx, session);
     const retry = { scope: `message ${sender.id}`, key, content: body };
-    const { id } = await once(trx, retry, () => store(trx, tell, sender, body));
-    return found(await messages.findFor(trx, sender.id, id));
+    const { id } = await runIdempotently(trx, retry, () => store(trx, notify, sender, body));
+    return orNotFound(await messages.findFor(trx, sender.id, id));
   });
 
 /** Delivers what is held for those of `numbers` that now have a verified owner. */
-export const releaseHeld = async (trx, tell, numbers) => {
+export const releaseHeld = async (trx, notify, numbers) => {
   const owned = await members.verifiedOwnersOf(trx, numbers);
   for (const ownerId of new Set(owned.map(({ id }) => id))) {
     const theirs = owned.filter(({ id }) => id === ownerId).map(({ vin_number }) => vin_number);
@@ -59,6 +59,6 @@ export const releaseHeld = async (trx, tell, numbers) => {
     // Counted by the badge, so that messages from a blocked sender pass unannounced.
     const unread = await messages.countUnread(trx, ownerId);
     if (unread > before)
-      tell(ownerId, { type: 'message.released', count: unread - before, unread });
+      notify(ownerId, { type: 'message.released', count: unread - before, unread });
   }
 };

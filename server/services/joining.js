@@ -7,7 +7,7 @@ import { Refusal } from '../refusal.js';
 import { fold } from '../search/fold.js';
 import { randomId } from '../tokens.js';
 import { hashChosenPassword, passwordMatches } from './passwords.js';
-import { earlierResult, once } from './retries.js';
+import { earlierResult, runIdempotently } from './idempotency.js';
 
 /** Short and memorable, such as harper4821. */
 const issueLoginId = async (trx, lastName) => {
@@ -32,10 +32,10 @@ export const newMember = (details) => ({
   ...details,
 });
 
-const addApplicant = async (club, retry, password) => {
+const addApplicant = async (context, retry, password) => {
   const password_hash = await hashChosenPassword(password);
-  return club.write((trx) =>
-    once(trx, retry, async () => {
+  return context.write((trx) =>
+    runIdempotently(trx, retry, async () => {
       const login_id = await issueLoginId(trx, retry.content.last_name);
       const member = newMember({ ...retry.content, login_id, password_hash });
       await members.addAll(trx, [member]);
@@ -44,19 +44,20 @@ const addApplicant = async (club, retry, password) => {
   );
 };
 
-export const requestToJoin = async (club, { body: { password, ...content }, key, address }) => {
+export const requestToJoin = async (context, { body: { password, ...content }, key, address }) => {
   // The password stays out of the key's fingerprint, which is a fast hash.
   const retry = { scope: 'join', key, content };
-  let result = await earlierResult(club.db, retry);
+  let result = await earlierResult(context.db, retry);
   if (!result) {
-    await club.throttles.join(address);
-    result = await addApplicant(club, retry, password);
+    await context.throttles.join(address);
+    result = await addApplicant(context, retry, password);
   }
   const { id, replayed } = result;
-  const samePassword = async () => passwordMatches(await credentials.find(club.db, id), password);
-  if (replayed && !(await club.throttles.passwords.attempt(id, address, samePassword))) {
+  const samePassword = async () =>
+    passwordMatches(await credentials.find(context.db, id), password);
+  if (replayed && !(await context.throttles.passwords.attempt(id, address, samePassword))) {
     throw new Refusal('key_reused');
   }
-  const { login_id, status } = await members.find(club.db, id);
+  const { login_id, status } = await members.find(context.db, id);
   return { member_id: id, login_id, status };
 };

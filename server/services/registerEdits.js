@@ -3,7 +3,7 @@ import { blankRecord, PLACE_LEVELS, readNumber, UNKNOWN, VEHICLE } from '#rules'
 import { now } from '../clock.js';
 import * as history from '../models/history.js';
 import * as vehicles from '../models/vehicles.js';
-import { found, Refusal, refuseFields } from '../refusal.js';
+import { orNotFound, Refusal, refuseFields } from '../refusal.js';
 import { placeName } from './places.js';
 
 export const blankVehicle = (vin_number) => ({ ...blankRecord(VEHICLE), vin_number });
@@ -19,7 +19,7 @@ const requireVersion = (stored, seen) => {
   throw new Refusal('edit_conflict', { message });
 };
 
-export const saveVehicle = (club, { params: { vin_number }, body, administrator }) => {
+export const saveVehicle = (context, { params: { vin_number }, body, administrator }) => {
   const { updated_at, ...given } = body;
   if ((given.vin_number ?? vin_number) !== vin_number)
     throw refuseFields({ vin_number: 'invalid' });
@@ -29,7 +29,7 @@ export const saveVehicle = (club, { params: { vin_number }, body, administrator 
   const vehicle = { ...blankVehicle(vin_number), ...given };
   for (const level of PLACE_LEVELS) vehicle[level] = placeName(level, vehicle[level]);
 
-  return club.write(async (trx) => {
+  return context.write(async (trx) => {
     const stored = await vehicles.find(trx, vin_number);
     requireVersion(stored, updated_at);
     const changes = history.difference(stored ?? blankVehicle(vin_number), vehicle);
@@ -45,16 +45,16 @@ export const saveVehicle = (club, { params: { vin_number }, body, administrator 
   });
 };
 
-export const deleteVehicle = (club, { params: { vin_number }, administrator }) =>
-  club.write(async (trx) => {
-    const { updated_at, ...before } = found(await vehicles.find(trx, vin_number));
+export const deleteVehicle = (context, { params: { vin_number }, administrator }) =>
+  context.write(async (trx) => {
+    const { updated_at, ...before } = orNotFound(await vehicles.find(trx, vin_number));
     await vehicles.remove(trx, vin_number);
     const entry = { action: 'delete_vehicle', vins: [vin_number], before };
     await history.record(trx, administrator.login_id, entry);
   });
 
 /** Renaming a place to the name of a neighbour merges the two. */
-export const renamePlace = (club, { body: { name, ...path }, administrator }) => {
+export const renamePlace = (context, { body: { name, ...path }, administrator }) => {
   const level = PLACE_LEVELS.findLast((one) => path[one]);
   const newName = placeName(level, name);
   if (!newName) throw refuseFields({ name: 'invalid' });
@@ -63,9 +63,9 @@ export const renamePlace = (club, { body: { name, ...path }, administrator }) =>
       .filter(([, part]) => part)
       .map(([one, part]) => [one, part === UNKNOWN ? null : part]),
   );
-  return club.write(async (trx) => {
+  return context.write(async (trx) => {
     const vins = await vehicles.updatePlace(trx, place, { [level]: newName, updated_at: now() });
-    found(vins.length);
+    orNotFound(vins.length);
     await history.record(trx, administrator.login_id, {
       action: 'rename_place',
       vins,

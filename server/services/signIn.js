@@ -5,10 +5,10 @@ import * as credentials from '../models/credentials.js';
 import * as history from '../models/history.js';
 import * as members from '../models/members.js';
 import * as sessions from '../models/sessions.js';
-import { found, Refusal } from '../refusal.js';
+import { orNotFound, Refusal } from '../refusal.js';
 import { digest, randomToken } from '../tokens.js';
 import { hashChosenPassword, passwordMatches } from './passwords.js';
-import { currentMember } from './standing.js';
+import { currentMember } from './membership.js';
 
 const SESSION_LENGTH = 30 * DAY;
 const CODE_LIFE = LIMITS.resetCodeHours * HOUR;
@@ -32,12 +32,12 @@ const findAccount = async (db, login, password) => {
   return undefined;
 };
 
-export const signIn = async (club, { body: { login_id, password }, address }) => {
-  const account = await club.throttles.passwords.attempt(login_id, address, () =>
-    findAccount(club.db, login_id, password),
+export const signIn = async (context, { body: { login_id, password }, address }) => {
+  const account = await context.throttles.passwords.attempt(login_id, address, () =>
+    findAccount(context.db, login_id, password),
   );
   if (!account) throw new Refusal('wrong_credentials');
-  return club.write(async (trx) => {
+  return context.write(async (trx) => {
     const current = await credentials.find(trx, account.id);
     if (current?.password_hash !== account.password_hash) throw new Refusal('wrong_credentials');
     if (current.status === 'suspended') throw new Refusal('suspended');
@@ -45,20 +45,20 @@ export const signIn = async (club, { body: { login_id, password }, address }) =>
   });
 };
 
-export const signOut = (club, { session }) => club.write((trx) => sessions.end(trx, session));
+export const signOut = (context, { session }) => context.write((trx) => sessions.end(trx, session));
 
 /** For changes that a borrowed phone must not be enough for. */
-export const confirmPassword = async (club, { session, address }, password) => {
-  const right = await club.throttles.passwords.attempt(session.member_id, address, async () =>
-    passwordMatches(await credentials.find(club.db, session.member_id), password),
+export const confirmPassword = async (context, { session, address }, password) => {
+  const right = await context.throttles.passwords.attempt(session.member_id, address, async () =>
+    passwordMatches(await credentials.find(context.db, session.member_id), password),
   );
   if (!right) throw new Refusal('wrong_password');
 };
 
-export const changePassword = async (club, call) => {
-  await confirmPassword(club, call, call.body.current_password);
+export const changePassword = async (context, call) => {
+  await confirmPassword(context, call, call.body.current_password);
   const passwordHash = await hashChosenPassword(call.body.password);
-  await club.write(async (trx) => {
+  await context.write(async (trx) => {
     const { id } = await currentMember(trx, call.session);
     await credentials.setPassword(trx, id, passwordHash);
     await sessions.endAll(trx, id, { except: call.session.token_hash });
@@ -67,9 +67,9 @@ export const changePassword = async (club, call) => {
 
 const hashCode = (code) => digest(code.toUpperCase().replace(/[^A-Z0-9]/g, ''));
 
-export const issueResetCode = (club, { params, administrator }) =>
-  club.write(async (trx) => {
-    const { id, login_id } = found(await members.find(trx, params.id));
+export const issueResetCode = (context, { params, administrator }) =>
+  context.write(async (trx) => {
+    const { id, login_id } = orNotFound(await members.find(trx, params.id));
     const group = () =>
       Array.from({ length: 4 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('');
     const code = [group(), group(), group()].join('-');
@@ -79,16 +79,16 @@ export const issueResetCode = (club, { params, administrator }) =>
     return { login_id, code, expires_at };
   });
 
-export const resetPassword = async (club, { body: { login_id, code, password }, address }) => {
+export const resetPassword = async (context, { body: { login_id, code, password }, address }) => {
   const findByCode = async (db) =>
     (await credentials.candidates(db, login_id)).find(
       (account) => account.reset_code_hash === hashCode(code) && account.reset_expires_at > now(),
     );
-  if (!(await club.throttles.codes.attempt(login_id, address, () => findByCode(club.db)))) {
+  if (!(await context.throttles.codes.attempt(login_id, address, () => findByCode(context.db)))) {
     throw new Refusal('wrong_code');
   }
   const passwordHash = await hashChosenPassword(password);
-  const member = await club.write(async (trx) => {
+  const member = await context.write(async (trx) => {
     const account = await findByCode(trx);
     if (!account) throw new Refusal('wrong_code');
     await credentials.setPassword(trx, account.id, passwordHash);
@@ -96,5 +96,5 @@ export const resetPassword = async (club, { body: { login_id, code, password }, 
     return members.find(trx, account.id);
   });
   const ids = [member.id, member.login_id, member.email?.toLowerCase()].filter(Boolean);
-  await club.throttles.passwords.lift(ids, address);
+  await context.throttles.passwords.lift(ids, address);
 };

@@ -4,13 +4,13 @@ import { now } from '../clock.js';
 import * as history from '../models/history.js';
 import * as messages from '../models/messages.js';
 import * as updates from '../models/updates.js';
-import { found } from '../refusal.js';
+import { orNotFound } from '../refusal.js';
 import { randomId } from '../tokens.js';
-import { once } from './retries.js';
-import { requireRoom, vettedMember } from './standing.js';
+import { runIdempotently } from './idempotency.js';
+import { requireWithinLimit, vettedMember } from './membership.js';
 
 const enqueue = async (trx, member_id, content) => {
-  requireRoom(await updates.allowance(trx, member_id), 'too_many_requests');
+  requireWithinLimit(await updates.allowance(trx, member_id), 'too_many_requests');
   const id = randomId();
   await updates.add(trx, { ...content, id, member_id, status: 'open', created_at: now() });
   return { id, member_id };
@@ -18,20 +18,20 @@ const enqueue = async (trx, member_id, content) => {
 
 const receipt = async (trx, id) => ({ reference: (await updates.find(trx, id)).reference });
 
-export const submitUpdate = (club, { session, body, key }) =>
-  club.write(async (trx) => {
+export const submitUpdate = (context, { session, body, key }) =>
+  context.write(async (trx) => {
     const member = await vettedMember(trx, session);
     const retry = { scope: `update ${member.id}`, key, content: body };
-    const { id } = await once(trx, retry, () => enqueue(trx, member.id, body));
+    const { id } = await runIdempotently(trx, retry, () => enqueue(trx, member.id, body));
     return receipt(trx, id);
   });
 
 /** Reporting a message again gives the first report's reference. */
-export const reportMessage = (club, { session, params, body }) =>
-  club.write(async (trx) => {
+export const reportMessage = (context, { session, params, body }) =>
+  context.write(async (trx) => {
     const member = await vettedMember(trx, session);
     const message = await messages.findFor(trx, member.id, params.id);
-    found(message?.received);
+    orNotFound(message?.received);
     const { id } =
       (await updates.findReport(trx, member.id, message.id)) ??
       (await enqueue(trx, member.id, {
@@ -45,9 +45,9 @@ export const reportMessage = (club, { session, params, body }) =>
     return receipt(trx, id);
   });
 
-export const resolveUpdate = (club, { params, administrator }) =>
-  club.write(async (trx) => {
-    const update = found(await updates.find(trx, params.id));
+export const resolveUpdate = (context, { params, administrator }) =>
+  context.write(async (trx) => {
+    const update = orNotFound(await updates.find(trx, params.id));
     if (update.status === 'open') {
       await updates.resolve(trx, update.id);
       await history.record(trx, administrator.login_id, {

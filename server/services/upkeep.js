@@ -6,20 +6,20 @@ import * as idempotencyKeys from '../models/idempotencyKeys.js';
 import * as sessions from '../models/sessions.js';
 import { backUpDaily } from '../storage/backups.js';
 
-export const clearExpired = (club) =>
-  club.write(async (trx) => {
+export const clearExpired = (context) =>
+  context.write(async (trx) => {
     for (const model of [sessions, administrators, credentials, idempotencyKeys]) {
       await model.clearExpired(trx);
     }
-    await forgetChanges(trx, club.memory.seen);
+    await forgetChanges(trx, context.memory.seen);
   });
 
 /** Runs now and every hour. Gives a function that stops it and waits for a round under way. */
-export const startUpkeep = (club) => {
-  const report = (what) => (error) => club.log.error(error, what);
+export const startUpkeep = (context) => {
+  const report = (what) => (error) => context.log.error(error, what);
   const runRound = async () => {
-    await clearExpired(club).catch(report('Expired records could not be cleared'));
-    await backUpDaily(club.file).catch(report('The daily backup failed'));
+    await clearExpired(context).catch(report('Expired records could not be cleared'));
+    await backUpDaily(context.file).catch(report('The daily backup failed'));
   };
   let round = runRound();
   const timer = setInterval(() => (round = runRound()), HOUR).unref();

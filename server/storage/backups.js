@@ -3,7 +3,7 @@ import { basename, dirname, join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { now, today } from '../clock.js';
 import { inspectFile } from '../models/files.js';
-import { inWorker } from '../worker.js';
+import { runInChildProcess } from '../childProcess.js';
 import { readBackupState, recordBackup, recordFailure } from './backupState.js';
 import { writeWhole } from './wholeFile.js';
 
@@ -44,7 +44,7 @@ export const listBackups = (file) =>
 export const backUp = (from, to) =>
   writeWhole(to, (unfinished) => {
     const files = new URL('../models/files.js', import.meta.url);
-    return inWorker(files, 'copyDatabase', { from, to: unfinished });
+    return runInChildProcess(files, 'copyDatabase', { from, to: unfinished });
   });
 
 /** Gives the new file's path. A failure is on record until an automatic backup succeeds. */

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { scrubIsDue } from '../models/scrubbing.js';
-import { inWorker } from '../worker.js';
+import { runInChildProcess } from '../childProcess.js';
 
 const LOOK_EVERY_MS = 250;
 const LONGEST_PAUSE_MS = 600_000;
@@ -14,7 +14,7 @@ export const startScrubber = ({ db, file, log }) => {
     let pause = LOOK_EVERY_MS;
     while (!signal.aborted) {
       try {
-        if (await scrubIsDue(db)) await inWorker(SCRUBBING, 'scrubFile', file);
+        if (await scrubIsDue(db)) await runInChildProcess(SCRUBBING, 'scrubFile', file);
         pause = LOOK_EVERY_MS;
       } catch (error) {
         log.error(error, 'Erased details could not be scrubbed from the file');

@@ -244,13 +244,13 @@ test('administrators: 12-hour sessions, a changed password, and never the last o
 });
 
 test('expired sessions, codes and keys are cleared away, and live ones stay', async (t) => {
-  const { club, db, addMember, office } = await clubFor(t);
+  const { context, db, addMember, office } = await clubFor(t);
   const member = await addMember();
   await member.send(1, 'Hello', { 'Idempotency-Key': 'k' });
   await office.post(`/admin/members/${member.id}/reset-code`);
   const tables = ['sessions', 'administrator_sessions', 'idempotency_keys'];
   const remaining = async () => {
-    await clearExpired(club);
+    await clearExpired(context);
     const codes = db('members').whereNotNull('reset_code_hash');
     return (await Promise.all([...tables.map((table) => db(table)), codes])).map(
       ({ length }) => length,

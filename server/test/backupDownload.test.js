@@ -11,7 +11,7 @@ const downloadsIn = async (office) =>
     .map(({ actor }) => actor);
 
 test('a download takes the administrator’s password, is recorded, and restores', async (t) => {
-  const { club, office } = await clubFor(t, { onDisk: true });
+  const { context, office } = await clubFor(t, { onDisk: true });
   assert.equal((await office.get('/admin/backup')).status, 404);
   assert.equal((await office.post('/admin/backup', {})).code, 'invalid_input');
   assert.equal((await office.post('/admin/backup', { password: 'guess' })).code, 'wrong_password');
@@ -21,7 +21,7 @@ test('a download takes the administrator’s password, is recorded, and restores
   writeFileSync(download, (await office.post('/admin/backup', { password: PASSWORD })).body);
   assert.deepEqual(await downloadsIn(office), ['registrar']);
   assert.equal((await runCommand(temporaryFolder(), ['restore', download])).code, 0);
-  await eventually(() => backupsIn(dirname(club.file)).length === 0);
+  await eventually(() => backupsIn(dirname(context.file)).length === 0);
 });
 
 test('guesses at the download’s password are limited', async (t) => {
@@ -31,8 +31,8 @@ test('guesses at the download’s password are limited', async (t) => {
 });
 
 test('a download that History cannot record is not sent', async (t) => {
-  const { club, db, office } = await clubFor(t, { onDisk: true });
+  const { context, db, office } = await clubFor(t, { onDisk: true });
   await db.raw("create trigger stop before insert on history begin select raise(abort, 'no'); end");
   assert.equal((await office.post('/admin/backup', { password: PASSWORD })).status, 500);
-  assert.deepEqual(backupsIn(dirname(club.file)), []);
+  assert.deepEqual(backupsIn(dirname(context.file)), []);
 });

@@ -133,10 +133,10 @@ const createWorld = async (standIn) => {
       })),
     );
     for (const number of VINS) {
-      assert.equal(standIn.club.memory.directory.ownerOf(number)?.id, ownerOf(number)?.id);
+      assert.equal(standIn.context.memory.directory.ownerOf(number)?.id, ownerOf(number)?.id);
     }
     for (const person of people.filter(({ status }) => status !== 'suspended')) {
-      const signIn = () => standIn.club.write((trx) => startSession(trx, person.id));
+      const signIn = () => standIn.context.write((trx) => startSession(trx, person.id));
       person.client ??= clientFor(standIn.address, (await signIn()).access_token);
       if (person.status === 'verified') await checkPerson(person);
     }

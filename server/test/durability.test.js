@@ -100,8 +100,8 @@ test('a full disk gives a 5xx, and the server carries on once there is room', as
 });
 
 test('a write waits for another process’s lock, while lookups answer', async (t) => {
-  const { club, office, visitor } = await clubFor(t, { onDisk: true });
-  const other = new Database(club.file).exec('begin immediate');
+  const { context, office, visitor } = await clubFor(t, { onDisk: true });
+  const other = new Database(context.file).exec('begin immediate');
   const saving = office.put('/admin/vehicles/1', {});
   await sleep(100);
   assert.equal((await visitor.get('/health')).status, 200);
@@ -146,18 +146,18 @@ test('a commit waits for the disk', async () => {
 });
 
 test('every hour, what has expired is cleared and a new day’s backup is made', async (t) => {
-  const { club, db, addMember, expireTokens } = await clubFor(t, { onDisk: true });
+  const { context, db, addMember, expireTokens } = await clubFor(t, { onDisk: true });
   const member = await addMember();
   const lateEvening = new Date().setUTCHours(23, 30);
   t.mock.timers.enable({ apis: ['setInterval', 'Date'], now: lateEvening });
-  const stopUpkeep = startUpkeep(club);
-  await eventually(() => existsSync(join(dirname(club.file), 'backup-state.json')));
+  const stopUpkeep = startUpkeep(context);
+  await eventually(() => existsSync(join(dirname(context.file), 'backup-state.json')));
   await expireTokens(member);
   t.mock.timers.tick(HOUR);
   await stopUpkeep();
   t.mock.timers.reset();
   assert.deepEqual(await db('sessions'), []);
-  assert.equal(backupsIn(dirname(club.file)).length, 2);
+  assert.equal(backupsIn(dirname(context.file)).length, 2);
 });
 
 test('with the log on a full disk lookups go on, and the log resumes once there is room', async (t) => {

@@ -3,13 +3,13 @@ import test from 'node:test';
 import { clubFor } from './support/index.js';
 
 test('a 500 says that nothing was saved only when that is so', async (t) => {
-  const { club, db, addMember } = await clubFor(t);
+  const { context, db, addMember } = await clubFor(t);
   const [sender] = [await addMember(), await addMember({ vins: [1] })];
   await db.raw(
     "create trigger fail before insert on idempotency_keys begin select raise(abort, 'failed'); end",
   );
   const before = await sender.send(1, 'Lost', { 'Idempotency-Key': 'k' });
-  t.mock.method(club.sockets, 'send', () => Promise.reject(new Error('Failed on purpose')));
+  t.mock.method(context.sockets, 'send', () => Promise.reject(new Error('Failed on purpose')));
   const after = await sender.send(1, 'Stored');
 
   assert.deepEqual([before.status, after.status], [500, 500]);

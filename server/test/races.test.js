@@ -44,7 +44,7 @@ test('a send racing a verification is never left held', async (t) => {
 });
 
 test('a send after a suspension never lands, even one already let in', async (t) => {
-  const { addMember, office, club, db } = await clubFor(t, { onDisk: true });
+  const { addMember, office, context, db } = await clubFor(t, { onDisk: true });
   await times(20, async (round) => {
     const sender = await addMember();
     const suspend = () =>
@@ -52,7 +52,7 @@ test('a send after a suspension never lands, even one already let in', async (t)
     await race(round, () => times(5, () => sender.send(1)), suspend);
     // As if the request had passed the gate just before the suspension.
     const session = { member_id: sender.id, token_hash: digest(sender.token), status: 'verified' };
-    await assert.rejects(sendMessage(club, { session, body: { target_vin: 1, body: 'Late' } }), {
+    await assert.rejects(sendMessage(context, { session, body: { target_vin: 1, body: 'Late' } }), {
       code: 'session_expired',
     });
   });
@@ -61,10 +61,10 @@ test('a send after a suspension never lands, even one already let in', async (t)
 });
 
 test('a call let in just before its member was made pending is still refused', async (t) => {
-  const { addMember, office, club, db } = await clubFor(t);
+  const { addMember, office, context, db } = await clubFor(t);
   const member = await addMember();
-  const { write } = club;
-  t.mock.method(club, 'write').mock.mockImplementationOnce(async (work) => {
+  const { write } = context;
+  t.mock.method(context, 'write').mock.mockImplementationOnce(async (work) => {
     await office.post(`/admin/members/${member.id}/unverify`);
     return write(work);
   });

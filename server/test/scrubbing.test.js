@@ -10,7 +10,7 @@ import { openDatabase } from '../storage/dataFolder.js';
 import { digest } from '../tokens.js';
 import { clubFor, PASSWORD, temporaryFolder } from './support/index.js';
 
-const namesOnDisk = async ({ club: { db, file } }, names) => {
+const namesOnDisk = async ({ context: { db, file } }, names) => {
   while (await scrubIsDue(db)) await sleep(20);
   // In another process: closing the file here would drop the server's locks on it.
   const bytes = execFileSync('cat', [file, `${file}-wal`], { maxBuffer: Infinity });
@@ -50,7 +50,7 @@ test('so do the copies that SQLite left behind when it rearranged its pages', as
     })),
   );
   const leavers = members.filter((_, at) => at % 3 === 0);
-  await club.club.write(async (trx) => {
+  await club.context.write(async (trx) => {
     for (const { id } of leavers) await eraseMember(trx, id);
   });
   assert.deepEqual(

@@ -1,7 +1,7 @@
 // The test stand-in: the real API on an in-memory database, with switches for what is hard to
 // bring about. It wraps the server, so it cannot drift from it. It is not shipped.
 import { once } from 'node:events';
-import { openClub } from '../../club.js';
+import { openContext } from '../../context.js';
 import { fromNow, now } from '../../clock.js';
 import { createHttpServer } from '../../http.js';
 import { createLog } from '../../log.js';
@@ -66,9 +66,9 @@ export const startStandIn = async ({ file = ':memory:', environment = {} } = {})
   await migrate(db);
   const logged = [];
   const log = createLog({ write: (line) => logged.push(line) });
-  const club = await openClub({ db, file, settings: readSettings(environment), log });
+  const context = await openContext({ db, file, settings: readSettings(environment), log });
   const { before, ...switches } = faultSwitch();
-  const server = createHttpServer(club, { before }).listen(0, '127.0.0.1');
+  const server = createHttpServer(context, { before }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const address = `http://127.0.0.1:${server.address().port}`;
   let serial = 0;
@@ -86,7 +86,7 @@ export const startStandIn = async ({ file = ':memory:', environment = {} } = {})
         ...details,
       }),
     );
-    await club.write((trx) =>
+    await context.write((trx) =>
       members.addAll(
         trx,
         added.map((one) => ({ ...one, password_hash })),
@@ -96,7 +96,7 @@ export const startStandIn = async ({ file = ':memory:', environment = {} } = {})
   };
 
   return {
-    club,
+    context,
     db,
     address,
     logged,
@@ -104,10 +104,10 @@ export const startStandIn = async ({ file = ':memory:', environment = {} } = {})
     addMembers,
     visitor: clientFor(address),
 
-    emit: (member, event) => club.sockets.send(member.id, event),
-    dropSockets: () => club.sockets.dropAll(),
+    emit: (member, event) => context.sockets.send(member.id, event),
+    dropSockets: () => context.sockets.dropAll(),
     expireTokens: ({ id }, inMilliseconds = -1) =>
-      club.write(async (trx) => {
+      context.write(async (trx) => {
         await trx('sessions')
           .where({ member_id: id })
           .update({ expires_at: fromNow(inMilliseconds) });
@@ -117,13 +117,13 @@ export const startStandIn = async ({ file = ':memory:', environment = {} } = {})
     /** A signed-in member, verified unless `details` says otherwise, with their own client. */
     async addMember(details) {
       const [member] = await addMembers([details]);
-      const session = await club.write((trx) => startSession(trx, member.id));
+      const session = await context.write((trx) => startSession(trx, member.id));
       return { ...member, session, ...clientFor(address, session.access_token) };
     },
 
     async addAdministrator(login_id = 'registrar') {
       const password_hash = await passwordHash;
-      const { access_token } = await club.write(async (trx) => {
+      const { access_token } = await context.write(async (trx) => {
         const { id } = await addAdministrator(trx, login_id, { login_id, password_hash });
         return startAdministratorSession(trx, id);
       });
@@ -131,7 +131,7 @@ export const startStandIn = async ({ file = ':memory:', environment = {} } = {})
     },
 
     addCars: (cars) =>
-      club.write((trx) =>
+      context.write((trx) =>
         vehicles.saveAll(
           trx,
           cars.map((car) => ({ ...blankVehicle(), updated_at: now(), ...car })),
@@ -141,7 +141,7 @@ export const startStandIn = async ({ file = ':memory:', environment = {} } = {})
     async stop() {
       server.close();
       server.closeAllConnections();
-      await club.close();
+      await context.close();
     },
   };
 };

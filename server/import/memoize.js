@@ -1,5 +1,5 @@
 /** A register says "Black" and "Texas" thousands of times: this works each text out once. */
-export const remembering = (work) => {
+export const memoize = (work) => {
   const known = new Map();
   return (text) => {
     let result = known.get(text);

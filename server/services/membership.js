@@ -23,7 +23,7 @@ export const vettedMember = async (trx, session) => {
 };
 
 /** Refuses with `code` when a day's allowance is used up, and says when it lifts. */
-export const requireRoom = ({ left, liftsAt }, code) => {
+export const requireWithinLimit = ({ left, liftsAt }, code) => {
   if (left > 0) return;
   throw new Refusal(code, { retryAfter: Math.ceil((Date.parse(liftsAt) - Date.now()) / 1000) });
 };

@@ -6,8 +6,8 @@ import { startScrubber } from './storage/scrubber.js';
 
 const FOLLOW_MS = 250;
 
-/** One running club: what controllers and services get as their first argument. */
-export const openClub = async ({ db, file, settings, log }) => {
+/** The running application: what every controller gets as its first argument. */
+export const openContext = async ({ db, file, settings, log }) => {
   await stopWaitingForLocks(db);
   const memory = new Memory(db, log);
   await memory.load();
@@ -29,12 +29,12 @@ export const openClub = async ({ db, file, settings, log }) => {
     importStep: null,
 
     /**
-     * Runs `work(trx, tell)` as one transaction. Once it commits, memory catches up and the events
-     * given to `tell(memberId, event)` go out, both before the caller answers.
+     * Runs `work(trx, notify)` as one transaction. Once it commits, memory catches up and the events
+     * given to `notify(memberId, event)` go out, both before the caller answers.
      */
     async write(work) {
       const events = [];
-      const result = await transact(db, (trx) => work(trx, (...told) => events.push(told)));
+      const result = await transact(db, (trx) => work(trx, (...event) => events.push(event)));
       await memory.catchUp();
       for (const [memberId, event] of events) await sockets.send(memberId, event);
       return result;

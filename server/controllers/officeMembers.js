@@ -1,7 +1,7 @@
 import { fullName, readFullVin, readNumber } from '#rules';
 import * as members from '../models/members.js';
 import * as messages from '../models/messages.js';
-import { found } from '../refusal.js';
+import { orNotFound } from '../refusal.js';
 import { fold } from '../search/fold.js';
 
 /** Adds what a decision needs for each car: its record, its other claimants and waiting messages. */
@@ -29,12 +29,12 @@ const withCars = async ({ db, memory }, listed) => {
 export const numberSearchedFor = (search) =>
   /^[#\d\s,.]+$/.test(search) || readFullVin(search) ? readNumber(search) : null;
 
-export const listMembers = async (club, { query: { search = '', ...query } }) => {
+export const listMembers = async (context, { query: { search = '', ...query } }) => {
   const vin_number = !search.includes('@') && numberSearchedFor(search);
   const words = vin_number ? [] : search.split(/\s+/).map(fold).filter(Boolean);
-  const { items, next } = await members.list(club.db, { ...query, vin_number, words });
-  return { items: await withCars(club, items), next };
+  const { items, next } = await members.list(context.db, { ...query, vin_number, words });
+  return { items: await withCars(context, items), next };
 };
 
-export const showMember = async (club, { params }) =>
-  (await withCars(club, [found(await members.find(club.db, params.id))]))[0];
+export const showMember = async (context, { params }) =>
+  (await withCars(context, [orNotFound(await members.find(context.db, params.id))]))[0];

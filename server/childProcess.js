@@ -15,29 +15,29 @@ const cutShort = (code, signal, errorOutput) => {
 };
 
 /** Calls `name(input, onProgress)` from the module at `url`, and gives its result. */
-export const inWorker = (url, name, input, onProgress) =>
+export const runInChildProcess = (url, name, input, onProgress) =>
   new Promise((resolve, reject) => {
-    const worker = fork(THIS_FILE, {
+    const child = fork(THIS_FILE, {
       execArgv: [`--max-old-space-size=${HEAP_MB}`],
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     });
     // A crash leaves its cause nowhere else.
-    const errorOutput = text(worker.stderr).catch(() => '');
+    const errorOutput = text(child.stderr).catch(() => '');
     let outcome;
-    worker.on('message', (message) => {
+    child.on('message', (message) => {
       if (message.progress) return onProgress?.(message.progress);
       outcome = message;
-      worker.disconnect();
+      child.disconnect();
     });
-    worker.on('error', reject).on('exit', async (code, signal) => {
+    child.on('error', reject).on('exit', async (code, signal) => {
       if (!outcome) return reject(cutShort(code, signal, await errorOutput));
       const { result, refusal, error } = outcome;
       if (refusal) reject(new Refusal(refusal.code, refusal));
       else if (error) reject(Object.assign(new Error(), error));
       else resolve(result);
     });
-    worker.send({ url: String(url), name, input });
+    child.send({ url: String(url), name, input });
   });
 
 const runJob = async ({ url, name, input }) => {

@@ -23,7 +23,7 @@ export const earlierResult = async (db, retry) => {
  * Makes a call safe to retry. `create` runs once for a key and gives `{id, member_id}`: what it
  * stored, and whose erasure takes the key with it. Every call with that key gives the same id.
  */
-export const once = async (trx, retry, create) => {
+export const runIdempotently = async (trx, retry, create) => {
   const earlier = await earlierResult(trx, retry);
   if (earlier) return earlier;
   const { id, member_id } = await create();

@@ -3,11 +3,12 @@ import cors from 'cors';
 import express from 'express';
 import { gates } from './middleware/access.js';
 import { answerErrors, sendDownload, sendJson } from './middleware/answer.js';
-import { readBody, readRetryKey, validate } from './middleware/input.js';
+import { readBody, readRetryKey } from './middleware/input.js';
 import { pages } from './middleware/pages.js';
 import { Refusal } from './refusal.js';
 import { routes } from './routes/index.js';
-import { writeCursor } from './routes/inputs.js';
+import { writeCursor } from './schemas/inputs.js';
+import { validate } from './schemas/validate.js';
 
 const notFound = () => {
   throw new Refusal('not_found');

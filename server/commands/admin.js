@@ -1,9 +1,9 @@
 import { text } from 'node:stream/consumers';
 import { read } from 'read';
-import { validate } from '../middleware/input.js';
 import * as administrators from '../models/administrators.js';
 import { transact } from '../models/database.js';
-import { newAdministrator } from '../routes/officeAccounts.js';
+import { newAdministrator } from '../schemas/inputs.js';
+import { validate } from '../schemas/validate.js';
 import {
   addAdministrator,
   COMMAND_LINE,

@@ -1,7 +1,7 @@
 import { PREFERENCES, RELEASABLE_FIELDS, switched } from '#rules';
 import * as members from '../models/members.js';
 import { eraseMember } from '../services/erasure.js';
-import { confirmPassword } from '../services/signIn.js';
+import { confirmPassword } from '../services/sessions.js';
 import { currentMember } from '../services/membership.js';
 
 export const show = ({ db }, { session }) => currentMember(db, session);

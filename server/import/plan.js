@@ -1,7 +1,7 @@
 // What a file's records would do to the register.
 import { PLACE_LEVELS, VEHICLE_FIELDS } from '#rules';
 import { difference } from '../models/history.js';
-import { blankVehicle } from '../services/registerEdits.js';
+import { blankVehicle } from '../services/vehicles.js';
 import { memoize } from './memoize.js';
 
 const keyOf = memoize((name) => name?.toLowerCase().replace(/\s/g, ''));

@@ -2,7 +2,7 @@ import { connect, transact } from '../models/database.js';
 import * as history from '../models/history.js';
 import * as vehicles from '../models/vehicles.js';
 import { Refusal } from '../refusal.js';
-import { nextStamp } from '../services/registerEdits.js';
+import { nextStamp } from '../services/vehicles.js';
 import { digest } from '../tokens.js';
 import { findTable } from './columns.js';
 import { planChanges } from './plan.js';

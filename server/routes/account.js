@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { checkEmail, CONTACT, LIMITS, RELEASABLE_FIELDS } from '#rules';
 import * as account from '../controllers/account.js';
 import { requestToJoin } from '../services/joining.js';
-import { changePassword, resetPassword, signIn, signOut } from '../services/signIn.js';
-import * as answers from './answers.js';
-import * as inputs from './inputs.js';
+import { changePassword, resetPassword, signIn, signOut } from '../services/sessions.js';
+import * as answers from '../schemas/answers.js';
+import * as inputs from '../schemas/inputs.js';
 
 const { loginId, name, newPassword, someOf, typedPassword } = inputs;
 

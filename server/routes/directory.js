@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { checkQuery, LIMITS } from '#rules';
 import * as directory from '../controllers/directory.js';
-import * as answers from './answers.js';
-import { cursor, idParam, text, vinNumber } from './inputs.js';
+import * as answers from '../schemas/answers.js';
+import { cursor, idParam, text, vinNumber } from '../schemas/inputs.js';
 
 export const directoryRoutes = [
   {

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { checkMessage, checkUpdate, LIMITS, needsNumber, SUBMITTED_TYPES } from '#rules';
 import * as messages from '../controllers/messages.js';
 import { sendMessage } from '../services/delivery.js';
-import { reportMessage, submitUpdate } from '../services/submissions.js';
-import * as answers from './answers.js';
-import { cursor, idParam, note, text, vinNumber } from './inputs.js';
+import { reportMessage, submitUpdate } from '../services/updates.js';
+import * as answers from '../schemas/answers.js';
+import { cursor, idParam, note, text, vinNumber } from '../schemas/inputs.js';
 
 const blockParam = z.object({ member_id: z.string() });
 

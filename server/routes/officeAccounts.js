@@ -2,10 +2,16 @@ import { z } from 'zod';
 import { checkClubRules, LIMITS } from '#rules';
 import * as accounts from '../controllers/officeAccounts.js';
 import * as administrators from '../models/administrators.js';
-import * as answers from './answers.js';
-import { idParam, loginId, name, newPassword, text, typedPassword } from './inputs.js';
-
-export const newAdministrator = z.strictObject({ login_id: loginId, password: newPassword });
+import * as answers from '../schemas/answers.js';
+import {
+  idParam,
+  loginId,
+  name,
+  newAdministrator,
+  newPassword,
+  text,
+  typedPassword,
+} from '../schemas/inputs.js';
 
 export const officeAccountRoutes = [
   {

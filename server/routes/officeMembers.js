@@ -3,11 +3,19 @@ import { LIMITS, MEMBER_STATUSES } from '#rules';
 import * as members from '../controllers/officeMembers.js';
 import * as history from '../models/history.js';
 import * as updates from '../models/updates.js';
-import { issueResetCode } from '../services/signIn.js';
-import { resolveUpdate } from '../services/submissions.js';
+import { issueResetCode } from '../services/sessions.js';
+import { resolveUpdate } from '../services/updates.js';
 import * as vetting from '../services/vetting.js';
-import * as answers from './answers.js';
-import { blankAsAbsent, cursor, idParam, name, note, vinNumber, vinNumbers } from './inputs.js';
+import * as answers from '../schemas/answers.js';
+import {
+  blankAsAbsent,
+  cursor,
+  idParam,
+  name,
+  note,
+  vinNumber,
+  vinNumbers,
+} from '../schemas/inputs.js';
 
 const transfer = z.boolean().optional();
 

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import * as rules from '#rules';
 import * as office from '../controllers/officeRegister.js';
 import * as register from '../controllers/register.js';
-import { deleteVehicle, renamePlace, saveVehicle } from '../services/registerEdits.js';
-import * as answers from './answers.js';
-import * as inputs from './inputs.js';
+import { deleteVehicle, renamePlace, saveVehicle } from '../services/vehicles.js';
+import * as answers from '../schemas/answers.js';
+import * as inputs from '../schemas/inputs.js';
 
 const { blankAsAbsent, name, optionalName, vinParam } = inputs;
 

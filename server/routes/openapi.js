@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { z } from 'zod';
 import { REFUSALS } from '../refusal.js';
-import { refusal } from './answers.js';
+import { refusal } from '../schemas/answers.js';
 import { routes } from './index.js';
 import { refusalsOf } from './refusals.js';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import * as register from '../controllers/register.js';
 import { readClub } from '../models/club.js';
-import * as answers from './answers.js';
-import { blankAsAbsent, name, vinParam, withoutGaps } from './inputs.js';
+import * as answers from '../schemas/answers.js';
+import { blankAsAbsent, name, vinParam, withoutGaps } from '../schemas/inputs.js';
 
 const part = blankAsAbsent(name);
 

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import fc from 'fast-check';
-import { startSession } from '../services/signIn.js';
+import { startSession } from '../services/sessions.js';
 import { clientFor, readAll, startStandIn } from './support/index.js';
 
 const VINS = [1, 2, 3, 4];

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import WebSocket from 'ws';
 import { refusalsOf } from '../../routes/refusals.js';
-import { refusal } from '../../routes/answers.js';
+import { refusal } from '../../schemas/answers.js';
 import { routes } from '../../routes/index.js';
 
 const routeFor = (method, path) =>

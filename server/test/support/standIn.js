@@ -12,8 +12,8 @@ import * as vehicles from '../../models/vehicles.js';
 import { addAdministrator, startAdministratorSession } from '../../services/administrators.js';
 import { newMember } from '../../services/joining.js';
 import { hashPassword } from '../../services/passwords.js';
-import { blankVehicle } from '../../services/registerEdits.js';
-import { startSession } from '../../services/signIn.js';
+import { blankVehicle } from '../../services/vehicles.js';
+import { startSession } from '../../services/sessions.js';
 import { readSettings } from '../../settings.js';
 import { clientFor } from './client.js';
 

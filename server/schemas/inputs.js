@@ -32,6 +32,8 @@ export const newPassword = z
   .superRefine(obeying(rules.checkPassword))
   .meta({ minLength: LIMITS.passwordMin, maxLength: LIMITS.passwordMax });
 
+export const newAdministrator = z.strictObject({ login_id: loginId, password: newPassword });
+
 export const vinNumber = z
   .union([z.number(), z.string()])
   .superRefine(obeying(rules.checkNumber))

@@ -22,6 +22,10 @@ export const readNumber = (input) => {
   return /^\d+$/.test(digits) ? inRange(Number(digits)) : null;
 };
 
+/** The car that a search box names. A member ID has digits too, but is no number. */
+export const numberSearchedFor = (search) =>
+  /^[#\d\s,.]+$/.test(search) || readFullVin(search) ? readNumber(search) : null;
+
 const WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
 // A character's position here, modulo 10, is its value in 49 CFR 565.15. I, O and Q have none.
 const VALUES = '0123456789.ABCDEFGH..JKLMN.P.R..STUVWXYZ';

@@ -1,8 +1,11 @@
 import { PREFERENCES, RELEASABLE_FIELDS, switched } from '#rules';
+import * as credentials from '../models/credentials.js';
 import * as members from '../models/members.js';
+import { Refusal } from '../refusal.js';
 import { eraseMember } from '../services/erasure.js';
-import { confirmPassword } from '../services/sessions.js';
 import { currentMember } from '../services/membership.js';
+import { hashChosenPassword, passwordMatches } from '../services/passwords.js';
+import { setPassword } from '../services/sessions.js';
 
 export const show = ({ db }, { session }) => currentMember(db, session);
 
@@ -38,6 +41,23 @@ export const giveUpCar = (context, { session, params }) =>
   changeOwnRecord(context, session, ({ vins }) => ({
     vins: vins.filter((number) => number !== params.vin_number),
   }));
+
+/** For changes that a borrowed phone must not be enough for. */
+const confirmPassword = async (context, { session, address }, password) => {
+  const right = await context.throttles.passwords.attempt(session.member_id, address, async () =>
+    passwordMatches(await credentials.find(context.db, session.member_id), password),
+  );
+  if (!right) throw new Refusal('wrong_password');
+};
+
+export const changePassword = async (context, call) => {
+  await confirmPassword(context, call, call.body.current_password);
+  const passwordHash = await hashChosenPassword(call.body.password);
+  await context.write(async (trx) => {
+    const { id } = await currentMember(trx, call.session);
+    await setPassword(trx, id, passwordHash, { except: call.session.token_hash });
+  });
+};
 
 export const erase = async (context, call) => {
   await confirmPassword(context, call, call.body.password);

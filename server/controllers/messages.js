@@ -1,10 +1,9 @@
-import { fullName } from '#rules';
 import { now } from '../clock.js';
-import * as blocks from '../models/blocks.js';
-import * as members from '../models/members.js';
 import * as messages from '../models/messages.js';
-import { orNotFound, refuseFields } from '../refusal.js';
+import { orNotFound } from '../refusal.js';
+import { sendMessage } from '../services/delivery.js';
 import { vettedMember } from '../services/membership.js';
+import { reportMessage } from '../services/updates.js';
 
 export const listBox = async ({ db }, { session: { member_id }, query }) => {
   const { left, liftsAt } = await messages.allowance(db, member_id);
@@ -26,24 +25,16 @@ export const markRead = (context, { session: { member_id }, params }) =>
     return orNotFound(message?.received && message);
   });
 
-export const listBlocks = async ({ db }, { session }) => {
-  const blocked = await blocks.blockedBy(db, session.member_id);
-  return { items: blocked.map((member) => ({ id: member.id, name: fullName(member) })) };
-};
-
-export const block = (context, { session, params: { member_id } }) =>
+export const send = (context, { session, body, key }) =>
   context.write(async (trx, notify) => {
-    const blocker = await vettedMember(trx, session);
-    if (member_id === blocker.id) throw refuseFields({ member_id: 'invalid' });
-    // The list of blocks shows names, so it takes only people whom the blocker can already see.
-    const listed = (await members.find(trx, member_id))?.status === 'verified';
-    orNotFound(listed || (await messages.hasWrittenTo(trx, member_id, blocker.id)));
-    await blocks.add(trx, blocker.id, member_id);
-    notify(blocker.id, { type: 'member.changed' });
+    const sender = await vettedMember(trx, session);
+    const id = await sendMessage(trx, notify, sender, body, key);
+    return orNotFound(await messages.findFor(trx, sender.id, id));
   });
 
-export const unblock = (context, { session, params }) =>
-  context.write(async (trx, notify) => {
-    await blocks.remove(trx, session.member_id, params.member_id);
-    notify(session.member_id, { type: 'member.changed' });
+export const report = (context, { session, params, body }) =>
+  context.write(async (trx) => {
+    const member = await vettedMember(trx, session);
+    const message = await messages.findFor(trx, member.id, params.id);
+    return reportMessage(trx, member, orNotFound(message?.received && message), body.reason);
   });

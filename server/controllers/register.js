@@ -12,9 +12,3 @@ export const showVehicle = async ({ memory, throttles }, { params: { vin_number 
 
 export const listLocations = ({ memory }, { query }) =>
   memory.register.locationsJson(PLACE_LEVELS.map((level) => query[level]).filter(Boolean));
-
-export const checkHealth = async ({ memory }) => {
-  await memory.catchUp();
-  await memory.requireCurrent();
-  return { ok: true };
-};

@@ -1,12 +1,8 @@
 import { z } from 'zod';
-import { checkEmail, CONTACT, LIMITS, RELEASABLE_FIELDS } from '#rules';
+import { CONTACT, RELEASABLE_FIELDS } from '#rules';
 import * as account from '../controllers/account.js';
-import { requestToJoin } from '../services/joining.js';
-import { changePassword, resetPassword, signIn, signOut } from '../services/sessions.js';
 import * as answers from '../schemas/answers.js';
-import * as inputs from '../schemas/inputs.js';
-
-const { loginId, name, newPassword, someOf, typedPassword } = inputs;
+import { fieldSchemas, newPassword, someOf, typedPassword, vinParam } from '../schemas/inputs.js';
 
 const fields = someOf(RELEASABLE_FIELDS).optional();
 
@@ -21,41 +17,6 @@ const releaseChange = z
 
 export const accountRoutes = [
   {
-    call: 'POST /members/join-requests',
-    summary: 'Asks to join. The account stays pending until the administrator verifies it',
-    access: 'open',
-    body: z.strictObject({
-      first_name: name,
-      last_name: name,
-      vins: inputs.vinNumbers(1),
-      email: inputs.text(checkEmail, LIMITS.email),
-      password: newPassword,
-    }),
-    retries: true,
-    status: 201,
-    answer: answers.joinRequest,
-    refusals: ['key_reused'],
-    handle: requestToJoin,
-  },
-  {
-    call: 'POST /auth/login',
-    summary: 'Signs in with a member ID or an e-mail address',
-    access: 'open',
-    body: z.strictObject({ login_id: loginId, password: typedPassword }),
-    answer: answers.session,
-    refusals: ['wrong_credentials', 'suspended'],
-    handle: signIn,
-  },
-  {
-    call: 'POST /auth/reset',
-    summary: 'Sets a new password with a one-time code, and ends every session',
-    access: 'open',
-    body: z.strictObject({ login_id: loginId, code: name, password: newPassword }),
-    refusals: ['wrong_code'],
-    handle: resetPassword,
-  },
-  { call: 'POST /auth/logout', summary: 'Ends this session', access: 'member', handle: signOut },
-  {
     call: 'GET /me',
     summary: 'The member’s own record, unreleased fields included',
     access: 'member',
@@ -66,7 +27,7 @@ export const accountRoutes = [
     call: 'PATCH /me',
     summary: 'Changes the contact details that are given',
     access: 'member',
-    body: z.strictObject(inputs.fieldSchemas(CONTACT)),
+    body: z.strictObject(fieldSchemas(CONTACT)),
     answer: answers.member,
     handle: account.edit,
   },
@@ -84,7 +45,7 @@ export const accountRoutes = [
     access: 'member',
     body: z.strictObject({ current_password: typedPassword, password: newPassword }),
     refusals: ['wrong_password'],
-    handle: changePassword,
+    handle: account.changePassword,
   },
   {
     call: 'DELETE /me',
@@ -98,7 +59,7 @@ export const accountRoutes = [
     call: 'DELETE /me/vins/:vin_number',
     summary: 'Gives a car up: "I sold this car"',
     access: 'member',
-    params: inputs.vinParam,
+    params: vinParam,
     answer: answers.member,
     refusals: ['invalid_number'],
     handle: account.giveUpCar,

@@ -1,10 +1,20 @@
 import { accountRoutes } from './account.js';
+import { authRoutes } from './auth.js';
+import { blockRoutes } from './blocks.js';
+import { clubRoutes } from './club.js';
 import { directoryRoutes } from './directory.js';
+import { joiningRoutes } from './joining.js';
 import { messageRoutes } from './messages.js';
 import { officeAccountRoutes } from './officeAccounts.js';
+import { officeBackupRoutes } from './officeBackups.js';
+import { officeHistoryRoutes } from './officeHistory.js';
+import { officeImportRoutes } from './officeImport.js';
 import { officeMemberRoutes } from './officeMembers.js';
+import { officeOverviewRoutes } from './officeOverview.js';
 import { officeRegisterRoutes } from './officeRegister.js';
+import { officeUpdateRoutes } from './officeUpdates.js';
 import { registerRoutes } from './register.js';
+import { updateRoutes } from './updates.js';
 
 /**
  * Every call of the API, busiest first. The server, the OpenAPI file and the tests all read this.
@@ -14,15 +24,25 @@ import { registerRoutes } from './register.js';
  * - `params`, `query`, `body`: schemas; `upload` for a file as the body; `retries` to take an
  *   Idempotency-Key
  * - `answer`, `status`, `refusals`: the shape of success (none means 204) and the call's own errors
- * - `handle(context, call)`: gives the answer
+ * - `handle(context, call)`: gives the answer. It is in the controller named like the routes file
  */
 export const routes = [
   ...registerRoutes,
   ...directoryRoutes,
   ...messageRoutes,
   ...accountRoutes,
+  ...authRoutes,
+  ...clubRoutes,
+  ...blockRoutes,
+  ...updateRoutes,
+  ...joiningRoutes,
+  ...officeOverviewRoutes,
   ...officeMemberRoutes,
+  ...officeUpdateRoutes,
+  ...officeHistoryRoutes,
   ...officeRegisterRoutes,
+  ...officeImportRoutes,
+  ...officeBackupRoutes,
   ...officeAccountRoutes,
 ].map((route) => {
   const [method, path] = route.call.split(' ');

@@ -1,12 +1,8 @@
 import { z } from 'zod';
-import { checkMessage, checkUpdate, LIMITS, needsNumber, SUBMITTED_TYPES } from '#rules';
+import { checkMessage, LIMITS } from '#rules';
 import * as messages from '../controllers/messages.js';
-import { sendMessage } from '../services/delivery.js';
-import { reportMessage, submitUpdate } from '../services/updates.js';
 import * as answers from '../schemas/answers.js';
 import { cursor, idParam, note, text, vinNumber } from '../schemas/inputs.js';
-
-const blockParam = z.object({ member_id: z.string() });
 
 export const messageRoutes = [
   {
@@ -28,7 +24,7 @@ export const messageRoutes = [
     status: 201,
     answer: answers.message,
     refusals: ['invalid_number', 'own_vin', 'blocked', 'key_reused', 'daily_limit', 'not_found'],
-    handle: sendMessage,
+    handle: messages.send,
   },
   {
     call: 'GET /messages/:id',
@@ -54,44 +50,6 @@ export const messageRoutes = [
     status: 201,
     answer: answers.receipt,
     refusals: ['not_found'],
-    handle: reportMessage,
-  },
-  {
-    call: 'GET /me/blocks',
-    summary: 'The members whom this member has blocked',
-    answer: answers.list(answers.person),
-    handle: messages.listBlocks,
-  },
-  {
-    call: 'PUT /me/blocks/:member_id',
-    summary: 'Blocks a member',
-    params: blockParam,
-    refusals: ['not_found'],
-    handle: messages.block,
-  },
-  {
-    call: 'DELETE /me/blocks/:member_id',
-    summary: 'Unblocks a member',
-    params: blockParam,
-    handle: messages.unblock,
-  },
-  {
-    call: 'POST /updates',
-    summary: 'Sends the administrator a correction, comment, suggestion or "Add a car" request',
-    body: z
-      .strictObject({
-        type: z.enum(SUBMITTED_TYPES),
-        vin_number: vinNumber.nullish(),
-        text: text(checkUpdate, LIMITS.update),
-      })
-      .refine(({ type, vin_number }) => !needsNumber(type) || vin_number, {
-        error: 'required',
-        path: ['vin_number'],
-      }),
-    retries: true,
-    status: 201,
-    answer: answers.receipt,
-    refusals: ['key_reused'],
-    handle: submitUpdate,
+    handle: messages.report,
   },
 ].map((route) => ({ access: 'verified', ...route }));

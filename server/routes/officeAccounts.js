@@ -1,15 +1,11 @@
 import { z } from 'zod';
-import { checkClubRules, LIMITS } from '#rules';
 import * as accounts from '../controllers/officeAccounts.js';
-import * as administrators from '../models/administrators.js';
 import * as answers from '../schemas/answers.js';
 import {
   idParam,
   loginId,
-  name,
   newAdministrator,
   newPassword,
-  text,
   typedPassword,
 } from '../schemas/inputs.js';
 
@@ -45,10 +41,7 @@ export const officeAccountRoutes = [
     call: 'GET /admin/administrators',
     summary: 'The administrators',
     answer: answers.list(answers.administrator, { you: z.string() }),
-    handle: async ({ db }, { administrator }) => ({
-      items: await administrators.all(db),
-      you: administrator.id,
-    }),
+    handle: accounts.list,
   },
   {
     call: 'POST /admin/administrators',
@@ -64,14 +57,5 @@ export const officeAccountRoutes = [
     params: idParam,
     refusals: ['not_found', 'last_administrator'],
     handle: accounts.remove,
-  },
-  {
-    call: 'PUT /admin/club',
-    summary: 'Sets those of the club’s name, contact and rules that are given',
-    body: z
-      .strictObject({ name, contact: name, rules: text(checkClubRules, LIMITS.clubRules) })
-      .partial(),
-    answer: answers.club,
-    handle: accounts.editClub,
   },
 ].map((route) => ({ access: 'administrator', ...route }));

@@ -1,21 +1,8 @@
 import { z } from 'zod';
 import { LIMITS, MEMBER_STATUSES } from '#rules';
 import * as members from '../controllers/officeMembers.js';
-import * as history from '../models/history.js';
-import * as updates from '../models/updates.js';
-import { issueResetCode } from '../services/sessions.js';
-import { resolveUpdate } from '../services/updates.js';
-import * as vetting from '../services/vetting.js';
 import * as answers from '../schemas/answers.js';
-import {
-  blankAsAbsent,
-  cursor,
-  idParam,
-  name,
-  note,
-  vinNumber,
-  vinNumbers,
-} from '../schemas/inputs.js';
+import { blankAsAbsent, cursor, idParam, name, note, vinNumbers } from '../schemas/inputs.js';
 
 const transfer = z.boolean().optional();
 
@@ -37,7 +24,7 @@ export const officeMemberRoutes = [
       cursor: cursor(z.union([z.int(), z.string()])),
     }),
     answer: answers.page(answers.memberWithCars),
-    handle: members.listMembers,
+    handle: members.list,
   },
   {
     call: 'GET /admin/members/:id',
@@ -45,87 +32,60 @@ export const officeMemberRoutes = [
     params: idParam,
     answer: answers.memberWithCars,
     refusals: ['not_found'],
-    handle: members.showMember,
+    handle: members.show,
   },
   decision({
     call: 'POST /admin/members/:id/verify',
     summary: 'Verifies a pending member, and releases the messages held for their cars',
     body: z.strictObject({ transfer, note }),
-    handle: vetting.verify,
+    handle: members.verify,
   }),
   decision({
     call: 'POST /admin/members/:id/unverify',
     summary: '"Verified in error": makes them pending, and holds what they received again',
     body: z.strictObject({ note }),
-    handle: vetting.unverify,
+    handle: members.unverify,
   }),
   decision({
     call: 'POST /admin/members/:id/suspend',
     summary: 'Suspends a verified member, and ends their sessions',
     body: z.strictObject({ withdraw_held: z.boolean().optional(), note }),
-    handle: vetting.suspend,
+    handle: members.suspend,
   }),
   decision({
     call: 'POST /admin/members/:id/reinstate',
     summary: 'Lifts a suspension, and releases the messages held meanwhile',
     body: z.strictObject({ note }),
-    handle: vetting.reinstate,
+    handle: members.reinstate,
   }),
   decision({
     call: 'PUT /admin/members/:id/vins',
     summary: 'Replaces a member’s cars, or a pending member’s claims',
     body: z.strictObject({ vins: vinNumbers(0), transfer }),
-    handle: vetting.assignVins,
+    handle: members.assignVins,
   }),
   decision({
     call: 'PATCH /admin/members/:id',
     summary: 'Corrects a member’s name',
     body: z.strictObject({ first_name: name.optional(), last_name: name.optional() }),
-    handle: vetting.rename,
+    handle: members.rename,
   }),
   decision({
     call: 'POST /admin/members/:id/reject',
     summary: 'Erases a pending request',
     answer: null,
-    handle: vetting.reject,
+    handle: members.reject,
   }),
   decision({
     call: 'DELETE /admin/members/:id',
     summary: 'Erases any member',
     answer: null,
-    handle: vetting.remove,
+    handle: members.remove,
   }),
   decision({
     call: 'POST /admin/members/:id/reset-code',
     summary: `Issues a one-time code for a forgotten password, good for ${LIMITS.resetCodeHours} hours`,
     answer: answers.resetCode,
-    handle: issueResetCode,
+    handle: members.issueResetCode,
   }),
-  {
-    call: 'GET /admin/updates',
-    summary: 'The update queue',
-    query: z.object({ status: blankAsAbsent(z.enum(['open', 'resolved'])), cursor: cursor() }),
-    answer: answers.page(answers.update),
-    handle: ({ db }, { query }) => updates.list(db, query),
-  },
-  {
-    call: 'POST /admin/updates/:id/resolve',
-    summary: 'Marks a submission as resolved',
-    params: idParam,
-    answer: answers.update,
-    refusals: ['not_found'],
-    handle: resolveUpdate,
-  },
-  {
-    call: 'GET /admin/history',
-    summary: 'The administrators’ actions, newest first, by car or member',
-    query: z.object({
-      vin_number: blankAsAbsent(vinNumber),
-      member_id: blankAsAbsent(name),
-      cursor: cursor(),
-    }),
-    answer: answers.page(answers.historyEntry),
-    refusals: ['invalid_number'],
-    handle: ({ db }, { query }) => history.list(db, query),
-  },
 ].map((route) => ({ access: 'administrator', ...route }));

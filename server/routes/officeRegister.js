@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import * as rules from '#rules';
 import * as office from '../controllers/officeRegister.js';
-import * as register from '../controllers/register.js';
-import { deleteVehicle, renamePlace, saveVehicle } from '../services/vehicles.js';
 import * as answers from '../schemas/answers.js';
 import * as inputs from '../schemas/inputs.js';
 
@@ -18,12 +16,6 @@ const vehicleBody = z.strictObject({
 
 export const officeRegisterRoutes = [
   {
-    call: 'GET /admin/overview',
-    summary: 'The counts on the back office’s first page, and the state of the backups',
-    answer: answers.overview,
-    handle: office.showOverview,
-  },
-  {
     call: 'GET /admin/vehicles',
     summary: 'Cars by number or by any words in their record',
     query: z.object({ search: blankAsAbsent(name), cursor: inputs.cursor() }),
@@ -36,7 +28,7 @@ export const officeRegisterRoutes = [
     params: vinParam,
     answer: answers.vehicle,
     refusals: ['invalid_number', 'no_record'],
-    handle: register.showVehicle,
+    handle: office.showVehicle,
   },
   {
     call: 'PUT /admin/vehicles/:vin_number',
@@ -45,14 +37,14 @@ export const officeRegisterRoutes = [
     body: vehicleBody,
     answer: answers.vehicle,
     refusals: ['invalid_number', 'edit_conflict'],
-    handle: saveVehicle,
+    handle: office.saveVehicle,
   },
   {
     call: 'DELETE /admin/vehicles/:vin_number',
     summary: 'Deletes a car’s record. Its owner and messages stay',
     params: vinParam,
     refusals: ['invalid_number', 'not_found'],
-    handle: deleteVehicle,
+    handle: office.deleteVehicle,
   },
   {
     call: 'POST /admin/places/rename',
@@ -62,40 +54,6 @@ export const officeRegisterRoutes = [
       .superRefine(inputs.withoutGaps),
     answer: answers.renamedPlace,
     refusals: ['not_found'],
-    handle: renamePlace,
-  },
-  {
-    call: 'POST /admin/import',
-    summary: 'Previews or saves a CSV, TSV or XLSX file. With any bad row, nothing is saved',
-    upload: true,
-    query: z.object({
-      dry_run: z.stringbool().default(false),
-      date_order: blankAsAbsent(z.enum(['dmy', 'mdy'])),
-      plan: blankAsAbsent(name).meta({ description: 'A preview’s `plan`: saves only that' }),
-    }),
-    answer: answers.importReport,
-    refusals: ['unreadable_file', 'import_running', 'edit_conflict'],
-    handle: office.importFile,
-  },
-  {
-    call: 'GET /admin/import',
-    summary: 'The step that a running import has reached',
-    answer: answers.importProgress,
-    handle: (context) => ({ step: context.importStep }),
-  },
-  {
-    call: 'GET /admin/export',
-    summary: 'Every car, as CSV',
-    download: 'text/csv',
-    handle: office.exportFile,
-  },
-  {
-    call: 'POST /admin/backup',
-    summary:
-      'A fresh copy of the whole database, for the administrator’s password. Recorded in History',
-    body: z.strictObject({ password: inputs.typedPassword }),
-    download: 'application/vnd.sqlite3',
-    refusals: ['wrong_password'],
-    handle: office.downloadBackup,
+    handle: office.renamePlace,
   },
 ].map((route) => ({ access: 'administrator', ...route }));

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import * as register from '../controllers/register.js';
-import { readClub } from '../models/club.js';
 import * as answers from '../schemas/answers.js';
 import { blankAsAbsent, name, vinParam, withoutGaps } from '../schemas/inputs.js';
 
@@ -23,20 +22,5 @@ export const registerRoutes = [
     query: z.object({ country: part, region: part, city: part }).superRefine(withoutGaps),
     answer: answers.locations,
     handle: register.listLocations,
-  },
-  {
-    call: 'GET /club',
-    summary: 'The club’s name, contact and rules',
-    access: 'open',
-    answer: answers.club,
-    handle: ({ db }) => readClub(db),
-  },
-  {
-    call: 'GET /health',
-    summary: 'Whether the database answers, and memory is up to date with it',
-    access: 'open',
-    answer: z.strictObject({ ok: z.boolean() }),
-    refusals: ['unavailable'],
-    handle: register.checkHealth,
   },
 ];

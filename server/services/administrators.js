@@ -1,8 +1,9 @@
 import { fromNow, HOUR, now } from '../clock.js';
 import * as administrators from '../models/administrators.js';
 import * as history from '../models/history.js';
-import { refuseFields } from '../refusal.js';
+import { Refusal, refuseFields } from '../refusal.js';
 import { digest, randomId, randomToken } from '../tokens.js';
+import { passwordMatches } from './passwords.js';
 
 const SESSION_LENGTH = 12 * HOUR;
 
@@ -30,4 +31,16 @@ export const startAdministratorSession = async (trx, administrator_id) => {
   const token_hash = digest(access_token);
   await administrators.addSession(trx, { token_hash, administrator_id, expires_at });
   return { access_token, expires_at };
+};
+
+/** The administrator, or false for a wrong password, which counts against `address`. */
+export const findAdministratorByPassword = ({ db, throttles }, { login_id, password, address }) =>
+  throttles.passwords.attempt(`office ${login_id}`, address, async () => {
+    const administrator = await administrators.find(db, { login_id });
+    return (await passwordMatches(administrator, password)) && administrator;
+  });
+
+/** For what an unattended browser or a stolen token must not be enough for. */
+export const confirmAdministrator = async (context, attempt) => {
+  if (!(await findAdministratorByPassword(context, attempt))) throw new Refusal('wrong_password');
 };

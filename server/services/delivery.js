@@ -4,10 +4,10 @@ import { now } from '../clock.js';
 import * as blocks from '../models/blocks.js';
 import * as members from '../models/members.js';
 import * as messages from '../models/messages.js';
-import { orNotFound, Refusal, refuseFields } from '../refusal.js';
+import { Refusal, refuseFields } from '../refusal.js';
 import { randomId } from '../tokens.js';
 import { runIdempotently } from './idempotency.js';
-import { requireWithinLimit, vettedMember } from './membership.js';
+import { requireWithinLimit } from './membership.js';
 
 const store = async (trx, notify, sender, { target_vin, body, sender_vin }) => {
   if (sender.vins.includes(target_vin)) throw new Refusal('own_vin');
@@ -41,13 +41,11 @@ const store = async (trx, notify, sender, { target_vin, body, sender_vin }) => {
   return { id, member_id: sender.id };
 };
 
-export const sendMessage = (context, { session, body, key }) =>
-  context.write(async (trx, notify) => {
-    const sender = await vettedMember(trx, session);
-    const retry = { scope: `message ${sender.id}`, key, content: body };
-    const { id } = await runIdempotently(trx, retry, () => store(trx, notify, sender, body));
-    return orNotFound(await messages.findFor(trx, sender.id, id));
-  });
+/** Gives the message's id. `sender` must be vetted in this transaction. */
+export const sendMessage = async (trx, notify, sender, content, key) => {
+  const retry = { scope: `message ${sender.id}`, key, content };
+  return (await runIdempotently(trx, retry, () => store(trx, notify, sender, content))).id;
+};
 
 /** Delivers what is held for those of `numbers` that now have a verified owner. */
 export const releaseHeld = async (trx, notify, numbers) => {

@@ -19,42 +19,37 @@ const requireVersion = (stored, seen) => {
   throw new Refusal('edit_conflict', { message });
 };
 
-export const saveVehicle = (context, { params: { vin_number }, body, administrator }) => {
-  const { updated_at, ...given } = body;
-  if ((given.vin_number ?? vin_number) !== vin_number)
-    throw refuseFields({ vin_number: 'invalid' });
+export const saveVehicle = async (trx, actor, given, seenVersion) => {
+  const { vin_number } = given;
   if (given.full_vin && readNumber(given.full_vin) !== vin_number) {
     throw refuseFields({ full_vin: 'vin_mismatch' });
   }
   const vehicle = { ...blankVehicle(vin_number), ...given };
   for (const level of PLACE_LEVELS) vehicle[level] = placeName(level, vehicle[level]);
 
-  return context.write(async (trx) => {
-    const stored = await vehicles.find(trx, vin_number);
-    requireVersion(stored, updated_at);
-    const changes = history.difference(stored ?? blankVehicle(vin_number), vehicle);
-    if (stored && Object.keys(changes.after).length === 0) return stored;
-    vehicle.updated_at = nextStamp(stored);
-    await vehicles.saveAll(trx, [vehicle]);
-    await history.record(trx, administrator.login_id, {
-      action: stored ? 'edit_vehicle' : 'add_vehicle',
-      vins: [vin_number],
-      ...changes,
-    });
-    return vehicle;
+  const stored = await vehicles.find(trx, vin_number);
+  requireVersion(stored, seenVersion);
+  const changes = history.difference(stored ?? blankVehicle(vin_number), vehicle);
+  if (stored && Object.keys(changes.after).length === 0) return stored;
+  vehicle.updated_at = nextStamp(stored);
+  await vehicles.saveAll(trx, [vehicle]);
+  await history.record(trx, actor, {
+    action: stored ? 'edit_vehicle' : 'add_vehicle',
+    vins: [vin_number],
+    ...changes,
   });
+  return vehicle;
 };
 
-export const deleteVehicle = (context, { params: { vin_number }, administrator }) =>
-  context.write(async (trx) => {
-    const { updated_at, ...before } = orNotFound(await vehicles.find(trx, vin_number));
-    await vehicles.remove(trx, vin_number);
-    const entry = { action: 'delete_vehicle', vins: [vin_number], before };
-    await history.record(trx, administrator.login_id, entry);
-  });
+export const deleteVehicle = async (trx, actor, vin_number) => {
+  const { updated_at, ...before } = orNotFound(await vehicles.find(trx, vin_number));
+  await vehicles.remove(trx, vin_number);
+  const entry = { action: 'delete_vehicle', vins: [vin_number], before };
+  await history.record(trx, actor, entry);
+};
 
 /** Renaming a place to the name of a neighbour merges the two. */
-export const renamePlace = (context, { body: { name, ...path }, administrator }) => {
+export const renamePlace = async (trx, actor, path, name) => {
   const level = PLACE_LEVELS.findLast((one) => path[one]);
   const newName = placeName(level, name);
   if (!newName) throw refuseFields({ name: 'invalid' });
@@ -63,16 +58,14 @@ export const renamePlace = (context, { body: { name, ...path }, administrator })
       .filter(([, part]) => part)
       .map(([one, part]) => [one, part === UNKNOWN ? null : part]),
   );
-  return context.write(async (trx) => {
-    const vins = await vehicles.updatePlace(trx, place, { [level]: newName, updated_at: now() });
-    orNotFound(vins.length);
-    await history.record(trx, administrator.login_id, {
-      action: 'rename_place',
-      vins,
-      before: { [level]: place[level] },
-      after: { [level]: newName },
-      note: vins.length === 1 ? '1 car' : `${vins.length} cars`,
-    });
-    return { name: newName, cars: vins.length };
+  const vins = await vehicles.updatePlace(trx, place, { [level]: newName, updated_at: now() });
+  orNotFound(vins.length);
+  await history.record(trx, actor, {
+    action: 'rename_place',
+    vins,
+    before: { [level]: place[level] },
+    after: { [level]: newName },
+    note: vins.length === 1 ? '1 car' : `${vins.length} cars`,
   });
+  return { name: newName, cars: vins.length };
 };

@@ -1,10 +1,10 @@
 // The administrator's decisions about members. Each is one transaction with its history entry and
-// the messages it releases.
+// the messages it releases. `scope` is `{trx, notify, actor}`.
 import * as history from '../models/history.js';
 import * as members from '../models/members.js';
 import * as messages from '../models/messages.js';
 import * as sessions from '../models/sessions.js';
-import { orNotFound, Refusal } from '../refusal.js';
+import { Refusal } from '../refusal.js';
 import { releaseHeld } from './delivery.js';
 import { eraseMember } from './erasure.js';
 
@@ -36,59 +36,58 @@ const takeOver = async (scope, member, numbers, transfer) => {
   }
 };
 
-/** A call that decides about one member, who must have one of `statuses` (any, when null). */
-const decision =
-  (statuses, decide) =>
-  (context, { params, body, administrator }) =>
-    context.write(async (trx, notify) => {
-      const member = orNotFound(await members.find(trx, params.id));
-      if (statuses && !statuses.includes(member.status)) throw new Refusal('wrong_status');
-      return decide({ trx, notify, actor: administrator.login_id }, member, body);
-    });
+const requireStatus = (member, ...statuses) => {
+  if (!statuses.includes(member.status)) throw new Refusal('wrong_status');
+};
 
-export const verify = decision(['pending'], async (scope, member, { transfer, note }) => {
+export const verify = async (scope, member, { transfer, note }) => {
+  requireStatus(member, 'pending');
   await takeOver(scope, member, member.vins, transfer);
   return change(scope, member, { status: 'verified' }, { action: 'verify', note });
-});
+};
 
-// Allowed while suspended too: reinstating an impostor first would hand them the held messages.
-export const unverify = decision(['verified', 'suspended'], async (scope, member, { note }) => {
+export const unverify = async (scope, member, { note }) => {
+  // Allowed while suspended too: reinstating an impostor first would hand them the held messages.
+  requireStatus(member, 'verified', 'suspended');
   const pending = await change(scope, member, { status: 'pending' }, { action: 'unverify', note });
   // A car they have since parted with may have its true owner by now.
   await releaseHeld(scope.trx, scope.notify, await messages.holdAgain(scope.trx, member.id));
   return pending;
-});
+};
 
-export const suspend = decision(['verified'], async (scope, member, { withdraw_held, note }) => {
+export const suspend = async (scope, member, { withdraw_held, note }) => {
+  requireStatus(member, 'verified');
   await sessions.endAll(scope.trx, member.id);
   if (withdraw_held) await messages.withdrawHeld(scope.trx, member.id);
   const action = withdraw_held ? 'suspend_and_withdraw' : 'suspend';
   return change(scope, member, { status: 'suspended' }, { action, note });
-});
+};
 
-export const reinstate = decision(['suspended'], (scope, member, { note }) =>
-  change(scope, member, { status: 'verified' }, { action: 'reinstate', note }),
-);
+export const reinstate = (scope, member, { note }) => {
+  requireStatus(member, 'suspended');
+  return change(scope, member, { status: 'verified' }, { action: 'reinstate', note });
+};
 
-export const rename = decision(null, (scope, member, names) =>
-  change(scope, member, names, { action: 'rename_member' }),
-);
+export const rename = (scope, member, names) =>
+  change(scope, member, names, { action: 'rename_member' });
 
-export const assignVins = decision(null, async (scope, member, { vins, transfer }) => {
+export const assignVins = async (scope, member, { vins, transfer }) => {
   if (member.status !== 'pending') await takeOver(scope, member, vins, transfer);
   return change(scope, member, { vins }, { action: 'assign_vins' });
-});
+};
 
-const erase =
-  (action) =>
-  async ({ trx, actor }, member) => {
-    await eraseMember(trx, member.id);
-    await history.record(trx, actor, {
-      action,
-      vins: member.vins,
-      before: { status: member.status },
-    });
-  };
+const erase = async ({ trx, actor }, member, action) => {
+  await eraseMember(trx, member.id);
+  await history.record(trx, actor, {
+    action,
+    vins: member.vins,
+    before: { status: member.status },
+  });
+};
 
-export const reject = decision(['pending'], erase('reject'));
-export const remove = decision(null, erase('delete_member'));
+export const reject = (scope, member) => {
+  requireStatus(member, 'pending');
+  return erase(scope, member, 'reject');
+};
+
+export const remove = (scope, member) => erase(scope, member, 'delete_member');

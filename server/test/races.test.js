@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { sendMessage } from '../services/delivery.js';
+import { send as sendMessage } from '../controllers/messages.js';
 import { digest } from '../tokens.js';
 import { clubFor, tally, times } from './support/index.js';
 

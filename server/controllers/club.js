@@ -1,0 +1,19 @@
+import { readClub, updateClub } from '../models/club.js';
+import * as history from '../models/history.js';
+
+export const show = ({ db }) => readClub(db);
+
+export const checkHealth = async ({ memory }) => {
+  await memory.catchUp();
+  await memory.requireCurrent();
+  return { ok: true };
+};
+
+export const edit = (context, { body, administrator }) =>
+  context.write(async (trx) => {
+    const before = await readClub(trx);
+    await updateClub(trx, body);
+    const entry = { action: 'edit_club', ...history.difference(before, body) };
+    await history.record(trx, administrator.login_id, entry);
+    return { ...before, ...body };
+  });

@@ -1,0 +1,29 @@
+import { createReadStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { today } from '../clock.js';
+import * as history from '../models/history.js';
+import { Refusal } from '../refusal.js';
+import { confirmAdministrator } from '../services/administrators.js';
+import { backUpToFolder } from '../storage/backups.js';
+import { randomId } from '../tokens.js';
+
+/** It holds every private message, so none leaves without the password and a line in History. */
+export const download = async (
+  context,
+  { body: { password }, administrator: { login_id }, address },
+) => {
+  await confirmAdministrator(context, { login_id, password, address });
+  const copy = await backUpToFolder(context.file, `${randomId()}-download`).catch(({ message }) => {
+    throw new Refusal('server_error', { message: `No backup could be made: ${message}` });
+  });
+  const remove = () =>
+    rm(copy).catch((error) => context.log.error(error, 'A download was left behind'));
+  try {
+    const entry = { action: 'download_backup' };
+    await context.write((trx) => history.record(trx, login_id, entry));
+  } catch (error) {
+    await remove();
+    throw error;
+  }
+  return { name: `club-${today()}.sqlite`, stream: createReadStream(copy).on('close', remove) };
+};

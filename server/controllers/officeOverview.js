@@ -1,0 +1,14 @@
+import * as members from '../models/members.js';
+import * as messages from '../models/messages.js';
+import * as updates from '../models/updates.js';
+import { backupStatus } from '../storage/backups.js';
+
+export const show = async ({ db, file, memory: { register } }) => ({
+  cars: register.size,
+  members: await members.count(db, 'verified'),
+  waiting_requests: await members.count(db, 'pending'),
+  open_updates: await updates.countOpen(db),
+  held_messages: await messages.countHeld(db),
+  countries: register.locations([]),
+  backup: await backupStatus(file),
+});

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { checkClubRules, LIMITS } from '#rules';
+import * as club from '../controllers/club.js';
+import * as answers from '../schemas/answers.js';
+import { name, text } from '../schemas/inputs.js';
+
+export const clubRoutes = [
+  {
+    call: 'GET /club',
+    summary: 'The club’s name, contact and rules',
+    access: 'open',
+    answer: answers.club,
+    handle: club.show,
+  },
+  {
+    call: 'GET /health',
+    summary: 'Whether the database answers, and memory is up to date with it',
+    access: 'open',
+    answer: z.strictObject({ ok: z.boolean() }),
+    refusals: ['unavailable'],
+    handle: club.checkHealth,
+  },
+  {
+    call: 'PUT /admin/club',
+    summary: 'Sets those of the club’s name, contact and rules that are given',
+    access: 'administrator',
+    body: z
+      .strictObject({ name, contact: name, rules: text(checkClubRules, LIMITS.clubRules) })
+      .partial(),
+    answer: answers.club,
+    handle: club.edit,
+  },
+];

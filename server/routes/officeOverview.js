@@ -1,0 +1,11 @@
+import * as overview from '../controllers/officeOverview.js';
+import * as answers from '../schemas/answers.js';
+
+export const officeOverviewRoutes = [
+  {
+    call: 'GET /admin/overview',
+    summary: 'The counts on the back office’s first page, and the state of the backups',
+    answer: answers.overview,
+    handle: overview.show,
+  },
+].map((route) => ({ access: 'administrator', ...route }));

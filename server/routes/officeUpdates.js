@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import * as updates from '../controllers/officeUpdates.js';
+import * as answers from '../schemas/answers.js';
+import { blankAsAbsent, cursor, idParam } from '../schemas/inputs.js';
+
+export const officeUpdateRoutes = [
+  {
+    call: 'GET /admin/updates',
+    summary: 'The update queue',
+    query: z.object({ status: blankAsAbsent(z.enum(['open', 'resolved'])), cursor: cursor() }),
+    answer: answers.page(answers.update),
+    handle: updates.list,
+  },
+  {
+    call: 'POST /admin/updates/:id/resolve',
+    summary: 'Marks a submission as resolved',
+    params: idParam,
+    answer: answers.update,
+    refusals: ['not_found'],
+    handle: updates.resolve,
+  },
+].map((route) => ({ access: 'administrator', ...route }));

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import * as spreadsheets from '../controllers/officeImport.js';
-import * as answers from '../schemas/answers.js';
+import * as answers from '../schemas/registerAnswers.js';
 import { blankAsAbsent, name } from '../schemas/inputs.js';
 
 export const officeImportRoutes = [

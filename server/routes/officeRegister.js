@@ -3,6 +3,7 @@ import * as rules from '#rules';
 import * as office from '../controllers/officeRegister.js';
 import * as answers from '../schemas/answers.js';
 import * as inputs from '../schemas/inputs.js';
+import { renamedPlace } from '../schemas/registerAnswers.js';
 
 const { blankAsAbsent, name, optionalName, vinParam } = inputs;
 
@@ -52,7 +53,7 @@ export const officeRegisterRoutes = [
     body: z
       .strictObject({ country: name, region: optionalName, city: optionalName, name })
       .superRefine(inputs.withoutGaps),
-    answer: answers.renamedPlace,
+    answer: renamedPlace,
     refusals: ['not_found'],
     handle: office.renamePlace,
   },

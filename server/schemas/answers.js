@@ -2,12 +2,12 @@
 import { z } from 'zod';
 import * as rules from '#rules';
 
-const shape = z.strictObject;
-const string = z.string();
-const maybe = string.nullable();
-const time = z.string().meta({ format: 'date-time' });
-const count = z.number();
-const numbers = z.array(count);
+export const shape = z.strictObject;
+export const string = z.string();
+export const maybe = string.nullable();
+export const time = z.string().meta({ format: 'date-time' });
+export const count = z.number();
+export const numbers = z.array(count);
 const status = z.enum(rules.MEMBER_STATUSES);
 
 const FIELD_SHAPES = {
@@ -116,7 +116,7 @@ export const update = shape({
   created_at: time,
 });
 
-const values = z.record(string, z.unknown());
+export const values = z.record(string, z.unknown());
 
 export const historyEntry = shape({
   id: count,
@@ -142,22 +142,6 @@ export const overview = shape({
     failure: shape({ failed_at: time, cause: string }).nullable(),
   }),
 });
-
-export const renamedPlace = shape({ name: string, cars: count });
-
-export const importReport = shape({
-  saved: z.boolean(),
-  counts: shape({ added: count, changed: count, unchanged: count, bad: count }),
-  added: z.array(values),
-  changed: z.array(shape({ vin_number: count, before: values, after: values })),
-  bad: z.array(shape({ line: count, cause: string })),
-  ignored_columns: z.array(string),
-  ignored_sheets: z.array(string),
-  date_question: maybe,
-  plan: string,
-});
-
-export const importProgress = shape({ step: z.enum(['reading', 'checking', 'saving']).nullable() });
 
 export const refusal = shape({
   error: shape({ code: string, message: string, fields: z.record(string, string).optional() }),

@@ -1,0 +1,19 @@
+// The shapes of the back office's answers about places and imports.
+import { z } from 'zod';
+import { count, maybe, shape, string, values } from './answers.js';
+
+export const renamedPlace = shape({ name: string, cars: count });
+
+export const importReport = shape({
+  saved: z.boolean(),
+  counts: shape({ added: count, changed: count, unchanged: count, bad: count }),
+  added: z.array(values),
+  changed: z.array(shape({ vin_number: count, before: values, after: values })),
+  bad: z.array(shape({ line: count, cause: string })),
+  ignored_columns: z.array(string),
+  ignored_sheets: z.array(string),
+  date_question: maybe,
+  plan: string,
+});
+
+export const importProgress = shape({ step: z.enum(['reading', 'checking', 'saving']).nullable() });

@@ -13,6 +13,7 @@ export const PROBLEMS = {
   unknown_field: 'is not a field of this call',
   bad_characters: 'has characters that cannot be stored',
   invalid_number: `is not a number from 1 to ${HIGHEST_NUMBER}`,
+  ambiguous_numbers: 'could be one car or two: write 12345 for one, or 12, 345 for two',
   invalid_vin: 'is not 17 letters and digits',
   vin_mismatch: 'does not end in this car’s number',
   invalid_date: 'is not a date such as 1981, 1981-03 or 1981-03-17',

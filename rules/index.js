@@ -6,3 +6,4 @@ export * from './socket.js';
 export * from './text.js';
 export * from './updates.js';
 export * from './vin.js';
+export * from './vinLists.js';

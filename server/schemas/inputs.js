@@ -40,12 +40,20 @@ export const vinNumber = z
   .meta({ description: `1 to ${rules.HIGHEST_NUMBER}, or text such as "#00525" or a full VIN` })
   .transform(rules.readNumber);
 
+const listEntry = z
+  .union([z.number(), z.string()])
+  .superRefine(
+    obeying((entry) => (typeof entry === 'string' ? rules.checkNumbers : rules.checkNumber)(entry)),
+  )
+  .meta({ description: 'A number, or text with one or more numbers or VINs, such as "12, 345"' });
+
 export const vinNumbers = (least) =>
   z
-    .array(vinNumber)
+    .array(listEntry)
     .min(least, 'required')
     .max(LIMITS.vinsPerMember, 'too_many')
-    .transform((numbers) => [...new Set(numbers)].sort((a, b) => a - b));
+    .transform((entries) => rules.readNumbers(entries.join(';')).sort((a, b) => a - b))
+    .refine((numbers) => numbers.length <= LIMITS.vinsPerMember, 'too_many');
 
 export const someOf = (choices) =>
   z.array(z.enum(choices)).transform((chosen) => choices.filter((one) => chosen.includes(one)));

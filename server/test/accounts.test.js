@@ -27,6 +27,14 @@ test('a join request gives a pending account that has released nothing', async (
   assert.ok(!JSON.stringify(await club.db('sessions')).includes(session.access_token));
 });
 
+test('a list in a field for cars is never taken for one car', async (t) => {
+  const { visitor, db } = await clubFor(t);
+  const join = (vins) => visitor.post('/members/join-requests', joinRequest({ vins }));
+  assert.deepEqual((await join(['12,345'])).body.error.fields, { vins: 'ambiguous_numbers' });
+  await join(['12, 345', 7]);
+  assert.deepEqual(await db('member_vins').orderBy('vin_number').pluck('vin_number'), [7, 12, 345]);
+});
+
 test('a join request names each bad field, and stores nothing', async (t) => {
   const { visitor, db } = await clubFor(t);
   const problems = async (details) =>

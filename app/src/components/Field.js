@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { CONTACT, countCharacters, readNumber } from '@owners/rules';
+import { CONTACT, countCharacters, readNumber, readNumbers } from '@owners/rules';
 import { corners, fonts, palette, space, typeScale } from '../constants/theme';
 import { Announced } from './Announced';
 import { Button } from './Button';
@@ -91,10 +91,10 @@ export const PasswordField = ({ isNew, ...field }) => {
   );
 };
 
-/** Takes a number or a VIN, and says which number it will use when that is not what was typed. */
-export const NumberField = ({ hint, usesKey = 'form.usesNumber', ...field }) => {
+/** Takes a number or VIN, or `several`, and says what it will use when that is not what was typed. */
+export const NumberField = ({ hint, several, usesKey = 'form.usesNumber', ...field }) => {
   const { t } = useTranslation();
-  const number = readNumber(field.value);
+  const number = several ? readNumbers(field.value).join(' + ') : readNumber(field.value);
   const uses = number && String(number) !== field.value && t(usesKey, { number });
   return (
     <Field

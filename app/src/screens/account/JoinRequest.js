@@ -31,7 +31,7 @@ const CHECKS = {
   first_name: rules.checkName,
   last_name: rules.checkName,
   vins: (vins) =>
-    filledIn(vins).length ? filledIn(vins).map(rules.checkNumber).find(Boolean) : 'required',
+    filledIn(vins).length ? filledIn(vins).map(rules.checkNumbers).find(Boolean) : 'required',
   email: rules.checkEmail,
   password: rules.checkPassword,
   agreed: (agreed) => (agreed ? null : 'must_agree'),
@@ -44,7 +44,7 @@ const useJoinForm = () => {
     initial: { first_name: '', last_name: '', vins: [''], email: '', password: '', agreed: false },
     checks: CHECKS,
     perform: ({ agreed, vins, ...details }) => {
-      const request = { ...details, vins: filledIn(vins).map(rules.readNumber) };
+      const request = { ...details, vins: rules.readNumbers(vins.join(';')) };
       const content = JSON.stringify(request);
       if (!keys.current.has(content)) keys.current.set(content, randomKey());
       return requestToJoin(request, keys.current.get(content));
@@ -58,11 +58,12 @@ const VinFields = ({ form }) => {
   const { vins } = form.values;
   const problem = form.problemOf('vins');
   const problemAt = (at) =>
-    problem === 'required' ? at === 0 && problem : rules.optional(rules.checkNumber)(vins[at]);
+    problem === 'required' ? at === 0 && problem : rules.optional(rules.checkNumbers)(vins[at]);
   return (
     <>
       {vins.map((typed, at) => (
         <NumberField
+          several
           key={at}
           label={at === 0 ? t('search.label') : t('join.furtherCar', { position: at + 1 })}
           value={typed}

@@ -1,7 +1,8 @@
 import { now } from '../clock.js';
+import * as heldMessages from '../models/heldMessages.js';
 import * as messages from '../models/messages.js';
-import { orNotFound } from '../refusal.js';
-import { sendMessage } from '../services/delivery.js';
+import { orNotFound, Refusal } from '../refusal.js';
+import { announceChange, sendMessage } from '../services/delivery.js';
 import { vettedMember } from '../services/membership.js';
 import { reportMessage } from '../services/updates.js';
 
@@ -18,11 +19,26 @@ export const listBox = async ({ db }, { session: { member_id }, query }) => {
 export const show = async ({ db }, { session, params }) =>
   orNotFound(await messages.findFor(db, session.member_id, params.id));
 
+export const listThread = async ({ db }, { session: { member_id }, params, query }) => {
+  const message = orNotFound(await messages.findFor(db, member_id, params.id));
+  return messages.listThread(db, member_id, message, query.cursor);
+};
+
 export const markRead = (context, { session: { member_id }, params }) =>
-  context.write(async (trx) => {
-    await messages.markRead(trx, member_id, params.id, now());
+  context.write(async (trx, notify) => {
+    const wasUnread = await messages.markRead(trx, member_id, params.id, now());
+    if (wasUnread) await announceChange(trx, notify, member_id);
     const message = await messages.findFor(trx, member_id, params.id);
     return orNotFound(message?.received && message);
+  });
+
+export const withdraw = (context, { session, params: { id } }) =>
+  context.write(async (trx, notify) => {
+    const sender = await vettedMember(trx, session);
+    const message = await messages.findFor(trx, sender.id, id);
+    orNotFound(message?.sender_member_id === sender.id);
+    if (!(await heldMessages.withdraw(trx, { id }))) throw new Refusal('already_delivered');
+    await announceChange(trx, notify, sender.id);
   });
 
 export const send = (context, { session, body, key }) =>

@@ -1,30 +1,40 @@
 import { fullName, numberSearchedFor } from '#rules';
+import * as heldMessages from '../models/heldMessages.js';
 import * as members from '../models/members.js';
-import * as messages from '../models/messages.js';
 import { orNotFound } from '../refusal.js';
 import { fold } from '../search/fold.js';
 import * as resetCodes from '../services/resetCodes.js';
 import * as vetting from '../services/vetting.js';
 
-/** Adds what a decision needs for each car: its record, its other claimants and waiting messages. */
-const withCars = async ({ db, memory }, listed) => {
-  const numbers = listed.flatMap(({ vins }) => vins);
+/** Gives a function from one of `numbers`, and the member it is about, to what a decision needs. */
+const describeCars = async ({ db, memory }, numbers) => {
   const people = await members.withNumbers(db, numbers);
-  const waiting = await messages.countHeldByVin(db, numbers);
-
-  const carOf = (member, vin_number) => {
+  const held = await heldMessages.countHeldByVin(db, numbers);
+  const stranded = await heldMessages.countStrandedByVin(db, numbers);
+  return (vin_number, memberId) => {
     const others = people
-      .filter((other) => other.vin_number === vin_number && other.id !== member.id)
+      .filter((other) => other.vin_number === vin_number && other.id !== memberId)
       .map((other) => ({ id: other.id, name: fullName(other), status: other.status }));
     return {
       vin_number,
       vehicle: memory.register.find(vin_number) ?? null,
-      held_messages: waiting.find(({ target_vin }) => target_vin === vin_number)?.held ?? 0,
+      held_messages: held.get(vin_number) ?? 0,
+      stranded_messages: stranded.get(vin_number) ?? 0,
       holder: others.find(({ status }) => status !== 'pending') ?? null,
       claimants: others.filter(({ status }) => status === 'pending'),
     };
   };
-  return listed.map((member) => ({ ...member, cars: member.vins.map((n) => carOf(member, n)) }));
+};
+
+const withCars = async (context, listed) => {
+  const describe = await describeCars(
+    context,
+    listed.flatMap(({ vins }) => vins),
+  );
+  return listed.map((member) => ({
+    ...member,
+    cars: member.vins.map((number) => describe(number, member.id)),
+  }));
 };
 
 export const list = async (context, { query: { search = '', ...query } }) => {
@@ -34,8 +44,19 @@ export const list = async (context, { query: { search = '', ...query } }) => {
   return { items: await withCars(context, items), next };
 };
 
-export const show = async (context, { params }) =>
-  (await withCars(context, [orNotFound(await members.find(context.db, params.id))]))[0];
+export const show = async (context, { params: { id } }) => {
+  const [member] = await withCars(context, [orNotFound(await members.find(context.db, id))]);
+  const counts = await heldMessages.countReceivedByVin(context.db, id);
+  return {
+    ...member,
+    received: [...counts].map(([vin_number, messages]) => ({ vin_number, messages })),
+  };
+};
+
+export const listCars = async (context, { params, query: { vins } }) => {
+  const describe = await describeCars(context, vins);
+  return { items: vins.map((number) => describe(number, params.id)) };
+};
 
 /** A call that has `decide(scope, member, body)` act on the member in its path. */
 const decision =

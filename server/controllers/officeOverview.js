@@ -1,5 +1,5 @@
+import * as heldMessages from '../models/heldMessages.js';
 import * as members from '../models/members.js';
-import * as messages from '../models/messages.js';
 import * as updates from '../models/updates.js';
 import { backupStatus } from '../storage/backups.js';
 
@@ -8,7 +8,7 @@ export const show = async ({ db, file, memory: { register } }) => ({
   members: await members.count(db, 'verified'),
   waiting_requests: await members.count(db, 'pending'),
   open_updates: await updates.countOpen(db),
-  held_messages: await messages.countHeld(db),
+  held_messages: await heldMessages.count(db),
   countries: register.locations([]),
   backup: await backupStatus(file),
 });

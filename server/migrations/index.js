@@ -1,5 +1,6 @@
 import * as firstRelease from './001-first-release.js';
 import * as erasures from './002-erasures.js';
+import * as conversations from './004-conversations.js';
 
 // Knex insists on a way down, and the first migration's refuses.
 const { down } = firstRelease;
@@ -8,4 +9,5 @@ const { down } = firstRelease;
 export const MIGRATIONS = Object.entries({
   '001-first-release.js': firstRelease,
   '002-erasures.js': erasures,
+  '004-conversations.js': conversations,
 }).map(([name, { up }]) => ({ name, up, down }));

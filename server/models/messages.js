@@ -1,19 +1,16 @@
+// Messages as their senders and recipients read them. heldMessages.js moves them between owners.
 import { fullName, LIMITS } from '#rules';
 import { DAY } from '../clock.js';
 import { countRows, insertAll, readAllowance, readPage } from './queries.js';
-
-const HELD = { state: 'held', recipient_member_id: null, read_at: null };
 
 const withParties = (db) =>
   db('messages')
     .join({ sender: 'members' }, 'sender.id', 'sender_member_id')
     .leftJoin({ recipient: 'members' }, 'recipient.id', 'recipient_member_id')
-    .leftJoin('member_vins', (on) =>
-      on.on('member_id', 'sender_member_id').andOn('vin_number', 'sender_vin'),
-    )
-    .select('messages.*', 'listed', {
+    .select('messages.*', {
       sender_first: 'sender.first_name',
       sender_last: 'sender.last_name',
+      sender_status: 'sender.status',
       recipient_first: 'recipient.first_name',
       recipient_last: 'recipient.last_name',
     });
@@ -21,23 +18,29 @@ const withParties = (db) =>
 const party = (id, first_name, last_name) =>
   id && { id, name: fullName({ first_name, last_name }) };
 
+const SHOWN = [
+  'id',
+  'sender_member_id',
+  'sender_vin',
+  'target_vin',
+  'reply_to',
+  'body',
+  'state',
+  'created_at',
+  'delivered_at',
+  'read_at',
+];
+
 /** A message as its sender or its recipient sees it. */
 const seenBy = (memberId, row) => {
-  const { id, sender_member_id, sender_vin, target_vin, body, state, created_at, read_at } = row;
   const received = row.recipient_member_id === memberId;
   return {
-    id,
-    sender_member_id,
-    sender_vin,
-    target_vin,
-    body,
-    state,
-    created_at,
-    read_at,
+    ...Object.fromEntries(SHOWN.map((column) => [column, row[column]])),
     received,
-    can_reply: received && sender_member_id !== memberId && Boolean(row.listed),
+    // A message held for a car comes back to its sender if they go on to own it.
+    can_reply: received && row.sender_member_id !== memberId && row.sender_status === 'verified',
     other_party: received
-      ? party(sender_member_id, row.sender_first, row.sender_last)
+      ? party(row.sender_member_id, row.sender_first, row.sender_last)
       : party(row.recipient_member_id, row.recipient_first, row.recipient_last),
   };
 };
@@ -57,17 +60,32 @@ export const findFor = async (db, memberId, id) => {
   return theirs ? seenBy(memberId, row) : undefined;
 };
 
-export const listFor = async (db, memberId, { box, cursor }) => {
-  const query = withParties(db).where(
-    box === 'inbox' ? inInboxOf(db, memberId) : { sender_member_id: memberId },
-  );
-  const { rows, next } = await readPage(query, {
-    column: 'messages.seq',
-    descending: true,
-    cursor,
-  });
+const newestFirst = async (db, memberId, filter, { column = 'messages.seq', cursor }) => {
+  const query = withParties(db).where(filter);
+  const { rows, next } = await readPage(query, { column, descending: true, cursor });
   return { items: rows.map((row) => seenBy(memberId, row)), next };
 };
+
+export const listFor = (db, memberId, { box, cursor }) =>
+  box === 'inbox'
+    ? newestFirst(db, memberId, inInboxOf(db, memberId), { column: 'arrival', cursor })
+    : newestFirst(db, memberId, { sender_member_id: memberId }, { cursor });
+
+const inThreadOf = (db, memberId, { id, state, target_vin, other_party }) => {
+  if (state === 'held') return { sender_member_id: memberId, target_vin, state };
+  // Nothing is kept of an erased recipient that would tie their messages together.
+  if (!other_party) return { 'messages.id': id };
+  return (query) =>
+    query
+      .where({ sender_member_id: memberId, recipient_member_id: other_party.id })
+      .orWhere((received) =>
+        inInboxOf(db, memberId)(received).where('sender_member_id', other_party.id),
+      );
+};
+
+/** The exchange that `message`, as this member sees it, belongs to. */
+export const listThread = (db, memberId, message, cursor) =>
+  newestFirst(db, memberId, inThreadOf(db, memberId, message), { cursor });
 
 export const countUnread = (db, memberId) =>
   countRows(db('messages').where(inInboxOf(db, memberId)).whereNull('read_at'));
@@ -75,37 +93,29 @@ export const countUnread = (db, memberId) =>
 export const allowance = (db, sender_member_id) =>
   readAllowance(db('messages').where({ sender_member_id }), LIMITS.messagesPerDay, DAY);
 
-export const addAll = (db, messages) => insertAll(db, 'messages', messages);
+export const lastArrival = async (db, recipient_member_id) =>
+  (await db('messages').where({ recipient_member_id }).max({ last: 'arrival' }))[0].last ?? 0;
 
+/** Each is delivered if it has a `recipient_member_id`, and held otherwise. */
+export const addAll = async (db, messages) => {
+  const arrivals = new Map();
+  const rows = [];
+  for (const message of messages) {
+    const to = message.recipient_member_id;
+    if (to) arrivals.set(to, (arrivals.get(to) ?? (await lastArrival(db, to))) + 1);
+    rows.push({
+      ...message,
+      state: to ? 'delivered' : 'held',
+      delivered_at: to && message.created_at,
+      arrival: arrivals.get(to),
+    });
+  }
+  await insertAll(db, 'messages', rows);
+};
+
+/** Gives 1 if it was unread. */
 export const markRead = (db, recipient_member_id, id, read_at) =>
   db('messages').where({ id, recipient_member_id, read_at: null }).update({ read_at });
 
 export const hasWrittenTo = async (db, sender_member_id, recipient_member_id) =>
   Boolean(await db('messages').where({ sender_member_id, recipient_member_id }).first('id'));
-
-export const deliverHeld = (db, numbers, recipient_member_id) =>
-  db('messages')
-    .where({ state: 'held' })
-    .whereIn('target_vin', numbers)
-    .update({ state: 'delivered', recipient_member_id });
-
-/** Takes back all that a member received, and gives the VINs it was sent to. */
-export const holdAgain = async (db, recipient_member_id) => {
-  const received = () => db('messages').where({ recipient_member_id });
-  const numbers = await received().distinct().pluck('target_vin');
-  await received().update(HELD);
-  return numbers;
-};
-
-export const withdrawHeld = (db, sender_member_id) =>
-  db('messages').where({ sender_member_id, state: 'held' }).delete();
-
-export const countHeld = (db) => countRows(db('messages').where({ state: 'held' }));
-
-export const countHeldByVin = (db, numbers) =>
-  db('messages')
-    .where({ state: 'held' })
-    .whereIn('target_vin', numbers)
-    .groupBy('target_vin')
-    .select('target_vin')
-    .count({ held: '*' });

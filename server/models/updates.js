@@ -40,8 +40,13 @@ const first = async (query) => {
 
 export const find = (db, id) => first(withPeople(db).where('updates.id', id));
 
-export const findReport = (db, member_id, reported_message_id) =>
-  first(withPeople(db).where({ member_id, reported_message_id }));
+/** The member's first report of a message; with a `reason`, the one that gave it. */
+export const findReport = (db, member_id, reported_message_id, reason) =>
+  first(
+    withPeople(db)
+      .where({ member_id, reported_message_id, ...(reason && { text: reason }) })
+      .orderBy('updates.seq'),
+  );
 
 /** Open ones are a queue, oldest first; any other list is newest first. */
 export const list = async (db, { status, cursor }) => {

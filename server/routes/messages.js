@@ -2,28 +2,48 @@ import { z } from 'zod';
 import { checkMessage, LIMITS } from '#rules';
 import * as messages from '../controllers/messages.js';
 import * as answers from '../schemas/answers.js';
-import { cursor, idParam, note, text, vinNumber } from '../schemas/inputs.js';
+import { cursor, idParam, name, note, text, vinNumber } from '../schemas/inputs.js';
+
+const newMessage = z
+  .strictObject({
+    target_vin: vinNumber.optional(),
+    body: text(checkMessage, LIMITS.message),
+    sender_vin: vinNumber.nullish(),
+    expected_recipient: name.nullish().meta({ description: 'The id of the owner it is meant for' }),
+    reply_to: name.optional().meta({ description: 'In place of target_vin: a received message' }),
+  })
+  .refine(({ target_vin, reply_to }) => (target_vin === undefined) !== (reply_to === undefined), {
+    path: ['target_vin'],
+  })
+  .refine(({ expected_recipient, reply_to }) => !expected_recipient || !reply_to, {
+    path: ['expected_recipient'],
+  });
 
 export const messageRoutes = [
   {
     call: 'GET /messages',
-    summary: 'The inbox or the sent messages, newest first',
+    summary: 'The inbox, latest arrival first, or the sent messages, newest first',
     query: z.object({ box: z.enum(['inbox', 'sent']).default('inbox'), cursor: cursor() }),
     answer: answers.messageBox,
     handle: messages.listBox,
   },
   {
     call: 'POST /messages',
-    summary: 'Sends a message to a VIN: delivered at once, or held until its owner is verified',
-    body: z.strictObject({
-      target_vin: vinNumber,
-      body: text(checkMessage, LIMITS.message),
-      sender_vin: vinNumber.nullish(),
-    }),
+    summary: 'Sends a message to a VIN, where it may be held, or a reply to a message’s sender',
+    body: newMessage,
     retries: true,
     status: 201,
     answer: answers.message,
-    refusals: ['invalid_number', 'own_vin', 'blocked', 'key_reused', 'daily_limit', 'not_found'],
+    refusals: [
+      'invalid_number',
+      'own_vin',
+      'blocked',
+      'unreachable',
+      'recipient_changed',
+      'key_reused',
+      'daily_limit',
+      'not_found',
+    ],
     handle: messages.send,
   },
   {
@@ -33,6 +53,22 @@ export const messageRoutes = [
     answer: answers.message,
     refusals: ['not_found'],
     handle: messages.show,
+  },
+  {
+    call: 'GET /messages/:id/thread',
+    summary: 'What has passed between a message’s two members, newest first',
+    params: idParam,
+    query: z.object({ cursor: cursor() }),
+    answer: answers.page(answers.message),
+    refusals: ['not_found'],
+    handle: messages.listThread,
+  },
+  {
+    call: 'DELETE /messages/:id',
+    summary: 'Withdraws a sent message that is still held',
+    params: idParam,
+    refusals: ['not_found', 'already_delivered'],
+    handle: messages.withdraw,
   },
   {
     call: 'POST /messages/:id/read',

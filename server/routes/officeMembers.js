@@ -6,10 +6,21 @@ import { blankAsAbsent, cursor, idParam, name, note, vinNumbers } from '../schem
 
 const transfer = z.boolean().optional();
 
+const cars = (description) => vinNumbers(0).optional().meta({ description });
+const take_back = cars('Cars whose messages are held again, unread, for the true owner');
+const hand_on = cars('Cars whose messages to a since deleted member go to this one');
+const expected_vins = cars(
+  'The member’s cars as last seen. If they differ by now, nothing is done',
+);
+
 const decision = (route) => ({
   params: idParam,
   answer: answers.member,
-  refusals: ['not_found', 'wrong_status', ...(route.body?.shape.transfer ? ['vin_taken'] : [])],
+  refusals: [
+    'not_found',
+    'wrong_status',
+    ...(route.body?.shape.transfer ? ['vin_taken', 'edit_conflict'] : []),
+  ],
   ...route,
 });
 
@@ -28,22 +39,35 @@ export const officeMemberRoutes = [
   },
   {
     call: 'GET /admin/members/:id',
-    summary: 'One member, with their cars',
+    summary: 'One member, with their cars and how many messages they received for each car',
     params: idParam,
-    answer: answers.memberWithCars,
+    answer: answers.memberInFull,
     refusals: ['not_found'],
     handle: members.show,
+  },
+  {
+    call: 'GET /admin/members/:id/cars',
+    summary: 'What giving these cars to the member would involve',
+    params: idParam,
+    query: z.object({
+      vins: z
+        .string()
+        .transform((list) => [list])
+        .pipe(vinNumbers(1)),
+    }),
+    answer: answers.list(answers.carInQuestion),
+    handle: members.listCars,
   },
   decision({
     call: 'POST /admin/members/:id/verify',
     summary: 'Verifies a pending member, and releases the messages held for their cars',
-    body: z.strictObject({ transfer, note }),
+    body: z.strictObject({ transfer, note, hand_on, expected_vins }),
     handle: members.verify,
   }),
   decision({
     call: 'POST /admin/members/:id/unverify',
-    summary: '"Verified in error": makes them pending, and holds what they received again',
-    body: z.strictObject({ note }),
+    summary: '"Verified in error": makes them pending. take_back defaults to the cars they hold',
+    body: z.strictObject({ note, take_back }),
     handle: members.unverify,
   }),
   decision({
@@ -61,7 +85,7 @@ export const officeMemberRoutes = [
   decision({
     call: 'PUT /admin/members/:id/vins',
     summary: 'Replaces a member’s cars, or a pending member’s claims',
-    body: z.strictObject({ vins: vinNumbers(0), transfer }),
+    body: z.strictObject({ vins: vinNumbers(0), transfer, take_back, hand_on, expected_vins }),
     handle: members.assignVins,
   }),
   decision({

@@ -72,10 +72,12 @@ export const message = shape({
   id: string,
   sender_member_id: string,
   sender_vin: count.nullable(),
-  target_vin: count,
+  target_vin: count.nullable(),
+  reply_to: maybe,
   body: string,
   state: z.enum(['delivered', 'held']),
   created_at: time,
+  delivered_at: time.nullable(),
   read_at: time.nullable(),
   received: z.boolean(),
   can_reply: z.boolean(),
@@ -90,16 +92,19 @@ export const messageBox = page(message, {
 
 const personWithStatus = person.extend({ status });
 
-export const memberWithCars = member.extend({
-  cars: z.array(
-    shape({
-      vin_number: count,
-      vehicle: vehicle.nullable(),
-      held_messages: count,
-      holder: personWithStatus.nullable(),
-      claimants: z.array(personWithStatus),
-    }),
-  ),
+export const carInQuestion = shape({
+  vin_number: count,
+  vehicle: vehicle.nullable(),
+  held_messages: count,
+  stranded_messages: count,
+  holder: personWithStatus.nullable(),
+  claimants: z.array(personWithStatus),
+});
+
+export const memberWithCars = member.extend({ cars: z.array(carInQuestion) });
+
+export const memberInFull = memberWithCars.extend({
+  received: z.array(shape({ vin_number: count, messages: count })),
 });
 
 export const update = shape({

@@ -1,50 +1,77 @@
-// The promise: only a verified member writes, and a message reaches the car's verified owner
-// exactly once, now or whenever they join.
+// The promise: only a verified member writes, and a message reaches the person it was meant for
+// exactly once: a car's verified owner, now or whenever they join, or the sender it replies to.
 import { now } from '../clock.js';
 import * as blocks from '../models/blocks.js';
+import * as heldMessages from '../models/heldMessages.js';
 import * as members from '../models/members.js';
 import * as messages from '../models/messages.js';
-import { Refusal, refuseFields } from '../refusal.js';
+import { orNotFound, Refusal, refuseFields } from '../refusal.js';
 import { randomId } from '../tokens.js';
 import { runIdempotently } from './idempotency.js';
 import { requireWithinLimit } from './membership.js';
 
-const store = async (trx, notify, sender, { target_vin, body, sender_vin }) => {
+/** Has a member's devices fetch their messages again. */
+export const announceChange = async (trx, notify, memberId) =>
+  notify(memberId, { type: 'message.changed', unread: await messages.countUnread(trx, memberId) });
+
+const addressToCar = async (trx, sender, { target_vin, expected_recipient }) => {
   if (sender.vins.includes(target_vin)) throw new Refusal('own_vin');
-  if (sender_vin && !sender.vins.includes(sender_vin)) {
+  const [owner] = await members.verifiedOwnersOf(trx, [target_vin]);
+  if (expected_recipient && expected_recipient !== owner?.id)
+    throw new Refusal('recipient_changed');
+  return { recipient_member_id: owner?.id ?? null, target_vin };
+};
+
+const addressToSender = async (trx, sender, { reply_to }) => {
+  const first = await messages.findFor(trx, sender.id, reply_to);
+  orNotFound(first?.received);
+  if (!first.can_reply) throw new Refusal('unreachable');
+  return {
+    recipient_member_id: first.sender_member_id,
+    target_vin: first.sender_vin,
+    sender_vin: sender.vins.find((number) => number === first.target_vin),
+    reply_to,
+  };
+};
+
+const store = async (trx, notify, sender, content) => {
+  if (content.sender_vin && !sender.vins.includes(content.sender_vin)) {
     throw refuseFields({ sender_vin: 'not_your_vin' });
   }
-  const [owner] = await members.verifiedOwnersOf(trx, [target_vin]);
-  if (owner && (await blocks.exists(trx, owner.id, sender.id))) throw new Refusal('blocked');
+  const address = await (content.reply_to ? addressToSender : addressToCar)(trx, sender, content);
+  const recipientId = address.recipient_member_id;
+  if (recipientId && (await blocks.exists(trx, recipientId, sender.id)))
+    throw new Refusal('blocked');
   requireWithinLimit(await messages.allowance(trx, sender.id), 'daily_limit');
 
   const id = randomId();
   await messages.addAll(trx, [
     {
+      ...address,
       id,
       sender_member_id: sender.id,
-      sender_vin: sender_vin ?? sender.vins[0] ?? null,
-      recipient_member_id: owner?.id ?? null,
-      state: owner ? 'delivered' : 'held',
-      target_vin,
-      body,
+      sender_vin: content.sender_vin ?? address.sender_vin ?? sender.vins[0] ?? null,
+      body: content.body,
       created_at: now(),
     },
   ]);
-  if (owner) {
-    notify(owner.id, {
+  if (recipientId) {
+    notify(recipientId, {
       type: 'message.new',
-      message: await messages.findFor(trx, owner.id, id),
-      unread: await messages.countUnread(trx, owner.id),
+      message: await messages.findFor(trx, recipientId, id),
+      unread: await messages.countUnread(trx, recipientId),
     });
   }
+  await announceChange(trx, notify, sender.id);
   return { id, member_id: sender.id };
 };
 
 /** Gives the message's id. `sender` must be vetted in this transaction. */
-export const sendMessage = async (trx, notify, sender, content, key) => {
+export const sendMessage = async (trx, notify, sender, request, key) => {
+  // A condition, not content: a retry is the same message whoever has the car by then.
+  const { expected_recipient, ...content } = request;
   const retry = { scope: `message ${sender.id}`, key, content };
-  return (await runIdempotently(trx, retry, () => store(trx, notify, sender, content))).id;
+  return (await runIdempotently(trx, retry, () => store(trx, notify, sender, request))).id;
 };
 
 /** Delivers what is held for those of `numbers` that now have a verified owner. */
@@ -53,7 +80,7 @@ export const releaseHeld = async (trx, notify, numbers) => {
   for (const ownerId of new Set(owned.map(({ id }) => id))) {
     const theirs = owned.filter(({ id }) => id === ownerId).map(({ vin_number }) => vin_number);
     const before = await messages.countUnread(trx, ownerId);
-    await messages.deliverHeld(trx, theirs, ownerId);
+    await heldMessages.deliver(trx, theirs, ownerId);
     // Counted by the badge, so that messages from a blocked sender pass unannounced.
     const unread = await messages.countUnread(trx, ownerId);
     if (unread > before)

@@ -21,10 +21,10 @@ export const submitUpdate = async (trx, member, content, key) => {
   return receipt(trx, id);
 };
 
-/** Reporting a message again gives the first report's reference. */
+/** Reporting a message again makes a new report only if it brings a new reason. */
 export const reportMessage = async (trx, member, message, reason) => {
   const { id } =
-    (await updates.findReport(trx, member.id, message.id)) ??
+    (await updates.findReport(trx, member.id, message.id, reason)) ??
     (await enqueue(trx, member.id, {
       type: REPORT,
       text: reason ?? '',

@@ -27,6 +27,7 @@ const TABLE = [
   [
     [NO_TOKEN, WAIT, IN, ENDED, ENDED, ENDED],
     `GET /directory, GET /members/:id, POST /messages, GET /messages, GET /messages/:id,
+     GET /messages/:id/thread, DELETE /messages/:id,
      POST /messages/:id/read, POST /messages/:id/report, GET /me/blocks, PUT /me/blocks/:member_id,
      DELETE /me/blocks/:member_id, POST /updates`,
   ],
@@ -34,6 +35,7 @@ const TABLE = [
     [NO_TOKEN, ENDED, ENDED, ENDED, ENDED, IN],
     `GET /admin/members, GET /admin/members/:id, PATCH /admin/members/:id, DELETE /admin/members/:id,
      POST /admin/members/:id/verify, POST /admin/members/:id/unverify, PUT /admin/members/:id/vins,
+     GET /admin/members/:id/cars,
      POST /admin/members/:id/suspend, POST /admin/members/:id/reinstate,
      POST /admin/members/:id/reject, POST /admin/members/:id/reset-code, GET /admin/updates,
      POST /admin/updates/:id/resolve, GET /admin/history, GET /admin/overview, GET /admin/vehicles,

@@ -92,6 +92,8 @@ test('a full disk gives a 5xx, and the server carries on once there is room', as
       { type: 'comment', text: '🚗'.repeat(2000) },
       { 'Idempotency-Key': 'k' },
     );
+  // Migrations leave free pages, which would be room enough.
+  await db.raw('vacuum');
   await db.raw('pragma max_page_count = 1');
   assert.equal((await submit()).code, 'server_error');
   assert.deepEqual([await db('updates'), await db('idempotency_keys')], [[], []]);
@@ -206,6 +208,7 @@ test('a database of release 1.0.0 opens whole', async (t) => {
     [items[0].body, items[0].other_party.name, unread],
     ['Grüße 🚗', 'Kim Härtel', 1],
   );
+  assert.deepEqual((await harper.read(`/messages/${items[0].id}/thread`)).items.at(-1), items[0]);
   assert.equal((await harper.read('/me/blocks')).items.length, 1);
   assert.equal(
     (await office.read('/admin/history?vin_number=10234')).items[0].note,

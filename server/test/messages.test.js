@@ -117,7 +117,7 @@ test('a buyer gets what waited since the sale, and the seller keeps what came be
   await sender.send(20, 'For the seller');
   await owner.send(10, 'From the seller');
   await owner.delete('/me/vins/20');
-  assert.equal((await sender.read('/messages')).items[0].can_reply, false);
+  assert.equal((await sender.read('/messages')).items[0].can_reply, true);
   assert.equal((await sender.send(20, 'For the buyer')).body.state, 'held');
   const buyer = await addMember();
   await office.put(`/admin/members/${buyer.id}/vins`, { vins: [20] });

@@ -72,6 +72,62 @@ test('a call let in just before its member was made pending is still refused', a
   assert.deepEqual(await db('messages'), []);
 });
 
+test('a reply racing a suspension is delivered to its sender or refused, and never held', async (t) => {
+  const { addMember, office, db } = await clubFor(t, { onDisk: true });
+  await times(20, async (round) => {
+    const [sender, owner] = [
+      await addMember({ vins: [100 + round] }),
+      await addMember({ vins: [round + 1] }),
+    ];
+    const { body: first } = await sender.send(round + 1);
+    const [{ code }] = await race(
+      round,
+      () => owner.post('/messages', { reply_to: first.id, body: 'Reply' }),
+      () => office.post(`/admin/members/${sender.id}/suspend`),
+    );
+    const stored = await db('messages').where({ reply_to: first.id }).pluck('recipient_member_id');
+    assert.deepEqual([code, stored], code ? ['unreachable', []] : [undefined, [sender.id]]);
+  });
+});
+
+test('a send racing a transfer reaches the owner it named, or nobody', async (t) => {
+  const { addMember, office } = await clubFor(t, { onDisk: true });
+  await times(20, async (round) => {
+    const target_vin = round + 1;
+    const [sender, seller, buyer] = await times(3, (at) =>
+      addMember({ vins: at === 1 ? [target_vin] : [] }),
+    );
+    const [{ code }] = await race(
+      round,
+      () => sender.post('/messages', { target_vin, body: 'Hi', expected_recipient: seller.id }),
+      () => office.put(`/admin/members/${buyer.id}/vins`, { vins: [target_vin], transfer: true }),
+    );
+    const unread = await times(
+      2,
+      async (at) => (await [seller, buyer][at].read('/messages')).unread,
+    );
+    assert.deepEqual([code, unread], code ? ['recipient_changed', [0, 0]] : [undefined, [1, 0]]);
+  });
+});
+
+test('a withdrawal racing a verification says truly whether the message got through', async (t) => {
+  const { addMember, office } = await clubFor(t, { onDisk: true });
+  await times(20, async (round) => {
+    const [sender, applicant] = [
+      await addMember(),
+      await addMember({ status: 'pending', vins: [round + 1] }),
+    ];
+    const { body: held } = await sender.send(round + 1);
+    const [{ code }] = await race(
+      round,
+      () => sender.delete(`/messages/${held.id}`),
+      () => office.post(`/admin/members/${applicant.id}/verify`),
+    );
+    const { unread } = await applicant.read('/messages');
+    assert.deepEqual([code, unread], code ? ['already_delivered', 1] : [undefined, 0]);
+  });
+});
+
 test('two claims to one VIN verified at once leave one owner', async (t) => {
   const { addMember, office, db } = await clubFor(t, { onDisk: true });
   await times(20, async (round) => {

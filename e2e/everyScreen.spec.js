@@ -102,7 +102,10 @@ for (const [locale, width] of [
     await look('inbox', '/inbox', 'spring meet');
     await look('sent', '/inbox?box=sent', 'still gold');
     await look('message', `/inbox/${message.id}`, 'service book');
-    await look('report', null, t('report.text'), press(-2));
+    await page.getByRole('button', { name: t('common.more') }).click();
+    await look('report', null, t('report.text'), () =>
+      page.getByRole('button', { name: t('report.report') }).click(),
+    );
     await look(
       'too-long',
       '/compose?to=4300',

@@ -1,5 +1,15 @@
 import { times } from '../server/test/support/index.js';
-import { button, expect, field, inDialog, NETWORK_DOWN, test, text, tile } from './support.js';
+import {
+  button,
+  expect,
+  field,
+  inDialog,
+  inspect,
+  NETWORK_DOWN,
+  test,
+  text,
+  tile,
+} from './support.js';
 
 const stored = (club) => club.db('messages').orderBy('seq').pluck('body');
 
@@ -11,15 +21,13 @@ test('reading clears the badge, and Reply writes back between the same two cars'
   const page = await open(club, '/', { member: club.alex });
   await tile(page, 'Messages', '1 unread').click();
   await button(page, /<b>Plain<\/b> text/).click();
-  await button(page, 'Reply').click();
-  await expect(text(page, 'Goes straight to Sam Harding')).toBeVisible();
-  await field(page, 'Message').fill('Thanks');
+  await field(page, 'Reply').fill('Thanks');
   await button(page, 'Send').dblclick();
-  await expect(text(page, 'delivered to member')).toBeVisible();
+  await expect(page.getByTestId('bubble')).toHaveCount(2);
+  await expect(field(page, 'Reply')).toHaveValue('');
   expect((await club.sam.read('/messages')).items).toMatchObject([
     { body: 'Thanks', sender_vin: 10234 },
   ]);
-  await button(page, 'Done').click();
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await expect(tile(page, 'Messages')).not.toHaveAccessibleName(/unread/);
@@ -39,6 +47,8 @@ test('each VIN has its own draft, which survives a restart', async ({ open, club
   await page.goto('/compose');
   await expect(field(page, 'To vehicle number')).toHaveValue('4300');
   await expect(field(page, 'Message')).toHaveValue('For whoever');
+  await inspect(page, 'compose-resumed');
+  await button(page, 'Keep it, and start another').click();
   await field(page, 'To vehicle number').fill('#04410');
   await expect(field(page, 'Message')).toHaveValue('For Sam');
 });
@@ -71,7 +81,11 @@ test('a lost answer sends once, even across a restart', async ({ open, club }) =
 
 test('the daily limit says when it lifts, and keeps the draft', async ({ open, club }) => {
   await times(19, () => club.alex.send(1));
-  const page = await open(club, '/compose?to=4410', { member: club.alex, expected: /429/ });
+  const page = await open(club, '/compose?to=4410', {
+    member: club.alex,
+    deaf: true,
+    expected: /429/,
+  });
   await expect(text(page, 'You can send 1 more message')).toBeVisible();
   await field(page, 'Message').fill('One too many');
   await club.alex.send(1);
@@ -112,9 +126,17 @@ test('verification unlocks the tiles with no new sign-in, and undoing it locks t
 test('report, block and unblock', async ({ open, club }) => {
   const { body: message } = await club.sam.send(525, 'Unwanted');
   const page = await open(club, `/inbox/${message.id}`, { member: club.alex });
-  await inDialog(page, button(page, 'Report'), 'Report', { 'Reason (optional)': 'Spam' });
+  await button(page, 'More').click();
+  await inspect(page, 'thread-menu');
+  await button(page, 'Report').click();
+  await field(page, 'Reason (optional)').fill('Spam');
+  await button(page, 'Report').click();
   await expect(text(page, 'UPD-0001')).toBeVisible();
+  await button(page, 'Done').click();
+  await button(page, 'More').click();
   await inDialog(page, button(page, 'Block'), 'Block');
+  await expect(text(page, 'Sam Harding is blocked')).toBeVisible();
+  await inspect(page, 'thread-blocked');
   await page.goto('/inbox');
   await expect(text(page, 'No messages yet')).toBeVisible();
 
@@ -127,4 +149,9 @@ test('report, block and unblock', async ({ open, club }) => {
   await button(page, 'Blocked members').click();
   await button(page, 'Unblock: Sam Harding').click();
   await expect(text(page, 'Nobody is blocked')).toBeVisible();
+
+  await page.goto(`/owners/${club.sam.id}`);
+  await button(page, 'More').click();
+  await inDialog(page, button(page, 'Block'), 'Block');
+  await expect(text(page, 'Sam Harding is blocked')).toBeVisible();
 });

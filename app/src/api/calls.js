@@ -30,6 +30,9 @@ export const fetchProfile = (id) => get(`/members/${part(id)}`);
 
 export const fetchMessages = (query, signal) => get('/messages', query, signal);
 export const fetchMessage = (id) => get(`/messages/${part(id)}`);
+export const fetchThread = ({ id, cursor }, signal) =>
+  get(`/messages/${part(id)}/thread`, { cursor }, signal);
+export const withdrawMessage = (id) => client.delete(`/messages/${part(id)}`);
 export const sendMessage = (message, key) => client.post('/messages', message, idempotent(key));
 export const markRead = (id) => client.post(`/messages/${part(id)}/read`);
 export const reportMessage = (id, report) => client.post(`/messages/${part(id)}/report`, report);

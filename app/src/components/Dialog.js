@@ -8,8 +8,8 @@ import { Card } from './Card';
 import { Failure } from './Notice';
 import { Heading, AppText } from './AppText';
 
-/** Asks before something that is hard to undo. Alert.alert does nothing on the web. */
-export const Dialog = ({ title, text, confirmLabel, onConfirm, onCancel, action, children }) => {
+/** A card over the screen, with Cancel at its foot. With buttons for `children`, it is a menu. */
+export const Sheet = ({ title, cancelLabel, onCancel, children }) => {
   const { t } = useTranslation();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onCancel}>
@@ -17,17 +17,24 @@ export const Dialog = ({ title, text, confirmLabel, onConfirm, onCancel, action,
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
           <Card style={styles.card}>
             <Heading>{title}</Heading>
-            <AppText>{text}</AppText>
             {children}
-            <Failure error={action?.error} onRetry={onConfirm} />
-            <Button label={confirmLabel} busy={action?.busy} onPress={onConfirm} />
-            <Button kind="outline" label={t('common.cancel')} onPress={onCancel} />
+            <Button kind="outline" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );
 };
+
+/** Asks before something that is hard to undo. Alert.alert does nothing on the web. */
+export const Dialog = ({ text, confirmLabel, onConfirm, action, children, ...sheet }) => (
+  <Sheet {...sheet}>
+    <AppText>{text}</AppText>
+    {children}
+    <Failure error={action?.error} onRetry={onConfirm} />
+    <Button label={confirmLabel} busy={action?.busy} onPress={onConfirm} />
+  </Sheet>
+);
 
 /** Asks before going back from a form with typed text that is kept nowhere. */
 export const AskBeforeLeaving = ({ when }) => {

@@ -32,6 +32,7 @@ export const Field = ({
   icon: Icon,
   inside,
   beside,
+  short,
   ...input
 }) => {
   const [focused, setFocused] = useState(false);
@@ -47,7 +48,7 @@ export const Field = ({
             placeholderTextColor={palette.quiet}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
-            style={[styles.input, input.multiline && styles.tall]}
+            style={[styles.input, input.multiline && styles.tall, short && styles.short]}
             {...input}
           />
           {inside}
@@ -157,5 +158,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   tall: { minHeight: 140, textAlignVertical: 'top' },
+  short: { minHeight: 88 },
   counter: { textAlign: 'right' },
 });

@@ -20,15 +20,15 @@ export const useColumnProps = () => {
   };
 };
 
-const Body = ({ children }) => (
+const Body = ({ scrollRef, children }) => (
   // Focusable on the web, so that a keyboard can scroll a page that has only text.
-  <ScrollView {...useColumnProps()} {...(Platform.OS === 'web' && { tabIndex: 0 })}>
+  <ScrollView ref={scrollRef} {...useColumnProps()} {...(Platform.OS === 'web' && { tabIndex: 0 })}>
     <View style={styles.stack}>{children}</View>
   </ScrollView>
 );
 
 /** The red header over a scrolling column. With `scrolls` off, `children` bring their own list. */
-export const Screen = ({ title, actions, keepsDraft, scrolls = true, children }) => {
+export const Screen = ({ title, actions, keepsDraft, scrolls = true, scrollRef, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name } = useRoute();
@@ -59,7 +59,7 @@ export const Screen = ({ title, actions, keepsDraft, scrolls = true, children })
       </View>
       <ConnectionStrip keepsDraft={keepsDraft} />
       <FailedChanges />
-      {scrolls ? <Body>{children}</Body> : children}
+      {scrolls ? <Body scrollRef={scrollRef}>{children}</Body> : children}
     </KeyboardAvoidingView>
   );
 };

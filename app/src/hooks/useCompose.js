@@ -1,60 +1,54 @@
-import { checkMessage, readNumber } from '@owners/rules';
-import { searchDirectory, sendMessage } from '../api/calls';
-import { refresh } from '../api/queryClient';
-import { useOnline } from '../stores/connection';
-import { discardDraft } from '../stores/drafts';
-import { useAction } from './useAction';
+import { readNumber } from '@owners/rules';
+import { searchDirectory } from '../api/calls';
 import { useDebounced } from './useDebounced';
+import { useDraft } from './useDraft';
 import { useMe } from './useMe';
-import { useMessageDraft } from './useMessageDraft';
-import { useMessageBox } from './useMessages';
+import { useSending } from './useSending';
 import { useServerData } from './useServerData';
 
-/** What Compose knows: the draft, who would get it, whether it can go, and how it went. */
+const MESSAGE_DRAFT = { kind: 'message', numberField: 'to', textField: 'body' };
+
+/** The directory's answer for `number`, once there is one. */
+const useRecipient = (number) => {
+  const settled = useDebounced(number);
+  const { data } = useServerData(['recipient', settled], () => searchDirectory({ vin: settled }), {
+    enabled: settled !== null,
+    gcTime: 0,
+  });
+  return settled === number ? data : undefined;
+};
+
+/** What Compose knows: the draft, who would get it, and its sending. */
 export const useCompose = (params) => {
-  const { draft, ...editing } = useMessageDraft(readNumber(params.to), readNumber(params.from));
+  const { draft, edit, startAnother } = useDraft(MESSAGE_DRAFT, readNumber(params.to));
   const number = readNumber(draft.to);
   const me = useMe().data;
   const ownVins = me?.vins ?? [];
-  const allowance = useMessageBox('inbox');
-  const online = useOnline();
+  const target = useRecipient(number);
+  const ownerId = target?.items[0]?.id;
 
-  const settled = useDebounced(number);
-  const lookup = useServerData(
-    ['directory', 'target', settled],
-    () => searchDirectory({ vin: settled }),
-    {
-      enabled: settled !== null,
-    },
-  );
-
-  const sending = useAction(
-    ({ to, body, from, key }) => {
-      // A draft can outlast the car it was to be sent from.
-      const sender_vin = me && !ownVins.includes(from) ? null : from;
-      return sendMessage({ target_vin: readNumber(to), body, sender_vin }, key).finally(
-        () =>
-          // Not awaited: the confirmation does not wait for the lists.
-          void refresh('messages'),
-      );
-    },
-    (_, sent) => discardDraft(sent.slot),
-  );
+  const sending = useSending(draft, {
+    target_vin: number,
+    body: draft.body,
+    // A draft can outlast the car it was to be sent from.
+    sender_vin: me && !ownVins.includes(draft.from) ? null : draft.from,
+    // Whom the screen names or, until it can, whom the text was written for.
+    expected_recipient: target ? ownerId : draft.writtenFor,
+  });
 
   const ownVin = ownVins.includes(number);
-  // A send whose answer was lost may itself be the twentieth, and its retry is never refused.
-  const retrying = sending.input?.key === draft.key && sending.error?.code === 'no_connection';
-  const atLimit = allowance.data?.sends_left === 0 && !retrying;
+  const writtenForAnother = Boolean(target && draft.writtenFor) && draft.writtenFor !== ownerId;
   return {
     draft,
-    ...editing,
+    startAnother,
+    setTo: (to) => edit({ to, writtenFor: undefined }),
+    setFrom: (from) => edit({ from }),
+    setBody: (body) => edit({ body, writtenFor: body ? (draft.writtenFor ?? ownerId) : undefined }),
     ownVins,
     ownVin,
-    atLimit,
-    allowance,
+    target,
+    changedHands: writtenForAnother || sending.error?.code === 'recipient_changed',
     sending,
-    target: settled === number ? lookup.data : undefined,
-    canSend: online && number !== null && !ownVin && !atLimit && !checkMessage(draft.body),
-    send: () => sending.run(draft),
+    canSend: sending.ready && number !== null && !ownVin,
   };
 };

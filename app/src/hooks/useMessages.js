@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
-import { fetchBlocks, fetchMessage, fetchMessages, markRead } from '../api/calls';
-import { refresh } from '../api/queryClient';
+import { fetchBlocks, fetchMessages } from '../api/calls';
 import { useStatus } from '../stores/session';
 import { useServerData, useServerList } from './useServerData';
 
@@ -18,18 +16,6 @@ export const useMessageBox = (box) =>
     },
   );
 
-/** Opening a message marks it as read. If that fails, it is tried again at the next fetch. */
-export const useOpenedMessage = (id) => {
-  const query = useServerData(['message', id], () => fetchMessage(id));
-  const unread = query.data?.received && !query.data.read_at;
-  useEffect(() => {
-    if (unread)
-      markRead(id).then(
-        () => refresh('messages', 'message'),
-        () => {},
-      );
-  }, [id, unread, query.dataUpdatedAt]);
-  return query;
-};
-
 export const useBlocks = () => useServerData(['blocks'], fetchBlocks);
+
+export const useIsBlocked = (id) => useBlocks().data?.items.some((blocked) => blocked.id === id);

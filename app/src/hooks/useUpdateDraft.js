@@ -1,24 +1,25 @@
 import { checkUpdate, needsNumber, readNumber } from '@owners/rules';
 import { sendUpdate } from '../api/calls';
 import { useOnline } from '../stores/connection';
-import { discardDraft, saveDraft, useDrafts } from '../stores/drafts';
+import { discardSent } from '../stores/drafts';
 import { useAction } from './useAction';
+import { useDraft } from './useDraft';
 
-/** A submission to the administrator, kept as a draft in `slot` until it has a reference. */
-export const useUpdateDraft = (slot, blank) => {
-  const draft = useDrafts()[slot] ?? { number: '', text: '', ...blank };
+/** A submission to the administrator, kept as a draft of that `kind` until it has a reference. */
+export const useUpdateDraft = (kind, type, forNumber) => {
+  const shape = { kind, numberField: 'number', textField: 'text', blank: { type } };
+  const { draft, ...editing } = useDraft(shape, forNumber);
   const online = useOnline();
   const sending = useAction(
     ({ type, number, text, key }) =>
       sendUpdate({ type, vin_number: readNumber(number), text }, key),
-    () => discardDraft(slot),
+    (_, sent) => discardSent(sent),
   );
-  const numberIsOptional = !needsNumber(draft.type);
-  const numberFits = readNumber(draft.number) || (numberIsOptional && !draft.number.trim());
+  const numberFits = readNumber(draft.number) || (!needsNumber(draft.type) && !draft.number.trim());
   return {
     draft,
+    ...editing,
     sending,
-    edit: (changes) => saveDraft(slot, { ...draft, ...changes }),
     canSend: Boolean(online && numberFits && !checkUpdate(draft.text)),
     send: () => sending.run(draft),
   };

@@ -26,4 +26,11 @@ export const saveDraft = (slot, fields) =>
 
 export const discardDraft = (slot) => change(({ [slot]: discarded, ...rest }) => rest);
 
+/** The answer may come late, when the slot holds something newer. */
+export const discardSent = ({ slot, key }) =>
+  change((drafts) => {
+    const { [slot]: stored, ...rest } = drafts;
+    return stored?.key === key ? rest : drafts;
+  });
+
 export const discardAllDrafts = (id) => change(() => NONE, id);

@@ -1,18 +1,19 @@
 import { Picker } from '@react-native-picker/picker';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { checkMessage, checkNumber, fullName, LIMITS, optional } from '@owners/rules';
+import { checkMessage, checkNumber, fullName, LIMITS, optional, readNumber } from '@owners/rules';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CountedField, fieldBox, FieldLabel, fieldText, NumberField } from '../../components/Field';
-import { Failure, Notice, RefreshFailure } from '../../components/Notice';
+import { Notice, RefreshFailure } from '../../components/Notice';
+import { ResumedDraft } from '../../components/ResumedDraft';
 import { Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
 import { Hint } from '../../components/AppText';
-import { CircleCheck, Clock, Send } from '../../constants/icons';
+import { CircleCheck, Clock } from '../../constants/icons';
 import { palette, space } from '../../constants/theme';
 import { useCompose } from '../../hooks/useCompose';
-import { formatDateTime } from '../../locales/formats';
+import { SendButton } from './SendButton';
 
 const deliveryHint = (t, target) => {
   if (!target) return null;
@@ -41,6 +42,19 @@ const FromPicker = ({ vins, value, onChange }) => {
   );
 };
 
+const ChangedHands = ({ number, target }) => {
+  const { t } = useTranslation();
+  const [owner] = target?.items ?? [];
+  const fate = owner ? t('compose.nowGoesTo', { name: fullName(owner) }) : t('compose.nowWaits');
+  return (
+    <Notice
+      tone="bad"
+      title={t('compose.changedHands', { number })}
+      text={target ? fate : t('compose.notSent')}
+    />
+  );
+};
+
 const Sent = ({ message: { state, target_vin }, onDone }) => {
   const { t } = useTranslation();
   return (
@@ -58,7 +72,8 @@ const Sent = ({ message: { state, target_vin }, onDone }) => {
 export const Compose = ({ route, navigation }) => {
   const { t } = useTranslation();
   const compose = useCompose(route.params ?? {});
-  const { draft, ownVins, atLimit, allowance, sending } = compose;
+  const { draft, ownVins, target, sending } = compose;
+  const { allowance } = sending;
 
   if (sending.result) {
     return (
@@ -67,17 +82,17 @@ export const Compose = ({ route, navigation }) => {
       </Screen>
     );
   }
-  const showsLimit = atLimit && !sending.busy;
   return (
     <Screen keepsDraft>
       {!sending.error && <RefreshFailure query={allowance} />}
+      <ResumedDraft onStartAnother={compose.startAnother} disabled={sending.busy} />
       <Card>
         <NumberField
           label={t('compose.to')}
           value={draft.to}
           onChangeText={compose.setTo}
           readOnly={sending.busy}
-          hint={deliveryHint(t, compose.target)}
+          hint={deliveryHint(t, target)}
           problem={compose.ownVin ? 'own_vin' : optional(checkNumber)(draft.to)}
         />
         {ownVins.length > 1 && (
@@ -92,23 +107,13 @@ export const Compose = ({ route, navigation }) => {
           readOnly={sending.busy}
         />
       </Card>
-      {showsLimit ? (
-        <Notice
-          tone="waiting"
-          title={t('errors.daily_limit')}
-          text={t('compose.limitLifts', { time: formatDateTime(allowance.data.limit_lifts_at) })}
-        />
-      ) : (
-        sending.input?.key === draft.key && <Failure error={sending.error} onRetry={compose.send} />
-      )}
-      <Button
-        icon={Send}
-        label={t('common.send')}
+      {compose.changedHands && <ChangedHands number={readNumber(draft.to)} target={target} />}
+      <SendButton
+        sending={sending}
         disabled={!compose.canSend}
-        busy={sending.busy}
-        onPress={compose.send}
+        error={sending.error?.code === 'recipient_changed' ? null : sending.error}
       />
-      {allowance.data && !showsLimit && (
+      {allowance.data && !sending.atLimit && (
         <Hint centred>{t('compose.sendsLeft', { count: allowance.data.sends_left })}</Hint>
       )}
     </Screen>

@@ -4,7 +4,7 @@ import { Grow, Row } from '../../components/Card';
 import { Pill, Wrap } from '../../components/Pill';
 import { Hint, AppText } from '../../components/AppText';
 import { palette, space } from '../../constants/theme';
-import { formatTimeOrDate } from '../../locales/formats';
+import { formatDateTime, formatTimeOrDate } from '../../locales/formats';
 
 export const partyName = (t, { other_party, state }) =>
   other_party?.name ?? t(state === 'held' ? 'messages.noOwnerYet' : 'messages.formerMember');
@@ -20,14 +20,16 @@ export const MessageMarks = ({ message, unread }) => {
       {received && sender_vin !== null && (
         <Pill label={t('messages.from', { number: sender_vin })} />
       )}
-      <Pill label={t('messages.to', { number: target_vin })} />
+      {target_vin !== null && <Pill label={t('messages.to', { number: target_vin })} />}
     </Wrap>
   );
 };
 
 export const MessageRow = ({ message, onPress }) => {
   const { t } = useTranslation();
-  const unread = message.received && !message.read_at;
+  const { received, created_at, delivered_at } = message;
+  const unread = received && !message.read_at;
+  const listedAt = received ? delivered_at : created_at;
   return (
     <Row onPress={onPress}>
       <Grow style={styles.lines}>
@@ -35,11 +37,14 @@ export const MessageRow = ({ message, onPress }) => {
           <AppText weight={unread ? 'bold' : 'medium'} style={styles.name}>
             {partyName(t, message)}
           </AppText>
-          <Hint>{formatTimeOrDate(message.created_at)}</Hint>
+          <Hint>{formatTimeOrDate(listedAt)}</Hint>
         </Wrap>
         <Hint numberOfLines={2} color={unread ? palette.text : palette.quiet}>
           {message.body}
         </Hint>
+        {listedAt !== created_at && (
+          <Hint>{t('messages.written', { time: formatDateTime(created_at) })}</Hint>
+        )}
         <MessageMarks message={message} unread={unread} />
       </Grow>
     </Row>

@@ -14,6 +14,7 @@ import { Card } from '../../components/Card';
 import { RadioGroup } from '../../components/Choice';
 import { CountedField, NumberField } from '../../components/Field';
 import { Failure } from '../../components/Notice';
+import { ResumedDraft } from '../../components/ResumedDraft';
 import { Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
 import { AppText } from '../../components/AppText';
@@ -43,6 +44,7 @@ const Submission = ({ update, numberLabel, textLabel, children }) => {
   }
   return (
     <Screen keepsDraft>
+      <ResumedDraft onStartAnother={update.startAnother} disabled={sending.busy} />
       <Card>
         {children}
         <NumberField
@@ -75,23 +77,22 @@ const Submission = ({ update, numberLabel, textLabel, children }) => {
 
 export const SendUpdate = ({ route }) => {
   const { t } = useTranslation();
-  const number = String(readNumber(route.params?.number) ?? '');
-  const update = useUpdateDraft(`update ${number}`, { type: UPDATE_TYPES[0], number });
+  const update = useUpdateDraft('update', UPDATE_TYPES[0], readNumber(route.params?.number));
   return (
     <Submission update={update} numberLabel={t('update.number')} textLabel={t('update.text')}>
       <RadioGroup
         label={t('update.type')}
         options={UPDATE_TYPES.map((type) => [type, t(`update.${type}`)])}
         value={update.draft.type}
-        onChange={(type) => update.edit({ type })}
+        onChange={(type) => update.sending.busy || update.edit({ type })}
       />
     </Submission>
   );
 };
 
-export const AddCar = () => {
+export const AddCar = ({ route }) => {
   const { t } = useTranslation();
-  const update = useUpdateDraft('add car', { type: ADD_CAR });
+  const update = useUpdateDraft('add car', ADD_CAR, readNumber(route.params?.number));
   return (
     <Submission update={update} numberLabel={t('search.label')} textLabel={t('cars.proof')}>
       <AppText>{t('cars.addText')}</AppText>

@@ -1,4 +1,6 @@
 import { useEffect, useId, useRef, useState } from 'react';
+import { useLocation } from 'react-router';
+import { create } from 'zustand';
 import { Form } from './Form.jsx';
 import { Failure } from './Page.jsx';
 
@@ -11,12 +13,18 @@ export const Dialog = ({ title, onClose, wide, opaque, children }) => {
     dialog.current.showModal();
     return () => opener?.focus();
   }, []);
+  // Escape has closed it by now: a page cannot always prevent that.
+  const dismissed = () => {
+    const filledIn = dialog.current.querySelector('form[data-edited]');
+    if (onClose && (!filledIn || confirm('Discard what you entered?'))) onClose();
+    else dialog.current.showModal();
+  };
   return (
     <dialog
       ref={dialog}
       aria-labelledby={titleId}
       className={[wide && 'wide', opaque && 'opaque'].filter(Boolean).join(' ')}
-      onClose={onClose ?? (() => dialog.current.showModal())}
+      onClose={dismissed}
     >
       <h2 id={titleId}>{title}</h2>
       {children}

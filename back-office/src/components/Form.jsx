@@ -25,7 +25,7 @@ export const Form = ({ perform, editsOnly, onSuccess, onCancel, submitLabel, don
     change.mutate(values, { onSuccess: () => setEdited((names) => names.filter(unsaved)) });
   };
   return (
-    <form onSubmit={submit} onChange={noteEdit}>
+    <form onSubmit={submit} onChange={noteEdit} data-edited={edited.length > 0 || undefined}>
       <FormState value={{ problems: fields ?? {}, edited }}>{children}</FormState>
       <Failure
         error={fields ? { message: 'Nothing was saved. Check the marked fields.' } : change.error}

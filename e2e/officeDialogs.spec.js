@@ -27,3 +27,17 @@ test('Escape asks before it throws a filled form away', async ({ open, club }) =
   await escape('accept');
   await expect(field(page, 'Interior')).toHaveCount(0);
 });
+
+test('a refusal stays on screen when another administrator has decided first', async ({
+  open,
+  club,
+}) => {
+  const applicant = await club.addMember({ status: 'pending', vins: [4300] });
+  const page = await openOffice(open, club, 'requests', /409/);
+  await button(page, 'Reject').click();
+  await club.office.post(`/admin/members/${applicant.id}/verify`);
+  await button(page.getByRole('dialog'), 'Reject').click();
+  await expect(text(page, 'Nobody is waiting')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('status has changed');
+  await inspect(page, 'office-refusal');
+});

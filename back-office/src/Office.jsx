@@ -1,6 +1,6 @@
 import { Navigate, Route, Routes } from 'react-router';
 import { useSession } from './api/session.js';
-import { Dialog } from './components/Dialog.jsx';
+import { Dialog, DialogHost } from './components/Dialog.jsx';
 import { SideMenu } from './components/SideMenu.jsx';
 import { Administrators } from './pages/Administrators.jsx';
 import { Club } from './pages/Club.jsx';
@@ -39,6 +39,7 @@ const SignedInPages = () => {
     <div className="office">
       <SideMenu />
       <Pages />
+      <DialogHost />
       {/* Over the page, so that a half-filled form is still there afterwards. */}
       {expired && (
         <Dialog title="Your session has ended" opaque>

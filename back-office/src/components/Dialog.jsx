@@ -1,4 +1,4 @@
-import { useEffect, useId, useRef, useState } from 'react';
+import { useEffect, useId, useRef } from 'react';
 import { useLocation } from 'react-router';
 import { create } from 'zustand';
 import { Form } from './Form.jsx';
@@ -45,16 +45,30 @@ export const FormDialog = ({ title, wide, onClose, onSuccess, ...form }) => (
   </Dialog>
 );
 
+const useOpenDialog = create(() => ({ opener: null, element: null }));
+const closeDialog = () => useOpenDialog.setState({ opener: null, element: null });
+
+/** Shows the open dialog. Here, and not in its row, a form and its refusal outlast that row. */
+export const DialogHost = () => {
+  const { pathname } = useLocation();
+  useEffect(() => closeDialog, [pathname]);
+  return useOpenDialog(({ element }) => element);
+};
+
 /** A button that opens `dialog`, a component that gets `onClose` and the other props given here. */
 export const DialogButton = ({ dialog: Opened, label, main, ...props }) => {
-  const [open, setOpen] = useState(false);
+  const id = useId();
+  const isOpen = () => useOpenDialog.getState().opener === id;
+  // A late answer must not close a dialog that was opened since.
+  const element = <Opened key={id} onClose={() => isOpen() && closeDialog()} {...props} />;
+  const show = () => useOpenDialog.setState({ opener: id, element });
+  useEffect(() => {
+    if (isOpen()) show();
+  });
   return (
-    <>
-      <button className={main ? 'main' : undefined} onClick={() => setOpen(true)}>
-        {label}
-      </button>
-      {open && <Opened onClose={() => setOpen(false)} {...props} />}
-    </>
+    <button className={main ? 'main' : undefined} onClick={show}>
+      {label}
+    </button>
   );
 };
 

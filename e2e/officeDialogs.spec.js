@@ -41,3 +41,67 @@ test('a refusal stays on screen when another administrator has decided first', a
   await expect(page.getByRole('dialog')).toContainText('status has changed');
   await inspect(page, 'office-refusal');
 });
+
+const CARS = 'Numbers or VINs, one on each line';
+const save = async (page) => {
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+};
+const inbox = async (member) => (await member.read('/messages')).items.map(({ body }) => body);
+
+test('removing a car asks why, and only a mistake takes its messages back', async ({
+  open,
+  club,
+}) => {
+  await club.sam.send(525, 'For the true owner');
+  await club.sam.send(10234, 'For the seller');
+  const page = await openOffice(open, club, `members/${club.alex.id}`);
+  await button(page, 'Edit cars').click();
+  await field(page, CARS).fill('12,345');
+  await expect(text(page, 'could be one car or two')).toBeVisible();
+  await field(page, CARS).fill('12, 345');
+  await page.getByRole('group', { name: 'No. 525' }).getByLabel('by mistake').check();
+  await page.getByRole('group', { name: 'No. 10234' }).getByLabel('sold').check();
+  await inspect(page, 'office-why-removed');
+  await save(page);
+  expect((await club.alex.read('/me')).vins).toEqual([12, 345]);
+  expect(await inbox(club.alex)).toEqual(['For the seller']);
+
+  await button(page, 'Verified in error').click();
+  await expect(page.getByLabel('No. 12:')).toBeChecked();
+  await expect(page.getByLabel('No. 10234, held earlier: take back 1 message')).not.toBeChecked();
+  await inspect(page, 'office-unverify');
+});
+
+test('two administrators with Edit cars open keep both changes', async ({ open, club }) => {
+  const page = await openOffice(open, club, `members/${club.sam.id}`, /409/);
+  await button(page, 'Edit cars').click();
+  await field(page, CARS).fill('4410\n77');
+  await club.office.put(`/admin/members/${club.sam.id}/vins`, { vins: [88, 4410] });
+  await button(page, 'Save').click();
+  await expect(text(page, 'are now: 88, 4410')).toBeVisible();
+  await inspect(page, 'office-cars-conflict');
+  await button(page, 'Add my changes to those').click();
+  await save(page);
+  expect((await club.sam.read('/me')).vins).toEqual([77, 88, 4410]);
+});
+
+test('a deleted member’s messages are offered for the next owner, unticked', async ({
+  open,
+  club,
+}) => {
+  await club.alex.send(4410, 'Stranded');
+  await club.office.delete(`/admin/members/${club.sam.id}`);
+  const owner = await club.addMember({ status: 'pending', vins: [4410] });
+  const page = await openOffice(open, club, 'requests');
+  await expect(row(page, '4410')).toContainText('1 left by a deleted member');
+  await inDialog(page, button(page, 'Verify'), 'Verify');
+  expect(await inbox(owner)).toEqual([]);
+
+  await page.goto(`/office/members/${owner.id}`);
+  await button(page, 'Edit cars').click();
+  await page.getByLabel('Hand on 1 message').check();
+  await inspect(page, 'office-hand-on');
+  await save(page);
+  expect(await inbox(owner)).toEqual(['Stranded']);
+});

@@ -11,6 +11,8 @@ const ACTIONS = {
   reinstate: 'Reinstated',
   transfer: 'Transferred a car away',
   assign_vins: 'Edited a member’s cars',
+  take_back: 'Took messages back',
+  hand_on: 'Handed on a deleted member’s messages',
   rename_member: 'Edited a name',
   reset_code: 'Issued a reset code',
   delete_member: 'Deleted a member',

@@ -37,7 +37,14 @@ const COLUMNS = {
   Number: (car) => <b>{car.vin_number}</b>,
   Record: (car) => <Record {...car} />,
   'Holder and claims': (car) => <OtherPeople {...car} />,
-  Waiting: (car) => pluralize(car.held_messages, 'message'),
+  Waiting: ({ held_messages, stranded_messages }) => (
+    <>
+      {pluralize(held_messages, 'message')}
+      {stranded_messages > 0 && (
+        <div className="quiet">and {stranded_messages} left by a deleted member</div>
+      )}
+    </>
+  ),
 };
 
 /** What a decision needs to know about each car that a member holds or claims. */

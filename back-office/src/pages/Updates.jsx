@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ADD_CAR, REPORT } from '@owners/rules';
 import { client } from '../api/client.js';
-import { useChange, useData, useList } from '../api/data.js';
-import { DialogLoader, DialogButton } from '../components/Dialog.jsx';
+import { useChange, useList } from '../api/data.js';
+import { DialogButton } from '../components/Dialog.jsx';
 import { Failure, Filter, Notice, Page, Pill } from '../components/Page.jsx';
 import { ListTable, MemberLink } from '../components/Table.jsx';
 import { EditVehicle } from '../dialogs/VehicleDialog.jsx';
@@ -37,15 +37,6 @@ const Text = ({ update }) => (
   </>
 );
 
-const GrantCar = ({ update, onClose }) => {
-  const query = useData(`/admin/members/${update.member_id}`);
-  return (
-    <DialogLoader query={query} title="Add the car" onClose={onClose}>
-      {(member) => <EditCars member={member} adding={[update.vin_number]} onClose={onClose} />}
-    </DialogLoader>
-  );
-};
-
 const UpdateActions = ({ update }) => {
   const { type, vin_number, reported_member } = update;
   if (type === REPORT) {
@@ -57,7 +48,14 @@ const UpdateActions = ({ update }) => {
   }
   if (type === ADD_CAR)
     return (
-      update.member_id && <DialogButton dialog={GrantCar} label="Add the car" update={update} />
+      update.member_id && (
+        <DialogButton
+          dialog={EditCars}
+          label="Add the car"
+          member={{ id: update.member_id }}
+          adding={[vin_number]}
+        />
+      )
     );
   return (
     vin_number && (

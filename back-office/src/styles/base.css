@@ -128,6 +128,14 @@ form {
   display: grid;
   gap: 16px;
 }
+fieldset {
+  padding: 4px 12px;
+  border: 1px solid var(--border);
+  border-radius: 8px;
+}
+legend {
+  font-weight: 500;
+}
 .field {
   display: grid;
   gap: 4px;

@@ -16,7 +16,7 @@ export const Bubble = ({ message, onLayout, children }) => {
         {received ? partyName(t, message) : t('messages.you')} · {formatDateTime(created_at)}
       </Hint>
       <AppText selectable>{body}</AppText>
-      <MessageMarks message={message} />
+      {!message.reply_to && <MessageMarks message={message} />}
       {children}
     </Card>
   );

@@ -2,6 +2,7 @@
 import * as administrators from '../models/administrators.js';
 import { Refusal } from '../refusal.js';
 import { requireVetted } from '../services/membership.js';
+import { renewInBackground } from '../services/sessions.js';
 import { digest } from '../tokens.js';
 
 const live = async (authorization, find) => {
@@ -11,9 +12,11 @@ const live = async (authorization, find) => {
   return session;
 };
 
-const member = async ({ memory }, authorization) => ({
-  session: await live(authorization, (hash) => memory.findSession(hash)),
-});
+const member = async (context, authorization) => {
+  const session = await live(authorization, (hash) => context.memory.findSession(hash));
+  renewInBackground(context, session);
+  return { session };
+};
 
 export const gates = {
   /** Anyone; a token is ignored. */

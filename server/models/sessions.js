@@ -9,6 +9,11 @@ export const find = (db, token_hash) =>
     .where({ token_hash })
     .first('token_hash', 'member_id', 'expires_at', 'status');
 
+export const extend = async (db, { member_id, token_hash }, expires_at) => {
+  await db('sessions').where({ token_hash }).where('expires_at', '>', now()).update({ expires_at });
+  await noteChange(db, 'member', member_id);
+};
+
 export const end = async (db, { member_id, token_hash }) => {
   await db('sessions').where({ token_hash }).delete();
   await noteChange(db, 'member', member_id);

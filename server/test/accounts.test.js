@@ -119,6 +119,22 @@ test('sign-out ends that session, and a password change the others', async (t) =
   assert.equal((await signIn(club, member.login_id, NEW_PASSWORD)).status, 200);
 });
 
+test('a session in use renews itself, and an unused one still ends', async (t) => {
+  const { addMember, expireTokens, context, db } = await clubFor(t);
+  const [active, idle] = [await addMember(), await addMember()];
+  for (const member of [active, idle]) await expireTokens(member, DAY);
+  await active.read('/me');
+  await context.write(() => {});
+  const expiry = async ({ id }) =>
+    (await db('sessions').where({ member_id: id }).first()).expires_at;
+  assertAbout(await expiry(active), 30 * DAY);
+  assertAbout(await expiry(idle), DAY);
+
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 2 * DAY });
+  assert.deepEqual([(await active.get('/me')).status, (await idle.get('/me')).status], [200, 401]);
+  await context.write(() => {});
+});
+
 test('a reset code works once, for 48 hours, and ends every session', async (t) => {
   const club = await clubFor(t);
   const member = await club.addMember();

@@ -49,6 +49,7 @@ export const checkName = line(LIMITS.name);
 export const checkLoginId = line(LIMITS.email);
 export const checkMessage = paragraphs(LIMITS.message);
 export const checkUpdate = paragraphs(LIMITS.update);
+export const checkProof = paragraphs(LIMITS.proof);
 export const checkClubRules = paragraphs(LIMITS.clubRules);
 export const checkEmail = shaped(LIMITS.email, /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'invalid_email');
 export const checkPhone = shaped(LIMITS.phone, /^(\D*\d){3}/, 'invalid_phone');

@@ -2,6 +2,8 @@ import { CONTACT, fieldsOfKind } from './fields.js';
 
 export const MEMBER_STATUSES = ['pending', 'verified', 'suspended'];
 
+export const INVITATION_STATUSES = ['open', 'used', 'expired', 'revoked'];
+
 const WAYS_TO_REACH = fieldsOfKind(CONTACT, 'email', 'phone');
 
 export const fullName = (member) => `${member.first_name} ${member.last_name}`;

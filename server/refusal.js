@@ -12,6 +12,7 @@ export const REFUSALS = {
   wrong_credentials: [401, 'Wrong ID or password.'],
   awaiting_verification: [403, 'Your account is awaiting verification.'],
   suspended: [403, 'This account is suspended.'],
+  declined: [403, 'The club declined this request.'],
   wrong_password: [403, 'That is not your current password.'],
   wrong_link: [
     403,
@@ -27,6 +28,7 @@ export const REFUSALS = {
   already_delivered: [409, 'That message has been delivered, so it cannot be withdrawn.'],
   vin_taken: [409, 'Another member holds that VIN.'],
   wrong_status: [409, 'The member’s status has changed and no longer allows this.'],
+  already_used: [409, 'That invitation has been used.'],
   edit_conflict: [409, 'Someone else changed this in the meantime. Nothing was saved.'],
   last_administrator: [409, 'The last administrator cannot be removed.'],
   import_running: [409, 'Another import is running. Try again when it ends.'],
@@ -38,11 +40,11 @@ export const REFUSALS = {
 };
 
 export class Refusal extends Error {
-  /** `fields` maps a field to its problem's code; `retryAfter` is in seconds. */
-  constructor(code, { message, fields, retryAfter } = {}) {
+  /** `fields` maps a field to its problem's code; `reason` is a person's words; `retryAfter` is in seconds. */
+  constructor(code, { message, fields, reason, retryAfter } = {}) {
     const [status, sentence] = REFUSALS[code];
     super(message ?? sentence);
-    Object.assign(this, { code, status, fields, retryAfter });
+    Object.assign(this, { code, status, fields, reason, retryAfter });
   }
 }
 

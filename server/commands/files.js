@@ -69,6 +69,7 @@ export const backUpTo = (settings, path) =>
   });
 
 const GONE_BACK = `Every session and reset code is ended, so everyone signs in again.
+Open invitations have expired: reissue them in the back office.
 All else has gone back to the time of the backup. Whatever was done since must be done again:
   - Suspensions and blocks: those members can write again.
   - Deletions: deleted members and removed administrators are back.

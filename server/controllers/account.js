@@ -1,5 +1,6 @@
 import { PREFERENCES, RELEASABLE_FIELDS, switched } from '#rules';
 import * as credentials from '../models/credentials.js';
+import * as history from '../models/history.js';
 import * as members from '../models/members.js';
 import { Refusal } from '../refusal.js';
 import { eraseMember } from '../services/erasure.js';
@@ -9,12 +10,12 @@ import { setPassword } from '../services/sessions.js';
 
 export const show = ({ db }, { session }) => currentMember(db, session);
 
-/** Saves `changesTo(member)` over the record as it is by now, and tells the member's other devices. */
+/** Saves `changesTo(member, trx)` over the record as it is by now, and tells the member's other devices. */
 const changeOwnRecord = (context, session, changesTo) =>
   context.write(async (trx, notify) => {
     const member = await currentMember(trx, session);
     notify(member.id, { type: 'member.changed' });
-    return members.update(trx, member, changesTo(member));
+    return members.update(trx, member, await changesTo(member, trx));
   });
 
 export const edit = (context, { session, body: { preferences = {}, ...details } }) =>
@@ -37,10 +38,19 @@ export const editReleased = (
       ),
   }));
 
-export const giveUpCar = (context, { session, params }) =>
-  changeOwnRecord(context, session, ({ vins }) => ({
-    vins: vins.filter((number) => number !== params.vin_number),
-  }));
+export const giveUpCar = (context, { session, params: { vin_number } }) =>
+  changeOwnRecord(context, session, async (member, trx) => {
+    const vins = member.vins.filter((number) => number !== vin_number);
+    if (vins.length < member.vins.length) {
+      await history.record(trx, history.THE_MEMBER, {
+        action: 'give_up_car',
+        member_id: member.id,
+        vins: [vin_number],
+        ...history.difference(member, { vins }),
+      });
+    }
+    return { vins };
+  });
 
 /** For changes that a borrowed phone must not be enough for. */
 const confirmPassword = async (context, { session, address }, password) => {

@@ -21,6 +21,9 @@ export const signIn = async (context, { body: { login_id, password }, address })
     findAccount(context.db, login_id, password),
   );
   if (!account) throw new Refusal('wrong_credentials');
+  const { reason } = account;
+  if (reason)
+    throw new Refusal('declined', { reason, message: `The club declined this request: ${reason}` });
   return context.write(async (trx) => {
     const current = await credentials.find(trx, account.id);
     if (current?.password_hash !== account.password_hash) throw new Refusal('wrong_credentials');

@@ -1,30 +1,58 @@
+import pLimit from 'p-limit';
 import * as credentials from '../models/credentials.js';
 import * as members from '../models/members.js';
 import { Refusal } from '../refusal.js';
+import { hashCode } from '../services/codes.js';
 import { earlierResult, runIdempotently } from '../services/idempotency.js';
-import { addApplicant } from '../services/joining.js';
+import { findByCode } from '../services/invitations.js';
+import { findEarlierRequest, join } from '../services/joining.js';
 import { hashChosenPassword, passwordMatches } from '../services/passwords.js';
 
+// So that each request sees the one before it. Passwords are hashed one at a time anyway.
+const inTurn = pLimit(1);
+
+const requireInvitation = async ({ db, throttles }, code, address) => {
+  const invitation = await throttles.invitations.attempt(hashCode(code), address, () =>
+    findByCode(db, code),
+  );
+  if (!invitation) throw new Refusal('wrong_code');
+  return invitation;
+};
+
+export const showInvitation = async (context, { body, address }) => {
+  const { first_name, last_name, email, vins } = await requireInvitation(
+    context,
+    body.code,
+    address,
+  );
+  return { first_name, last_name, email, vins };
+};
+
+const store = async (context, retry, { password, address }) => {
+  const { invitation: code, ...details } = retry.content;
+  if (code) await requireInvitation(context, code, address);
+  const password_hash = await hashChosenPassword(password);
+  const earlier = await findEarlierRequest(context, details, { password, address });
+  return context.write((trx, notify) =>
+    runIdempotently(trx, retry, async () => {
+      const id = await join(trx, notify, { ...details, password_hash }, { code, earlier });
+      return { id, member_id: id };
+    }),
+  );
+};
+
 export const requestToJoin = async (context, { body: { password, ...content }, key, address }) => {
+  const { db, throttles } = context;
   // The password stays out of the key's fingerprint, which is a fast hash.
   const retry = { scope: 'join', key, content };
-  let result = await earlierResult(context.db, retry);
-  if (!result) {
-    await context.throttles.join(address);
-    const password_hash = await hashChosenPassword(password);
-    result = await context.write((trx) =>
-      runIdempotently(trx, retry, async () => {
-        const { id } = await addApplicant(trx, { ...content, password_hash });
-        return { id, member_id: id };
-      }),
-    );
-  }
-  const { id, replayed } = result;
-  const samePassword = async () =>
-    passwordMatches(await credentials.find(context.db, id), password);
-  if (replayed && !(await context.throttles.passwords.attempt(id, address, samePassword))) {
+  if (!(await earlierResult(db, retry))) await throttles.join(address);
+  const { id, replayed } = await inTurn(
+    async () => (await earlierResult(db, retry)) ?? store(context, retry, { password, address }),
+  );
+  const samePassword = async () => passwordMatches(await credentials.find(db, id), password);
+  if (replayed && !(await throttles.passwords.attempt(id, address, samePassword))) {
     throw new Refusal('key_reused');
   }
-  const { login_id, status } = await members.find(context.db, id);
+  const { login_id, status } = await members.find(db, id);
   return { member_id: id, login_id, status };
 };

@@ -1,5 +1,6 @@
 import { fullName, numberSearchedFor } from '#rules';
 import * as heldMessages from '../models/heldMessages.js';
+import * as invitations from '../models/invitations.js';
 import * as members from '../models/members.js';
 import { orNotFound } from '../refusal.js';
 import { fold } from '../search/fold.js';
@@ -31,8 +32,13 @@ const withCars = async (context, listed) => {
     context,
     listed.flatMap(({ vins }) => vins),
   );
+  const used = await invitations.usedBy(
+    context.db,
+    listed.map(({ id }) => id),
+  );
   return listed.map((member) => ({
     ...member,
+    invited_for: used.find(({ member_id }) => member_id === member.id)?.vins ?? null,
     cars: member.vins.map((number) => describe(number, member.id)),
   }));
 };

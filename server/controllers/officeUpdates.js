@@ -4,19 +4,23 @@ import { orNotFound } from '../refusal.js';
 
 export const list = ({ db }, { query }) => updates.list(db, query);
 
-export const resolve = (context, { params, administrator }) =>
-  context.write(async (trx) => {
-    const update = orNotFound(await updates.find(trx, params.id));
-    if (update.status === 'open') {
-      await updates.resolve(trx, update.id);
-      await history.record(trx, administrator.login_id, {
-        action: 'resolve_update',
-        member_id: update.member_id,
-        vins: update.vin_number ? [update.vin_number] : [],
-        before: { status: 'open' },
-        after: { status: 'resolved' },
-        note: update.reference,
-      });
-    }
-    return { ...update, status: 'resolved' };
-  });
+const setStatus =
+  (status, action) =>
+  (context, { params, administrator }) =>
+    context.write(async (trx) => {
+      const update = orNotFound(await updates.find(trx, params.id));
+      if (update.status !== status) {
+        await updates.setStatus(trx, update.id, status);
+        await history.record(trx, administrator.login_id, {
+          action,
+          member_id: update.member_id,
+          vins: update.vin_number ? [update.vin_number] : [],
+          ...history.difference(update, { status }),
+          note: update.reference,
+        });
+      }
+      return { ...update, status };
+    });
+
+export const resolve = setStatus('resolved', 'resolve_update');
+export const reopen = setStatus('open', 'reopen_update');

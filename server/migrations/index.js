@@ -1,6 +1,7 @@
 import * as firstRelease from './001-first-release.js';
 import * as erasures from './002-erasures.js';
 import * as conversations from './004-conversations.js';
+import * as joining from './005-joining.js';
 
 // Knex insists on a way down, and the first migration's refuses.
 const { down } = firstRelease;
@@ -10,4 +11,5 @@ export const MIGRATIONS = Object.entries({
   '001-first-release.js': firstRelease,
   '002-erasures.js': erasures,
   '004-conversations.js': conversations,
+  '005-joining.js': joining,
 }).map(([name, { up }]) => ({ name, up, down }));

@@ -3,6 +3,9 @@ import { fullName } from '#rules';
 import { now } from '../clock.js';
 import { insertAll, readPage } from './queries.js';
 
+/** The actor of what members do themselves. Their name is only linked, so that it can be erased. */
+export const THE_MEMBER = '(the member)';
+
 // A list shows this many of an entry's cars: renaming a country can touch thousands.
 const NUMBERS_SHOWN = 10;
 

@@ -11,6 +11,7 @@ const OWN_COLUMNS = [
   'status',
   'released',
   ...RELEASABLE_FIELDS,
+  'proof',
   'created_at',
 ];
 

@@ -1,4 +1,5 @@
 // What must not go back in time with a restored database.
+import * as invitations from './invitations.js';
 
 /** Any of them may have been ended or used since the backup. */
 export const endSessionsAndCodes = async (db) => {
@@ -7,6 +8,7 @@ export const endSessionsAndCodes = async (db) => {
   await db('members')
     .whereNotNull('reset_code_hash')
     .update({ reset_code_hash: null, reset_expires_at: null });
+  await invitations.expireAll(db);
 };
 
 /** The next update's reference will be above `last`. */

@@ -5,6 +5,11 @@ import Database from 'better-sqlite3';
 /** Call in the transaction that erases a person's details. */
 export const requestScrub = (db) => db('club').increment('unscrubbed');
 
+/** Deletes the rows of `query`, which hold people's details. */
+export const eraseRows = async (db, query) => {
+  if (await query.delete()) await requestScrub(db);
+};
+
 export const scrubIsDue = async (db) => (await db('club').first('unscrubbed')).unscrubbed > 0;
 
 /** Slow on a large database, so it belongs in a process of its own. */

@@ -58,7 +58,7 @@ export const list = async (db, { status, cursor }) => {
 
 export const add = (db, update) => db('updates').insert(update);
 
-export const resolve = (db, id) => db('updates').where({ id }).update({ status: 'resolved' });
+export const setStatus = (db, id, status) => db('updates').where({ id }).update({ status });
 
 export const countOpen = (db) => countRows(db('updates').where({ status: 'open' }));
 

@@ -10,7 +10,7 @@ export const authRoutes = [
     access: 'open',
     body: z.strictObject({ login_id: loginId, password: typedPassword }),
     answer: answers.session,
-    refusals: ['wrong_credentials', 'suspended'],
+    refusals: ['wrong_credentials', 'suspended', 'declined'],
     handle: auth.signIn,
   },
   {

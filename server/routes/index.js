@@ -9,6 +9,7 @@ import { officeAccountRoutes } from './officeAccounts.js';
 import { officeBackupRoutes } from './officeBackups.js';
 import { officeHistoryRoutes } from './officeHistory.js';
 import { officeImportRoutes } from './officeImport.js';
+import { officeInvitationRoutes } from './officeInvitations.js';
 import { officeMemberRoutes } from './officeMembers.js';
 import { officeOverviewRoutes } from './officeOverview.js';
 import { officeRegisterRoutes } from './officeRegister.js';
@@ -38,6 +39,7 @@ export const routes = [
   ...joiningRoutes,
   ...officeOverviewRoutes,
   ...officeMemberRoutes,
+  ...officeInvitationRoutes,
   ...officeUpdateRoutes,
   ...officeHistoryRoutes,
   ...officeRegisterRoutes,

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { checkEmail, LIMITS } from '#rules';
+import { checkEmail, checkProof, LIMITS } from '#rules';
 import * as joining from '../controllers/joining.js';
 import * as answers from '../schemas/answers.js';
-import { name, newPassword, text, vinNumbers } from '../schemas/inputs.js';
+import { clearable, name, newPassword, optionalName, text, vinNumbers } from '../schemas/inputs.js';
 
 export const joiningRoutes = [
   {
     call: 'POST /members/join-requests',
-    summary: 'Asks to join. The account stays pending until the administrator verifies it',
+    summary: 'Asks to join. Without a good invitation, the account is pending until it is verified',
     access: 'open',
     body: z.strictObject({
       first_name: name,
@@ -15,11 +15,24 @@ export const joiningRoutes = [
       vins: vinNumbers(1),
       email: text(checkEmail, LIMITS.email),
       password: newPassword,
+      proof: clearable(checkProof, LIMITS.proof),
+      invitation: optionalName.meta({ description: 'An invitation’s code' }),
     }),
     retries: true,
     status: 201,
     answer: answers.joinRequest,
-    refusals: ['key_reused'],
+    refusals: ['key_reused', 'wrong_code'],
     handle: joining.requestToJoin,
+  },
+  {
+    // A POST, so that the code is in no address and so in no proxy's log.
+    call: 'POST /invitations/lookup',
+    summary:
+      'Whom an open invitation is for, to fill the join form in. It does not use the code up',
+    access: 'open',
+    body: z.strictObject({ code: name }),
+    answer: answers.invitee,
+    refusals: ['wrong_code'],
+    handle: joining.showInvitation,
   },
 ];

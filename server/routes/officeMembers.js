@@ -96,7 +96,8 @@ export const officeMemberRoutes = [
   }),
   decision({
     call: 'POST /admin/members/:id/reject',
-    summary: 'Erases a pending request',
+    summary: 'Erases a pending request. The applicant reads the reason, if any, when they sign in',
+    body: z.strictObject({ reason: note }),
     answer: null,
     handle: members.reject,
   }),

@@ -19,4 +19,12 @@ export const officeUpdateRoutes = [
     refusals: ['not_found'],
     handle: updates.resolve,
   },
+  {
+    call: 'POST /admin/updates/:id/reopen',
+    summary: 'Puts a resolved submission back in the queue',
+    params: idParam,
+    answer: answers.update,
+    refusals: ['not_found'],
+    handle: updates.reopen,
+  },
 ].map((route) => ({ access: 'administrator', ...route }));

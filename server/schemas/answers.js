@@ -47,6 +47,7 @@ export const member = listed.extend({
   login_id: string,
   status,
   ...rules.mapFields(rules.CONTACT, (rule) => fieldShape(rule)),
+  proof: maybe,
   released: z.array(z.enum(rules.RELEASABLE_FIELDS)),
   created_at: time,
 });
@@ -101,10 +102,28 @@ export const carInQuestion = shape({
   claimants: z.array(personWithStatus),
 });
 
-export const memberWithCars = member.extend({ cars: z.array(carInQuestion) });
+export const memberWithCars = member.extend({
+  cars: z.array(carInQuestion),
+  invited_for: numbers.nullable(),
+});
 
 export const memberInFull = memberWithCars.extend({
   received: z.array(shape({ vin_number: count, messages: count })),
+});
+
+export const invitee = shape({
+  first_name: string,
+  last_name: string,
+  email: maybe,
+  vins: numbers,
+});
+export const issuedInvitation = invitee.extend({ id: string, code: string, expires_at: time });
+export const invitation = invitee.extend({
+  id: string,
+  status: z.enum(rules.INVITATION_STATUSES),
+  member_id: maybe,
+  created_at: time,
+  expires_at: time,
 });
 
 export const update = shape({
@@ -149,5 +168,10 @@ export const overview = shape({
 });
 
 export const refusal = shape({
-  error: shape({ code: string, message: string, fields: z.record(string, string).optional() }),
+  error: shape({
+    code: string,
+    message: string,
+    fields: z.record(string, string).optional(),
+    reason: string.optional(),
+  }),
 });

@@ -7,6 +7,7 @@ const LETTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 const group = () => Array.from({ length: 4 }, () => LETTERS[randomInt(LETTERS.length)]).join('');
 
-export const randomCode = () => [group(), group(), group()].join('-');
+/** Each group of four letters holds nearly 20 bits. */
+export const randomCode = (groups = 3) => Array.from({ length: groups }, group).join('-');
 
 export const hashCode = (code) => digest(code.toUpperCase().replace(/[^A-Z0-9]/g, ''));

@@ -68,6 +68,8 @@ export class Throttles {
   passwords = new GuessLimit();
   /** Counted apart, since a code is the way out of a lock-out. */
   codes = new GuessLimit();
+  /** These name no account, so each code stands as its own ID. */
+  invitations = new GuessLimit();
   #joins;
   #directory;
 

@@ -2,13 +2,24 @@ import { HOUR } from '../clock.js';
 import * as administrators from '../models/administrators.js';
 import { forgetChanges } from '../models/changes.js';
 import * as credentials from '../models/credentials.js';
+import * as declinedRequests from '../models/declinedRequests.js';
 import * as idempotencyKeys from '../models/idempotencyKeys.js';
+import * as invitations from '../models/invitations.js';
 import * as sessions from '../models/sessions.js';
 import { backUpDaily } from '../storage/backups.js';
 
+const EXPIRING = [
+  sessions,
+  administrators,
+  credentials,
+  idempotencyKeys,
+  invitations,
+  declinedRequests,
+];
+
 export const clearExpired = (context) =>
   context.write(async (trx) => {
-    for (const model of [sessions, administrators, credentials, idempotencyKeys]) {
+    for (const model of EXPIRING) {
       await model.clearExpired(trx);
     }
     await forgetChanges(trx, context.memory.seen);

@@ -1,5 +1,8 @@
 // The administrator's decisions about members. Each is one transaction with its history entry and
 // the messages it releases. `scope` is `{trx, notify, actor}`.
+import { LIMITS } from '#rules';
+import { DAY, fromNow } from '../clock.js';
+import * as declinedRequests from '../models/declinedRequests.js';
 import * as heldMessages from '../models/heldMessages.js';
 import * as history from '../models/history.js';
 import * as members from '../models/members.js';
@@ -126,9 +129,12 @@ const erase = async ({ trx, actor }, member, action) => {
   });
 };
 
-export const reject = (scope, member) => {
+/** With a reason, enough is kept for a while to tell the applicant when they next sign in. */
+export const reject = async (scope, member, { reason }) => {
   requireStatus(member, 'pending');
-  return erase(scope, member, 'reject');
+  const expires_at = fromNow(LIMITS.declinedDays * DAY);
+  if (reason) await declinedRequests.add(scope.trx, member.id, { reason, expires_at });
+  await erase(scope, member, 'reject');
 };
 
 export const remove = (scope, member) => erase(scope, member, 'delete_member');

@@ -16,7 +16,7 @@ const TABLE = [
   [
     [IN, IN, IN, IN, IN, IN],
     `GET /health, GET /club, POST /members/join-requests, POST /auth/login, POST /auth/reset,
-     POST /admin/login, POST /admin/setup`,
+     POST /invitations/lookup, POST /admin/login, POST /admin/setup`,
   ],
   [[IN, IN, IN, ENDED, ENDED, ENDED], 'GET /vehicles/:vin_number, GET /locations'],
   [
@@ -42,7 +42,9 @@ const TABLE = [
      GET /admin/vehicles/:vin_number, PUT /admin/vehicles/:vin_number,
      DELETE /admin/vehicles/:vin_number, POST /admin/places/rename, POST /admin/import,
      GET /admin/import, GET /admin/export, POST /admin/backup, POST /admin/logout,
-     POST /admin/password, GET /admin/administrators, POST /admin/administrators,
+     GET /admin/invitations, POST /admin/invitations, POST /admin/invitations/reissue,
+     POST /admin/invitations/:id/reissue, POST /admin/invitations/:id/revoke,
+     POST /admin/updates/:id/reopen, POST /admin/password, GET /admin/administrators, POST /admin/administrators,
      DELETE /admin/administrators/:id, PUT /admin/club`,
   ],
 ].flatMap(([outcomes, calls]) => calls.split(/,\s+/).map((call) => ({ call, outcomes })));

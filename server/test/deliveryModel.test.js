@@ -70,7 +70,8 @@ const checkAll = async (standIn, model) => {
 };
 
 const WEIGHTS = {
-  join: 2,
+  join: 1,
+  acceptInvitation: 2,
   verify: 4,
   suspend: 1,
   reinstate: 3,

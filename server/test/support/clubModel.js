@@ -1,11 +1,13 @@
 // A plain model of who holds which car and who has which message. Each step acts on the real
 // server too, and checks that it is allowed or refused as the model says.
 import assert from 'node:assert/strict';
+import { joinRequest } from './index.js';
 
 export const createModel = (standIn, office) => {
   const model = { people: [], messages: [] };
   const { people } = model;
   let arrivals = 0;
+  let invited = 0;
 
   const ownerOf = (vin) =>
     people.find((one) => one.status === 'verified' && one.vins.includes(vin));
@@ -68,6 +70,19 @@ export const createModel = (standIn, office) => {
     async join({ vin }) {
       const client = await standIn.addMember({ status: 'pending', vins: [vin] });
       people.push({ id: client.id, client, status: 'pending', vins: [vin], blocks: new Set() });
+    },
+    async acceptInvitation({ vin }) {
+      const { password, ...invitee } = joinRequest({
+        vins: [vin],
+        email: `${++invited}@example.org`,
+      });
+      const { code } = (await office.post('/admin/invitations', invitee)).body;
+      const request = { ...invitee, password, invitation: code };
+      const { body } = await standIn.visitor.post('/members/join-requests', request);
+      const person = { id: body.member_id, vins: [vin], blocks: new Set() };
+      person.status = take(person, [vin], false) ? 'verified' : 'pending';
+      assert.equal(body.status, person.status);
+      people.push(person);
     },
     verify: ({ person, flag }) =>
       decide(person, 'verify', ['pending'], 'verified', { transfer: flag }),

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { checkEmail, INVITATION_STATUSES, LIMITS } from '#rules';
+import * as invitations from '../controllers/officeInvitations.js';
+import * as answers from '../schemas/answers.js';
+import { blankAsAbsent, clearable, cursor, idParam, name, vinNumbers } from '../schemas/inputs.js';
+
+export const officeInvitationRoutes = [
+  {
+    call: 'GET /admin/invitations',
+    summary: 'Invitations, newest first',
+    query: z.object({
+      status: blankAsAbsent(z.enum(INVITATION_STATUSES)),
+      search: blankAsAbsent(name),
+      cursor: cursor(),
+    }),
+    answer: answers.page(answers.invitation),
+    handle: invitations.list,
+  },
+  {
+    call: 'POST /admin/invitations',
+    summary: `Vouches for an owner. The code works once, for ${LIMITS.invitationDays} days, and is not shown again`,
+    body: z.strictObject({
+      first_name: name,
+      last_name: name,
+      email: clearable(checkEmail, LIMITS.email),
+      vins: vinNumbers(1),
+    }),
+    status: 201,
+    answer: answers.issuedInvitation,
+    handle: invitations.invite,
+  },
+  {
+    call: 'POST /admin/invitations/reissue',
+    summary: 'Gives every open, or every expired, invitation a new code',
+    body: z.strictObject({ status: z.enum(['open', 'expired']) }),
+    answer: answers.list(answers.issuedInvitation),
+    handle: invitations.reissueAll,
+  },
+  {
+    call: 'POST /admin/invitations/:id/reissue',
+    summary: 'Gives an unused invitation a new code, and its full time again',
+    params: idParam,
+    answer: answers.issuedInvitation,
+    refusals: ['not_found', 'already_used'],
+    handle: invitations.reissue,
+  },
+  {
+    call: 'POST /admin/invitations/:id/revoke',
+    summary: 'Ends an unused invitation',
+    params: idParam,
+    refusals: ['not_found', 'already_used'],
+    handle: invitations.revoke,
+  },
+].map((route) => ({ access: 'administrator', ...route }));

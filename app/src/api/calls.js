@@ -12,6 +12,7 @@ export const fetchLocations = (place) => get('/locations', place);
 
 export const requestToJoin = (request, key) =>
   client.post('/members/join-requests', request, idempotent(key));
+export const fetchInvitation = (code) => client.post('/invitations/lookup', { code });
 export const signIn = (credentials) => client.post('/auth/login', credentials);
 export const resetPassword = (reset) => client.post('/auth/reset', reset);
 export const signOut = (token) =>

@@ -33,9 +33,9 @@ client.interceptors.response.use(
     if (!error.response) throw noConnection();
     setOnline(true);
     const { status, data } = error.response;
-    const { code = 'server_error', fields } = (status < 500 && data?.error) || {};
+    const { code = 'server_error', fields, reason } = (status < 500 && data?.error) || {};
     if (code === 'session_expired') expireSession(error.config.token);
     if (code === 'awaiting_verification') setStatus(error.config.token, 'pending');
-    throw failure(code, { fields });
+    throw failure(code, { fields, reason });
   },
 );

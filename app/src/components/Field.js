@@ -33,6 +33,7 @@ export const Field = ({
   inside,
   beside,
   short,
+  onBlur,
   ...input
 }) => {
   const [focused, setFocused] = useState(false);
@@ -47,7 +48,10 @@ export const Field = ({
             aria-invalid={Boolean(problem)}
             placeholderTextColor={palette.quiet}
             onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
+            onBlur={() => {
+              setFocused(false);
+              onBlur?.();
+            }}
             style={[styles.input, input.multiline && styles.tall, short && styles.short]}
             {...input}
           />

@@ -1,11 +1,8 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as rules from '@owners/rules';
-import { requestToJoin } from '../../api/calls';
-import { randomKey } from '../../api/randomKey';
-import { Announced } from '../../components/Announced';
-import { AwaitingVerification } from '../../components/AwaitingVerification';
+import { AppText } from '../../components/AppText';
+import { ContactNotice } from '../../components/AwaitingVerification';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Choice } from '../../components/Choice';
@@ -20,38 +17,10 @@ import {
 } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { Submit } from '../../components/Submit';
-import { Heading, Hint, AppText } from '../../components/AppText';
 import { Plus } from '../../constants/icons';
-import { useForm } from '../../hooks/useForm';
-import { rememberLoginId } from '../../stores/session';
-
-const filledIn = (vins) => vins.filter((typed) => typed.trim());
-
-const CHECKS = {
-  first_name: rules.checkName,
-  last_name: rules.checkName,
-  vins: (vins) =>
-    filledIn(vins).length ? filledIn(vins).map(rules.checkNumbers).find(Boolean) : 'required',
-  email: rules.checkEmail,
-  password: rules.checkPassword,
-  agreed: (agreed) => (agreed ? null : 'must_agree'),
-};
-
-const useJoinForm = () => {
-  // The same request keeps its key, so that retrying after a lost answer makes one account.
-  const keys = useRef(new Map());
-  return useForm({
-    initial: { first_name: '', last_name: '', vins: [''], email: '', password: '', agreed: false },
-    checks: CHECKS,
-    perform: ({ agreed, vins, ...details }) => {
-      const request = { ...details, vins: rules.readNumbers(vins.join(';')) };
-      const content = JSON.stringify(request);
-      if (!keys.current.has(content)) keys.current.set(content, randomKey());
-      return requestToJoin(request, keys.current.get(content));
-    },
-    onSuccess: ({ login_id }) => rememberLoginId(login_id),
-  });
-};
+import { useJoinForm } from '../../hooks/useJoining';
+import { InvitationCode } from './InvitationCode';
+import { Joined } from './Joined';
 
 const VinFields = ({ form }) => {
   const { t } = useTranslation();
@@ -89,35 +58,17 @@ const VinFields = ({ form }) => {
   );
 };
 
-const Joined = ({ loginId, navigation }) => {
+export const JoinRequest = ({ route, navigation }) => {
   const { t } = useTranslation();
-  return (
-    <Screen>
-      <Card>
-        <Announced as={Heading} centred>
-          {t('join.sent')}
-        </Announced>
-        <View>
-          <Hint centred>{t('settings.memberId')}</Hint>
-          <AppText testID="member-id" size="large" weight="bold" centred selectable>
-            {loginId}
-          </AppText>
-        </View>
-        <AppText centred>{t('join.keepId')}</AppText>
-      </Card>
-      <AwaitingVerification />
-      <Button label={t('join.addDetails')} onPress={() => navigation.replace('ContactDetails')} />
-      <Button kind="outline" label={t('common.home')} onPress={() => navigation.popToTop()} />
-    </Screen>
-  );
-};
+  const [invitation, setInvitation] = useState(null);
+  const form = useJoinForm(invitation, rules.readNumber(route.params?.number));
+  const { agreed, vins } = form.values;
+  if (form.result) return <Joined joined={form.result} />;
 
-export const JoinRequest = ({ navigation }) => {
-  const { t } = useTranslation();
-  const form = useJoinForm();
-  const { agreed } = form.values;
-  if (form.result) return <Joined loginId={form.result.login_id} navigation={navigation} />;
-
+  const vouchedFor = (number) => invitation.vins.includes(number);
+  const needsProof = !invitation?.code || !rules.readNumbers(vins.join(';')).every(vouchedFor);
+  // It was used or revoked while the form was open.
+  const codeEnded = form.error?.code === 'wrong_code';
   const nameField = (name, autoComplete) => (
     <Field
       {...verbatim}
@@ -129,13 +80,24 @@ export const JoinRequest = ({ navigation }) => {
   );
   return (
     <Screen>
-      <AppText>{t('join.intro')}</AppText>
+      {!invitation?.code && <AppText>{t('join.intro')}</AppText>}
+      <InvitationCode invitation={invitation?.code && invitation} onChange={setInvitation} />
       <Card>
         {nameField('first_name', 'given-name')}
         {nameField('last_name', 'family-name')}
         <VinFields form={form} />
         <ContactField name="email" {...form.field('email')} />
         <PasswordField isNew label={t('fields.password')} {...form.field('password')} />
+        {needsProof && (
+          <Field
+            multiline
+            short
+            label={t('join.proof')}
+            hint={t('join.proofHint')}
+            {...form.field('proof')}
+            onSubmitEditing={undefined}
+          />
+        )}
       </Card>
       <Card>
         <AppText>{t('join.whatIsListed')}</AppText>
@@ -151,7 +113,19 @@ export const JoinRequest = ({ navigation }) => {
         />
         {form.problemOf('agreed') && <Problem code="must_agree" />}
       </Card>
-      <Submit form={form} label={t('join.submit')} />
+      {codeEnded && invitation.code && (
+        <ContactNotice tone="bad" text={t('invitation.wrong')}>
+          <Button
+            kind="outline"
+            label={t('invitation.goOnWithout')}
+            onPress={() => setInvitation({ ...invitation, code: undefined })}
+          />
+        </ContactNotice>
+      )}
+      <Submit
+        form={codeEnded ? { ...form, error: null } : form}
+        label={t(invitation?.code ? 'invitation.submit' : 'join.submit')}
+      />
       <AskBeforeLeaving when={form.edited} />
     </Screen>
   );

@@ -31,19 +31,30 @@ export const LoginIdField = (field) => {
 
 const Credentials = ({ loginId }) => {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const form = useForm({
     initial: { login_id: loginId, password: '' },
     checks: { login_id: checkLoginId, password: required },
     perform: signIn,
     onSuccess: (session, { login_id }) => startSession(session, login_id.trim()),
   });
-  const suspended = form.error?.code === 'suspended';
+  const { code, reason } = form.error ?? {};
+  const turnedAway = code === 'suspended' || code === 'declined';
   return (
     <>
       <LoginIdField {...form.field('login_id')} />
       <PasswordField label={t('fields.password')} enterKeyHint="go" {...form.field('password')} />
-      {suspended && <ContactNotice tone="bad" text={t('errors.suspended')} />}
-      <Submit form={suspended ? { ...form, error: null } : form} label={t('signIn.submit')} />
+      {code === 'suspended' && <ContactNotice tone="bad" text={t('errors.suspended')} />}
+      {code === 'declined' && (
+        <ContactNotice tone="bad" title={t('errors.declined')} text={reason}>
+          <Button
+            kind="outline"
+            label={t('signIn.applyAgain')}
+            onPress={() => navigate('JoinRequest')}
+          />
+        </ContactNotice>
+      )}
+      <Submit form={turnedAway ? { ...form, error: null } : form} label={t('signIn.submit')} />
     </>
   );
 };

@@ -1,0 +1,3 @@
+// An invitation's link opens the web app. In the phone app, its code is typed.
+export const codeInLink = () => '';
+export const forgetLink = () => {};

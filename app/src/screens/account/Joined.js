@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Announced } from '../../components/Announced';
+import { AppText, Heading, Hint } from '../../components/AppText';
+import { AwaitingVerification } from '../../components/AwaitingVerification';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/States';
+import { Mail } from '../../constants/icons';
+import { useMe } from '../../hooks/useMe';
+import { useMessageBox } from '../../hooks/useMessages';
+import { useSession } from '../../stores/session';
+import { ReleaseSwitches } from '../settings/ReleaseSwitches';
+
+const FirstSteps = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useMessageBox('inbox').data?.unread;
+  return (
+    <>
+      {count > 0 && (
+        <Button
+          icon={Mail}
+          label={t('join.readWaiting', { count })}
+          onPress={() => navigation.navigate('Messages')}
+        />
+      )}
+      <Loaded query={useMe()}>{(me) => <ReleaseSwitches me={me} />}</Loaded>
+      <Button
+        kind="outline"
+        label={t('titles.ContactDetails')}
+        onPress={() => navigation.navigate('ContactDetails')}
+      />
+    </>
+  );
+};
+
+/** What follows a join request: `joined` is the server's answer to it. */
+export const Joined = ({ joined: { member_id, login_id, status } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const signedIn = useSession(({ session }) => session?.member_id === member_id);
+  const verified = status === 'verified';
+  return (
+    <Screen>
+      <Card>
+        <Announced as={Heading} centred>
+          {t(verified ? 'join.listed' : 'join.sent')}
+        </Announced>
+        <View>
+          <Hint centred>{t('settings.memberId')}</Hint>
+          <AppText testID="member-id" size="large" weight="bold" centred selectable>
+            {login_id}
+          </AppText>
+        </View>
+        <AppText centred>{t('join.keepId')}</AppText>
+      </Card>
+      {!verified && <AwaitingVerification />}
+      {signedIn ? (
+        <FirstSteps />
+      ) : (
+        <Button label={t('join.addDetails')} onPress={() => navigation.replace('ContactDetails')} />
+      )}
+      <Button kind="outline" label={t('common.home')} onPress={() => navigation.popToTop()} />
+    </Screen>
+  );
+};

@@ -8,6 +8,7 @@ import { queryClient } from './api/data.js';
 import { Office } from './Office.jsx';
 import './styles/base.css';
 import './styles/layout.css';
+import './styles/phone.css';
 
 createRoot(document.getElementById('root')).render(
   <QueryClientProvider client={queryClient}>

@@ -20,7 +20,11 @@ export const Table = ({ label, columns, rows, rowKey = 'id', empty }) =>
           {rows.map((row, at) => (
             <tr key={row[rowKey] ?? at}>
               {Object.entries(columns).map(([heading, cell]) => (
-                <td key={heading} className={heading === 'Actions' ? 'buttons' : undefined}>
+                <td
+                  key={heading}
+                  data-label={heading}
+                  className={heading === 'Actions' ? 'buttons' : undefined}
+                >
                   {cell(row)}
                 </td>
               ))}

@@ -222,22 +222,3 @@ dialog.opaque::backdrop {
   padding: 32px;
   border-radius: 16px;
 }
-
-@media (max-width: 800px) {
-  .office {
-    flex-direction: column;
-  }
-  .menu {
-    position: static;
-    flex: none;
-    flex-flow: row wrap;
-    height: auto;
-  }
-  .brand {
-    width: 100%;
-    padding-bottom: 8px;
-  }
-  .page {
-    padding: 16px;
-  }
-}

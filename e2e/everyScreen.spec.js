@@ -142,6 +142,7 @@ test('every page of the back office', async ({ open, demo }) => {
     'requests',
     'updates',
     'members',
+    'invitations',
     'vehicles',
     'places',
     'import',

@@ -6,6 +6,7 @@ import { Administrators } from './pages/Administrators.jsx';
 import { Club } from './pages/Club.jsx';
 import { History } from './pages/History.jsx';
 import { ImportExport } from './pages/ImportExport.jsx';
+import { Invitations } from './pages/Invitations.jsx';
 import { JoinRequests } from './pages/JoinRequests.jsx';
 import { Member } from './pages/Member.jsx';
 import { Members } from './pages/Members.jsx';
@@ -21,6 +22,7 @@ const Pages = () => (
     <Route path="requests" element={<JoinRequests />} />
     <Route path="members" element={<Members />} />
     <Route path="members/:id" element={<Member />} />
+    <Route path="invitations" element={<Invitations />} />
     <Route path="updates" element={<Updates />} />
     <Route path="vehicles" element={<Vehicles />} />
     <Route path="places" element={<Places />} />

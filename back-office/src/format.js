@@ -17,6 +17,8 @@ export const FIELD_LABELS = {
   last_seen: 'Last seen',
   email: 'E-mail',
   phone: 'Phone',
+  club: 'Club',
+  preferences: 'Preferences',
   first_name: 'First name',
   last_name: 'Last name',
   status: 'Status',
@@ -25,6 +27,13 @@ export const FIELD_LABELS = {
   name: 'Name',
   contact: 'Contact',
   rules: 'Rules',
+};
+
+export const CHOICE_LABELS = {
+  open_to_visits: 'Open to visits',
+  parts_swap: 'Parts swap',
+  technical_help: 'Technical help',
+  events: 'Events',
 };
 
 export const PASSWORD_HINT = `At least ${LIMITS.passwordMin} characters. A few words work well.`;

@@ -22,12 +22,16 @@ client.interceptors.response.use(
   },
 );
 
+export const saveFile = (blob, name) => {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+};
+
 /** Saves a file that needs the token, which a plain link would not send. */
 export const download = async (url, request) => {
   const { data, headers } = await client({ url, responseType: 'blob', ...request });
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(data);
-  link.download = headers['content-disposition'].match(/filename="(.*)"/)[1];
-  link.click();
-  URL.revokeObjectURL(link.href);
+  saveFile(data, headers['content-disposition'].match(/filename="(.*)"/)[1]);
 };

@@ -16,11 +16,14 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** The options for what members add to while a page is open. */
+export const LIVE = { refetchInterval: 5000 };
+
 export const useData = (path, params, options) =>
   useQuery({ queryKey: [path, params], queryFn: () => client.get(path, { params }), ...options });
 
 /** A paged list, whose `data.items` grows with `fetchNextPage`. */
-export const useList = (path, params) =>
+export const useList = (path, params, options) =>
   useInfiniteQuery({
     queryKey: [path, params],
     queryFn: ({ pageParam: cursor }) => client.get(path, { params: { ...params, cursor } }),
@@ -28,6 +31,7 @@ export const useList = (path, params) =>
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => ({ ...pages[0], items: pages.flatMap(({ items }) => items) }),
     placeholderData: keepPreviousData,
+    ...options,
   });
 
 /** A change on the server. Afterwards, even after a refusal, all that is on screen is refetched. */

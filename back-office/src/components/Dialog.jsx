@@ -1,4 +1,4 @@
-import { useEffect, useId, useRef } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import { useLocation } from 'react-router';
 import { create } from 'zustand';
 import { Form } from './Form.jsx';
@@ -44,6 +44,27 @@ export const FormDialog = ({ title, wide, onClose, onSuccess, ...form }) => (
     />
   </Dialog>
 );
+
+/** A form whose answer is shown in its place, by `showResult`, since it cannot be had again. */
+export const ResultDialog = ({ title, onClose, showResult, ...form }) => {
+  const [result, setResult] = useState(null);
+  return (
+    <Dialog title={title} onClose={onClose}>
+      {result ? (
+        <>
+          {showResult(result)}
+          <div className="actions">
+            <button autoFocus onClick={onClose}>
+              Done
+            </button>
+          </div>
+        </>
+      ) : (
+        <Form onSuccess={setResult} onCancel={onClose} {...form} />
+      )}
+    </Dialog>
+  );
+};
 
 const useOpenDialog = create(() => ({ opener: null, element: null }));
 const closeDialog = () => useOpenDialog.setState({ opener: null, element: null });

@@ -35,6 +35,9 @@ const TONES = {
   open: 'waiting',
   verified: 'good',
   resolved: 'good',
+  used: 'good',
+  expired: 'bad',
+  revoked: 'bad',
   suspended: 'bad',
 };
 

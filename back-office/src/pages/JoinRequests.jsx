@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { fullName } from '@owners/rules';
-import { useList } from '../api/data.js';
+import { LIVE, useList } from '../api/data.js';
 import { DialogButton } from '../components/Dialog.jsx';
+import { Evidence } from '../components/Evidence.jsx';
+import { MailLink } from '../components/MailLink.jsx';
 import { MemberCars } from '../components/MemberCars.jsx';
-import { Loaded, Notice, Page } from '../components/Page.jsx';
+import { Loaded, Notice, Page, SearchBox } from '../components/Page.jsx';
 import { MemberLink, ShowMore } from '../components/Table.jsx';
 import { EditCars } from '../dialogs/EditCars.jsx';
 import { Reject } from '../dialogs/Reject.jsx';
 import { Unverify } from '../dialogs/Unverify.jsx';
 import { Verify } from '../dialogs/Verify.jsx';
 import { formatDateTime } from '../format.js';
+import { useAddressState } from '../useAddressState.js';
 
 const Request = ({ member, onVerified }) => (
   <section className="card" aria-label={`${fullName(member)}, ${member.login_id}`}>
@@ -19,7 +22,7 @@ const Request = ({ member, onVerified }) => (
           <MemberLink member={{ id: member.id, name: fullName(member) }} />
         </h2>
         <p>
-          {member.email ?? 'No e-mail address'}{' '}
+          <MailLink address={member.email} />{' '}
           <span className="quiet">· asked {formatDateTime(member.created_at)}</span>
         </p>
       </div>
@@ -29,15 +32,20 @@ const Request = ({ member, onVerified }) => (
         <DialogButton dialog={Verify} label="Verify" main member={member} onSuccess={onVerified} />
       </div>
     </header>
+    <Evidence member={member} />
     <MemberCars member={member} />
   </section>
 );
 
 export const JoinRequests = () => {
-  const list = useList('/admin/members', { status: 'pending' });
+  const [search, setSearch] = useAddressState('search');
+  const list = useList('/admin/members', { status: 'pending', search: search.trim() }, LIVE);
   const [verified, setVerified] = useState(null);
   return (
     <Page title="Join requests">
+      <div className="tools">
+        <SearchBox label="Name, e-mail, ID or car" value={search} onChange={setSearch} />
+      </div>
       {verified && (
         <Notice tone="good">
           {fullName(verified)} is verified.{' '}
@@ -52,7 +60,11 @@ export const JoinRequests = () => {
       <Loaded query={list}>
         {({ items }) =>
           items.length === 0 ? (
-            <p className="card empty">Nobody is waiting. New requests from the app appear here.</p>
+            <p className="card empty">
+              {search.trim()
+                ? 'No request matches.'
+                : 'Nobody is waiting. New requests from the app appear here.'}
+            </p>
           ) : (
             items.map((member) => (
               <Request key={member.id} member={member} onVerified={setVerified} />

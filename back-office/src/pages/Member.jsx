@@ -1,8 +1,10 @@
 import { useNavigate, useParams } from 'react-router';
-import { fullName } from '@owners/rules';
+import { CONTACT, fullName, RELEASABLE_FIELDS } from '@owners/rules';
 import { queryClient, useData } from '../api/data.js';
 import { DialogButton } from '../components/Dialog.jsx';
+import { Evidence } from '../components/Evidence.jsx';
 import { HistoryTable } from '../components/HistoryTable.jsx';
+import { MailLink } from '../components/MailLink.jsx';
 import { MemberCars } from '../components/MemberCars.jsx';
 import { Loaded, Notice, Page, Pill } from '../components/Page.jsx';
 import { DeleteMember } from '../dialogs/DeleteMember.jsx';
@@ -14,7 +16,15 @@ import { ResetCode } from '../dialogs/ResetCode.jsx';
 import { Suspend } from '../dialogs/Suspend.jsx';
 import { Unverify } from '../dialogs/Unverify.jsx';
 import { Verify } from '../dialogs/Verify.jsx';
-import { formatDateTime, formatValue } from '../format.js';
+import { CHOICE_LABELS, FIELD_LABELS, formatDateTime, formatValue } from '../format.js';
+
+const contactValue = (member, field) => {
+  const { kind } = CONTACT[field];
+  if (kind === 'email') return <MailLink address={member[field]} />;
+  return formatValue(
+    kind === 'choices' ? member[field].map((one) => CHOICE_LABELS[one]) : member[field],
+  );
+};
 
 const Details = ({ member }) => {
   const navigate = useNavigate();
@@ -32,9 +42,11 @@ const Details = ({ member }) => {
   const facts = {
     Status: <Pill>{status}</Pill>,
     'Member ID': member.login_id,
-    'E-mail': formatValue(member.email),
-    Phone: formatValue(member.phone),
-    City: formatValue(member.city),
+    ...Object.fromEntries(
+      RELEASABLE_FIELDS.map((field) => [FIELD_LABELS[field], contactValue(member, field)]),
+    ),
+    'Released to members':
+      member.released.map((field) => FIELD_LABELS[field]).join(', ') || 'Nothing',
     'Asked to join': formatDateTime(member.created_at),
   };
   return (
@@ -53,6 +65,7 @@ const Details = ({ member }) => {
             </div>
           ))}
         </dl>
+        <Evidence member={member} />
         <div className="tools">
           {status === 'pending' && offer('Verify', Verify, { main: true })}
           {status === 'suspended' && offer('Reinstate', Reinstate, { main: true })}

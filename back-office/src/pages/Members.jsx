@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { fullName } from '@owners/rules';
 import { useList } from '../api/data.js';
 import { Checkbox } from '../components/Form.jsx';
 import { Filter, Page, Pill, SearchBox } from '../components/Page.jsx';
 import { ListTable, MemberLink } from '../components/Table.jsx';
 import { formatValue } from '../format.js';
+import { useAddressState } from '../useAddressState.js';
 
 const STATUSES = [
   ['', 'All'],
@@ -22,20 +22,23 @@ const COLUMNS = {
 };
 
 export const Members = () => {
-  const [search, setSearch] = useState('');
-  const [status, setStatus] = useState('');
-  const [withoutCar, setWithoutCar] = useState(false);
+  const [search, setSearch] = useAddressState('search');
+  const [status, setStatus] = useAddressState('status');
+  const [withoutCar, setWithoutCar] = useAddressState('without_car');
   const list = useList('/admin/members', {
     search: search.trim(),
     status,
-    without_car: withoutCar,
+    without_car: Boolean(withoutCar),
   });
   return (
     <Page title="Members">
       <div className="tools">
         <SearchBox label="Name, e-mail, ID or car" value={search} onChange={setSearch} />
         <Filter label="Status" options={STATUSES} value={status} onChange={setStatus} />
-        <Checkbox checked={withoutCar} onChange={() => setWithoutCar(!withoutCar)}>
+        <Checkbox
+          checked={Boolean(withoutCar)}
+          onChange={() => setWithoutCar(withoutCar ? '' : 'yes')}
+        >
           Only those with no car
         </Checkbox>
       </div>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ADD_CAR, REPORT } from '@owners/rules';
 import { client } from '../api/client.js';
-import { useChange, useList } from '../api/data.js';
+import { LIVE, useChange, useList } from '../api/data.js';
 import { DialogButton } from '../components/Dialog.jsx';
 import { Failure, Filter, Notice, Page, Pill } from '../components/Page.jsx';
 import { ListTable, MemberLink } from '../components/Table.jsx';
@@ -9,6 +9,7 @@ import { EditVehicle } from '../dialogs/VehicleDialog.jsx';
 import { EditCars } from '../dialogs/EditCars.jsx';
 import { Suspend } from '../dialogs/Suspend.jsx';
 import { formatDateTime } from '../format.js';
+import { useAddressState } from '../useAddressState.js';
 
 const TYPES = {
   vin_correction: 'VIN correction',
@@ -17,6 +18,10 @@ const TYPES = {
   [ADD_CAR]: 'Add a car',
   [REPORT]: 'Reported message',
 };
+
+// A row stays for this long after a click, or a double click's second half would hit the next.
+const DOUBLE_CLICK_MS = 500;
+const pause = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 const Person = ({ member }) => (member ? <MemberLink member={member} /> : 'a former member');
 
@@ -69,9 +74,23 @@ const UpdateActions = ({ update }) => {
 };
 
 export const Updates = () => {
-  const [status, setStatus] = useState('open');
-  const list = useList('/admin/updates', { status });
-  const resolving = useChange((id) => client.post(`/admin/updates/${id}/resolve`));
+  const [status, setStatus] = useAddressState('status', 'open');
+  const list = useList('/admin/updates', { status }, LIVE);
+  const [moved, setMoved] = useState(null);
+  const moving = useChange(
+    ({ id, action }) =>
+      Promise.all([client.post(`/admin/updates/${id}/${action}`), pause(DOUBLE_CLICK_MS)]),
+    ([update]) => setMoved(update),
+  );
+  const moveButton = ({ id, status: from }, main) => (
+    <button
+      className={main ? 'main' : undefined}
+      disabled={moving.isPending}
+      onClick={() => moving.mutate({ id, action: from === 'open' ? 'resolve' : 'reopen' })}
+    >
+      {from === 'open' ? 'Resolve' : 'Reopen'}
+    </button>
+  );
   const columns = {
     Reference: (update) => (
       <>
@@ -89,15 +108,7 @@ export const Updates = () => {
     Actions: (update) => (
       <>
         <UpdateActions update={update} />
-        {update.status === 'open' && (
-          <button
-            className="main"
-            disabled={resolving.isPending}
-            onClick={() => resolving.mutate(update.id)}
-          >
-            Resolve
-          </button>
-        )}
+        {moveButton(update, update.status === 'open')}
       </>
     ),
   };
@@ -114,7 +125,12 @@ export const Updates = () => {
           onChange={setStatus}
         />
       </div>
-      <Failure error={resolving.error} />
+      <Failure error={moving.error} />
+      {moved && (
+        <Notice tone="good">
+          {moved.reference} is {moved.status}. {moved.status === 'resolved' && moveButton(moved)}
+        </Notice>
+      )}
       <ListTable
         label="Updates"
         list={list}

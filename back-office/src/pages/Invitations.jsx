@@ -1,0 +1,63 @@
+import { fullName, INVITATION_STATUSES } from '@owners/rules';
+import { useList } from '../api/data.js';
+import { DialogButton } from '../components/Dialog.jsx';
+import { MailLink } from '../components/MailLink.jsx';
+import { Filter, Page, Pill, SearchBox } from '../components/Page.jsx';
+import { ListTable, MemberLink } from '../components/Table.jsx';
+import { Invite, Reissue, ReissueAll, Revoke } from '../dialogs/InvitationDialogs.jsx';
+import { formatDateTime } from '../format.js';
+import { useAddressState } from '../useAddressState.js';
+
+const STATUSES = [
+  ['', 'All'],
+  ...INVITATION_STATUSES.map((one) => [one, one[0].toUpperCase() + one.slice(1)]),
+];
+
+const COLUMNS = {
+  Name: (one) =>
+    one.member_id ? (
+      <MemberLink member={{ id: one.member_id, name: fullName(one) }} />
+    ) : (
+      fullName(one)
+    ),
+  'E-mail': ({ email }) => <MailLink address={email} />,
+  Cars: ({ vins }) => vins.join(', '),
+  Status: ({ status, expires_at }) => (
+    <>
+      <Pill>{status}</Pill>
+      {status === 'open' && <div className="quiet">until {formatDateTime(expires_at)}</div>}
+    </>
+  ),
+  Actions: (one) => (
+    <>
+      {one.status === 'open' && <DialogButton dialog={Revoke} label="Revoke" invitation={one} />}
+      {one.status !== 'used' && <DialogButton dialog={Reissue} label="Reissue" invitation={one} />}
+    </>
+  ),
+};
+
+export const Invitations = () => {
+  const [search, setSearch] = useAddressState('search');
+  const [status, setStatus] = useAddressState('status');
+  const list = useList('/admin/invitations', { search: search.trim(), status });
+  return (
+    <Page
+      title="Invitations"
+      actions={<DialogButton dialog={Invite} label="Invite an owner" main />}
+    >
+      <div className="tools">
+        <SearchBox label="Name, e-mail or car" value={search} onChange={setSearch} />
+        <Filter label="Status" options={STATUSES} value={status} onChange={setStatus} />
+        {['open', 'expired'].includes(status) && (
+          <DialogButton dialog={ReissueAll} label={`Reissue all ${status}`} status={status} />
+        )}
+      </div>
+      <ListTable
+        label="Invitations"
+        list={list}
+        columns={COLUMNS}
+        empty={search || status ? 'No invitation matches.' : 'Nobody has been invited yet.'}
+      />
+    </Page>
+  );
+};

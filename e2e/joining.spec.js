@@ -1,0 +1,119 @@
+import { joinRequest, PASSWORD } from '../server/test/support/index.js';
+import {
+  button,
+  expect,
+  field,
+  fill,
+  inDialog,
+  inspect,
+  NETWORK_DOWN,
+  openOffice,
+  row,
+  signIn,
+  test,
+  text,
+} from './support.js';
+
+const { password: _, ...ROBIN } = joinRequest();
+const invite = async (club) => (await club.office.post('/admin/invitations', ROBIN)).body;
+
+const agreeAndJoin = async (page, submit = 'Join the directory') => {
+  await field(page, 'Password').fill(PASSWORD);
+  await page.getByRole('checkbox').click();
+  await button(page, submit).click();
+};
+
+test('one owner is invited by mail, and the code reaches no address or referrer', async ({
+  open,
+  club,
+}) => {
+  const office = await openOffice(open, club, 'invitations');
+  await button(office, 'Invite an owner').click();
+  await fill(office, {
+    'First name': 'Robin',
+    'Last name': 'Novak',
+    'E-mail (optional)': 'robin@example.org',
+    'Numbers or VINs': '4300, 77',
+  });
+  await button(office, 'Invite').click();
+  const mail = new URL(
+    await office.getByRole('link', { name: 'Write the e-mail' }).getAttribute('href'),
+  );
+  await inspect(office, 'office-invited');
+  const [link, code] = mail.searchParams.get('body').match(/http\S+#(\S+)/);
+  await button(office, 'Done').click();
+
+  const page = await open(club, '/rules', { expected: NETWORK_DOWN });
+  const sent = [];
+  page.on('request', (request) =>
+    sent.push(request.url().split('#')[0], request.headers().referer),
+  );
+  await page.goto(link);
+  await expect(field(page, 'Last name')).toHaveValue('Novak');
+  await expect(field(page, 'Car 2: number or VIN')).toHaveValue('4300');
+  await inspect(page, 'join-invited');
+  club.fail(/join-requests/, { how: 'lost answer', times: 1 });
+  await agreeAndJoin(page);
+  await button(page, 'Retry').click();
+  await expect(text(page, 'You are in the directory')).toBeVisible();
+  await expect(page.getByRole('switch', { checked: false })).toHaveCount(5);
+  expect([...sent, page.url()].join()).not.toContain(code);
+  await office.reload();
+  await expect(row(office, 'Robin Novak')).toContainText('used');
+});
+
+test('a code can be typed, and one revoked meanwhile leaves the form to be sent without it', async ({
+  open,
+  club,
+}) => {
+  const { id, code } = await invite(club);
+  const page = await open(club, '/join', { expected: /400/ });
+  await button(page, 'I have an invitation code').click();
+  await field(page, 'Invitation code').fill('WRONG');
+  await button(page, 'Use this code').click();
+  await expect(text(page, 'That code is wrong')).toBeVisible();
+  await inspect(page, 'join-wrong-code');
+  await field(page, 'Invitation code').fill(code.toLowerCase());
+  await field(page, 'Password').click();
+  await expect(text(page, 'The club has invited you')).toBeVisible();
+
+  await club.office.post(`/admin/invitations/${id}/revoke`);
+  await agreeAndJoin(page);
+  await button(page, 'Go on without the code').click();
+  await button(page, 'Send request').click();
+  await expect(text(page, 'Request sent')).toBeVisible();
+});
+
+test('a declined applicant reads why, and applies again with proof', async ({ open, club }) => {
+  await club.visitor.post('/members/join-requests', joinRequest());
+  const office = await openOffice(open, club, 'requests');
+  await expect(office.getByRole('link', { name: ROBIN.email })).toHaveAttribute(
+    'href',
+    `mailto:${ROBIN.email}`,
+  );
+  await inDialog(office, button(office, 'Reject'), 'Reject', {
+    'Reason (optional)': 'Please tell us how we can check the sale.',
+  });
+
+  const page = await open(club, '/sign-in', { expected: /403/ });
+  await signIn(page, ROBIN.email, PASSWORD);
+  await expect(text(page, /check the sale\.\s+Club contact/)).toBeVisible();
+  await inspect(page, 'sign-in-declined');
+  await button(page, 'Apply again').click();
+  await fill(page, {
+    'First name': 'Robin',
+    'Last name': 'Novak',
+    'Vehicle number or VIN': '4300, 77',
+    'E-mail': ROBIN.email,
+    'How can the club check that it is yours? (optional)': 'I can send the bill of sale.',
+  });
+  await inspect(page, 'join-proof');
+  await agreeAndJoin(page, 'Send request');
+  await expect(text(page, 'Request sent')).toBeVisible();
+
+  // With no reload: the list and the menu's count move by themselves.
+  await expect(text(office, 'bill of sale')).toBeVisible();
+  await expect(office.getByRole('link', { name: 'Join requests 1' })).toBeVisible();
+  await expect(office.getByRole('row')).toHaveCount(3);
+  await inspect(office, 'office-request-proof');
+});

@@ -2,6 +2,7 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { Option, program } from 'commander';
+import { requireDriver } from './models/driver.js';
 import { readSettings } from './settings.js';
 
 // All that this program writes is people's data: for its owner's eyes only.
@@ -21,7 +22,7 @@ const run =
   };
 
 const { name, description, version } = createRequire(import.meta.url)('../package.json');
-program.name(name).description(description).version(version);
+program.name(name).description(description).version(version).hook('preAction', requireDriver);
 
 program
   .command('serve')

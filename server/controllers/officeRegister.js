@@ -1,5 +1,7 @@
 import { numberSearchedFor } from '#rules';
+import { inUse, merges } from '../models/places.js';
 import { Refusal, refuseFields } from '../refusal.js';
+import * as places from '../services/places.js';
 import * as vehicles from '../services/vehicles.js';
 
 export const listVehicles = ({ memory: { register } }, { query: { search = '', cursor } }) => {
@@ -27,5 +29,14 @@ export const saveVehicle = (context, { params: { vin_number }, body, administrat
 export const deleteVehicle = (context, { params, administrator }) =>
   context.write((trx) => vehicles.deleteVehicle(trx, administrator.login_id, params.vin_number));
 
-export const renamePlace = (context, { body: { name, ...path }, administrator }) =>
-  context.write((trx) => vehicles.renamePlace(trx, administrator.login_id, path, name));
+export const renamePlace = (context, { body: { name, ...path }, query, administrator }) =>
+  query.dry_run
+    ? places.previewRename(context.db, path, name)
+    : context.write((trx) => places.renamePlace(trx, administrator.login_id, path, name));
+
+export const listTwins = async ({ db }) => ({ items: places.findTwins(await inUse(db)) });
+
+export const listMerges = async ({ db }) => ({ items: await merges(db) });
+
+export const forgetMerge = (context, { params, administrator }) =>
+  context.write((trx) => places.forgetMerge(trx, administrator.login_id, params.id));

@@ -1,7 +1,7 @@
 // What one cell means. A reader gives the field's value, or throws a BadCell.
 import * as rules from '#rules';
 import { fold } from '../search/fold.js';
-import { placeName } from '../services/places.js';
+import { placeName } from '../services/placeNames.js';
 import { joinDate, splitDate } from './dates.js';
 import { FORMULA } from './export.js';
 

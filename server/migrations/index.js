@@ -1,5 +1,6 @@
 import * as firstRelease from './001-first-release.js';
 import * as erasures from './002-erasures.js';
+import * as places from './003-places.js';
 import * as conversations from './004-conversations.js';
 import * as joining from './005-joining.js';
 
@@ -10,6 +11,7 @@ const { down } = firstRelease;
 export const MIGRATIONS = Object.entries({
   '001-first-release.js': firstRelease,
   '002-erasures.js': erasures,
+  '003-places.js': places,
   '004-conversations.js': conversations,
   '005-joining.js': joining,
 }).map(([name, { up }]) => ({ name, up, down }));

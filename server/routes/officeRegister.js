@@ -3,7 +3,7 @@ import * as rules from '#rules';
 import * as office from '../controllers/officeRegister.js';
 import * as answers from '../schemas/answers.js';
 import * as inputs from '../schemas/inputs.js';
-import { renamedPlace } from '../schemas/registerAnswers.js';
+import { placeMerge, renamedPlace, twinPlaces } from '../schemas/registerAnswers.js';
 
 const { blankAsAbsent, name, optionalName, vinParam } = inputs;
 
@@ -50,11 +50,31 @@ export const officeRegisterRoutes = [
   {
     call: 'POST /admin/places/rename',
     summary: 'Renames or merges a country, region or city across all its cars',
+    query: z.object({ dry_run: z.stringbool().default(false) }),
     body: z
       .strictObject({ country: name, region: optionalName, city: optionalName, name })
       .superRefine(inputs.withoutGaps),
     answer: renamedPlace,
     refusals: ['not_found'],
     handle: office.renamePlace,
+  },
+  {
+    call: 'GET /admin/places/twins',
+    summary: 'Neighbouring places that look like one, such as TX and Texas',
+    answer: answers.list(twinPlaces),
+    handle: office.listTwins,
+  },
+  {
+    call: 'GET /admin/places/merges',
+    summary: 'The renames and merges that imports and edits follow',
+    answer: answers.list(placeMerge),
+    handle: office.listMerges,
+  },
+  {
+    call: 'DELETE /admin/places/merges/:id',
+    summary: 'Forgets a merge. No car changes',
+    params: z.object({ id: z.coerce.number().int() }),
+    refusals: ['not_found'],
+    handle: office.forgetMerge,
   },
 ].map((route) => ({ access: 'administrator', ...route }));

@@ -1,8 +1,29 @@
 // The shapes of the back office's answers about places and imports.
 import { z } from 'zod';
+import { PLACE_LEVELS } from '#rules';
 import { count, maybe, shape, string, values } from './answers.js';
 
-export const renamedPlace = shape({ name: string, cars: count });
+const level = z.enum(PLACE_LEVELS);
+
+export const renamedPlace = shape({
+  name: string,
+  cars: count,
+  joins: count.meta({ description: 'The cars that were already there: above 0 for a merge' }),
+});
+
+export const twinPlaces = shape({
+  within: z.array(string).meta({ description: 'The country and region that they lie in' }),
+  places: z.array(shape({ name: string, cars: count })),
+});
+
+export const placeMerge = shape({
+  id: count,
+  level,
+  country: maybe,
+  region: maybe,
+  city: maybe,
+  name: string,
+});
 
 export const importReport = shape({
   saved: z.boolean(),

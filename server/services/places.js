@@ -1,33 +1,115 @@
-import { createRequire } from 'node:module';
-import countries from 'i18n-iso-countries/index.js';
-import { UNKNOWN } from '#rules';
-import { fold } from '../search/fold.js';
+// Tidying the register's places: finding twins, renaming and merging, and remembering merges.
+import { PLACE_LEVELS, UNKNOWN } from '#rules';
+import { now } from '../clock.js';
+import * as history from '../models/history.js';
+import * as places from '../models/places.js';
+import * as vehicles from '../models/vehicles.js';
+import { orNotFound, refuseFields } from '../refusal.js';
+import { countryCode, twinKey } from './placeNames.js';
+import { loadPlaces } from './placeTree.js';
 
-const LANGUAGES = ['en', 'de', 'fr'];
-const englishNames = new Intl.DisplayNames('en', { type: 'region' });
-let codes;
+const pathTo = (place, depth) =>
+  Object.fromEntries(PLACE_LEVELS.slice(0, depth).map((level) => [level, place[level]]));
 
-/** Country codes by folded name, alias or code. A name that two countries share means neither. */
-const listCodes = () => {
-  const byName = new Map();
-  for (const language of LANGUAGES) {
-    countries.registerLocale(
-      createRequire(import.meta.url)(`i18n-iso-countries/langs/${language}.json`),
-    );
-    const displayNames = new Intl.DisplayNames(language, { type: 'region' });
-    for (const [code, names] of Object.entries(countries.getNames(language, { select: 'all' }))) {
-      for (const name of [code, countries.alpha2ToAlpha3(code), displayNames.of(code), ...names]) {
-        const key = fold(name);
-        byName.set(key, byName.has(key) && byName.get(key) !== code ? null : code);
-      }
-    }
+/** The known places at `depth` as they are spelled, each `{parent, name, cars}`, the fullest first. */
+const placesAt = (inUse, depth) => {
+  const found = new Map();
+  for (const row of inUse) {
+    const [parent, name] = [pathTo(row, depth), row[PLACE_LEVELS[depth]]];
+    const key = JSON.stringify([parent, name]);
+    if (name) found.set(key, { parent, name, cars: row.cars + (found.get(key)?.cars ?? 0) });
   }
-  return byName;
+  return [...found.values()].sort((a, b) => b.cars - a.cars);
 };
 
-/** A place's name as it is stored: null for "Unknown", and one name for each known country. */
-export const placeName = (level, typed) => {
-  if (!typed || typed.toLowerCase() === UNKNOWN.toLowerCase()) return null;
-  const code = level === 'country' && (codes ??= listCodes()).get(fold(typed));
-  return code ? englishNames.of(code) : typed.replace(/\s+/g, ' ');
+/** Neighbours that look like one place. */
+export const findTwins = (inUse) =>
+  PLACE_LEVELS.flatMap((level, depth) => {
+    const groups = new Map();
+    for (const { parent, name, cars } of placesAt(inUse, depth)) {
+      const key = JSON.stringify([parent, twinKey(level, name, countryCode(parent.country))]);
+      const within = Object.values(parent).map((part) => part ?? UNKNOWN);
+      if (!groups.has(key)) groups.set(key, { within, places: [] });
+      groups.get(key).places.push({ name, cars });
+    }
+    return [...groups.values()].filter((group) => group.places.length > 1);
+  });
+
+/** What giving the place at `path` the name `typed` would come to. */
+const planRename = async (db, path, typed) => {
+  const depth = PLACE_LEVELS.findLastIndex((level) => path[level]);
+  const level = PLACE_LEVELS[depth];
+  const place = pathTo(path, depth + 1);
+  for (const part of Object.keys(place)) if (place[part] === UNKNOWN) place[part] = null;
+
+  const { world, inUse, merges } = await loadPlaces(db);
+  const [parent, own] = [world, ...world.wayTo(place)].slice(depth);
+  // Giving a place its earlier name back must not lead to itself again.
+  const meant = parent.read(typed).place === own ? parent.meaning(typed) : parent.read(typed);
+  if (!meant.name) throw refuseFields({ name: 'invalid' });
+
+  const above = PLACE_LEVELS.slice(0, depth);
+  const siblings = inUse.filter((row) => above.every((part) => row[part] === place[part]));
+  const carsIn = (name) =>
+    siblings.reduce((sum, row) => sum + (row[level] === name ? row.cars : 0), 0);
+  const cars = orNotFound(carsIn(place[level]));
+  const neighbour = placesAt(siblings, depth).find(
+    ({ name }) => name !== place[level] && parent.within(name) === meant.place,
+  );
+  const name = meant.listed || carsIn(meant.name) || !neighbour ? meant.name : neighbour.name;
+  const joins = name === place[level] ? 0 : carsIn(name);
+  const nation = meant.nation ?? (meant.place === own && parent.meaning(place[level]).nation);
+  return { world, merges, depth, level, place, parent, own, meant, nation, name, cars, joins };
+};
+
+export const previewRename = async (db, path, typed) => {
+  const { name, cars, joins } = await planRename(db, path, typed);
+  return { name, cars, joins };
+};
+
+/** Keeps each remembered merge one step from a place that exists, and adds this one. */
+const rememberMerge = async (trx, rename) => {
+  const { world, merges, depth, level, place, parent, own, meant } = rename;
+  const name = meant.nation ?? rename.name;
+  for (const merge of merges) {
+    const [itsParent, itsPlace] = [world, ...world.wayTo(merge)].slice(depth);
+    if (PLACE_LEVELS.indexOf(merge.level) > depth) {
+      if (itsPlace === own) await places.updateMerge(trx, merge.id, { [level]: rename.name });
+    } else if (merge.level === level && itsParent === parent) {
+      if (itsPlace === own || itsPlace === meant.place) await places.removeMerge(trx, merge.id);
+      else if (parent.within(merge.name) === own) await places.updateMerge(trx, merge.id, { name });
+    }
+  }
+  // Another spelling of the same name needs no reminder.
+  if (place[level] && meant.place !== own) await places.addMerge(trx, { ...place, level, name });
+};
+
+/** Renaming a place to the name of a neighbour merges the two. */
+export const renamePlace = async (trx, actor, path, typed) => {
+  const rename = await planRename(trx, path, typed);
+  const { level, place, nation, name, cars, joins } = rename;
+  const change = async (where, after) => {
+    const vins = await vehicles.updatePlace(trx, where, { ...after, updated_at: now() });
+    if (vins.length === 0) return;
+    await history.record(trx, actor, {
+      action: 'rename_place',
+      vins,
+      ...history.difference(where, after),
+      note: vins.length === 1 ? '1 car' : `${vins.length} cars`,
+    });
+  };
+  if (name !== place[level]) {
+    // Cars that were only known to be in Scotland must not lose that.
+    if (nation) await change({ ...place, region: null }, { country: name, region: nation });
+    await change(place, { [level]: name });
+    await rememberMerge(trx, rename);
+  }
+  return { name, cars, joins };
+};
+
+export const forgetMerge = async (trx, actor, id) => {
+  const merge = orNotFound(await places.findMerge(trx, id));
+  await places.removeMerge(trx, id);
+  const note = `${merge[merge.level]} is no longer read as ${merge.name}`;
+  await history.record(trx, actor, { action: 'forget_merge', note });
 };

@@ -48,6 +48,19 @@ program
   .description('load vehicles from CSV, TSV or XLSX, all or nothing')
   .option('--dry-run', 'show what would change, and save nothing')
   .addOption(new Option('--date-order <order>', 'how to read 03/04/1981').choices(['dmy', 'mdy']))
+  .option('--sheet <name>', 'the worksheet to read')
+  .option(
+    '--column <column=field>',
+    'what a column holds, by its number or heading: Car=vin_number, 3=ignore (repeatable)',
+    (choice, earlier = []) => [...earlier, choice],
+  )
+  .option('--skip-bad', 'leave out the cells and rows that cannot be read, and save the rest')
+  .addOption(
+    new Option('--keep <side>', 'whose value stands where both changed since the export').choices([
+      'register',
+      'file',
+    ]),
+  )
   .action(run('files', 'importFile'));
 program
   .command('export <file>')

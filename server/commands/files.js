@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
-import { exportVehicles, importVehicles, requireImportSize } from '../import/index.js';
+import { exportVehicles, importVehicles } from '../import/index.js';
+import { requireImportSize } from '../import/reading/limits.js';
 import { isDamage } from '../models/files.js';
 import { COMMAND_LINE } from '../services/administrators.js';
 import { backUp } from '../storage/backups.js';
@@ -9,6 +10,7 @@ import { databaseIn, openDatabase } from '../storage/dataFolder.js';
 import { existingDatabase, withRecoveryAdvice } from '../storage/lostClub.js';
 import { restore } from '../storage/restore.js';
 import { writeWhole } from '../storage/wholeFile.js';
+import { describeImport, listObstacles } from './importReport.js';
 
 const requireFile = (path) => {
   const stats = statSync(path, { throwIfNoEntry: false });
@@ -23,31 +25,18 @@ const sourceFor = ({ DATA_DIR }, target) => {
   return file;
 };
 
-const describeChange = ({ vin_number, before, after }) => {
-  const shown = (value) => JSON.stringify(value);
-  const fields = Object.keys(after).map((f) => `${f} ${shown(before[f])} → ${shown(after[f])}`);
-  return `No. ${vin_number}: ${fields.join(', ')}`;
-};
-
-export const importFile = async (settings, path, { dryRun, dateOrder }) => {
+export const importFile = async (settings, path, options) => {
   requireImportSize(requireFile(path).size);
   const file = existingDatabase(settings.DATA_DIR);
   await (await openDatabase(file)).destroy();
+  const { dryRun: dry_run, dateOrder: date_order, skipBad: skip_bad, ...rest } = options;
+  const choices = { dry_run, date_order, skip_bad, ...rest };
   const bytes = readFileSync(path);
-  const report = await importVehicles({ file, bytes, actor: COMMAND_LINE, dryRun, dateOrder });
+  const report = await importVehicles({ file, bytes, actor: COMMAND_LINE, choices });
 
-  const { counts, ignored_columns, ignored_sheets, date_question } = report;
-  if (ignored_columns.length > 0) console.log(`Ignored columns: ${ignored_columns.join(', ')}`);
-  if (ignored_sheets.length > 0) console.log(`Ignored sheets: ${ignored_sheets.join(', ')}`);
-  const causes = report.bad.map(({ line, cause }) => `Line ${line}: ${cause}`);
-  if (counts.bad > causes.length) causes.push(`And ${counts.bad - causes.length} more bad rows.`);
-  if (date_question)
-    causes.push(`${date_question} Choose with --date-order dmy or --date-order mdy.`);
-  if (causes.length > 0) throw new Error([...causes, 'Nothing was saved.'].join('\n'));
-
-  if (dryRun) report.changed.forEach((change) => console.log(describeChange(change)));
-  const summary = `${counts.added} added, ${counts.changed} changed, ${counts.unchanged} unchanged.`;
-  console.log(dryRun ? `Dry run, nothing saved: ${summary}` : summary);
+  const obstacles = listObstacles(report, choices);
+  console.log(describeImport(report, choices, obstacles.length > 0).join('\n'));
+  if (obstacles.length > 0) throw new Error([...obstacles, 'Nothing was saved.'].join('\n'));
 };
 
 export const exportFile = async (settings, path) => {

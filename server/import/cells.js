@@ -1,27 +1,8 @@
 // What one cell means. A reader gives the field's value, or throws a BadCell.
 import * as rules from '#rules';
 import { fold } from '../search/fold.js';
-import { placeName } from '../services/placeNames.js';
 import { joinDate, splitDate } from './dates.js';
-import { FORMULA } from './export.js';
-
-/** Not an Error: a file can have thousands, and none needs a stack. */
-export class BadCell {
-  constructor(cause) {
-    this.cause = cause;
-  }
-}
-
-const UNKNOWN_MARKER =
-  /^([-–—?.\s]*|#?n\.?\/?a\.?|unknown|unk\.?|not known|not recorded|none|null|nan|tb[acd]|unbekannt|inconnue?)$/i;
-
-/** A cell's text, or undefined when it says nothing. */
-export const cleanCell = (cell = '') => {
-  // ="00525" is how other programs make Excel keep leading zeros.
-  let text = rules.tidy(cell).replace(/^="([^"]*)"$/, '$1');
-  if (text.startsWith("'") && FORMULA.test(text)) text = text.slice(1);
-  return UNKNOWN_MARKER.test(text) ? undefined : text.replace(/\s*[\t\n\r]\s*/g, ' ');
-};
+import { BadCell } from './reading/rows.js';
 
 const checked = (check, text) => {
   const problem = check(text);
@@ -29,19 +10,40 @@ const checked = (check, text) => {
   return text;
 };
 
-const readText = (text, { check }) => {
-  if (/^#(#+|REF!|DIV\/0!|VALUE!|NAME\?|NUM!|NULL!)$/.test(text))
-    throw new BadCell('is a spreadsheet’s error');
-  return checked(check, text);
+const readText = (text, { check }) => checked(check, text);
+
+// Only these may come before a car's number. Any other word makes it a note, such as "Page 2".
+const LABEL =
+  /^('|((vin|car|vehicle|chassis|serial|number|nummer|numéro|no|nr|n°)[\s.:-]*|#\s*)*)(\p{L}{1,3}-(?=\d{3})|\p{L}{1,3}(?=\d{5}))?/iu;
+// Stripping non-digits would make some car out of "52.5", "5/6" or "1.02E+04".
+const ONE_NUMBER = /^(\d+|\d{1,2}[,.'’ ]\d{3})$/;
+
+// "Printed on 06.01.2019" has 17 letters and digits too.
+const PROSE = /[./,]|\p{L}{6}\s|\p{Lu}\p{Ll}+\s/u;
+
+/** The full VIN in a cell, or null. */
+export const fullVinIn = (text) =>
+  PROSE.test(text.replace(/^\W*vin\W*/i, '')) ? null : rules.readFullVin(text);
+
+/** The car that a cell names, or null. */
+export const numberIn = (text) => {
+  const bare = rules
+    .normalize(text, 'NFKC')
+    .replace(LABEL, '')
+    .replace(/[.,]0{0,2}$/, '');
+  return rules.readNumber(ONE_NUMBER.test(bare) ? bare : (fullVinIn(text) ?? ''));
 };
 
-// Stripping non-digits would make some car out of "52.5", "5/6", "1.02E+04" or a "Total: 4" row.
-const ONE_NUMBER = /^(?!.*(total|sum|count))[^\d-]*(\p{L}-)?(\d+|\d{1,2}[,.'’ ]\d{3})$/iu;
+const readVin = (text) => {
+  const vin = fullVinIn(text);
+  if (!vin) throw new BadCell(rules.PROBLEMS.invalid_vin);
+  return vin;
+};
 
 const readVinNumber = (text) => {
-  const number = rules.normalize(text, 'NFKC').replace(/[.,]00?$/, '');
-  const meant = rules.readFullVin(text) ? text : ONE_NUMBER.test(number) ? number : '';
-  return rules.readNumber(checked(rules.checkNumber, meant));
+  const number = numberIn(text);
+  if (!number) throw new BadCell(rules.PROBLEMS.invalid_number);
+  return number;
 };
 
 const readDate = (text, dateOrder) => {
@@ -51,6 +53,10 @@ const readDate = (text, dateOrder) => {
   const parts = splitDate(text);
   if (!parts) throw new BadCell(rules.PROBLEMS.invalid_date);
   const date = joinDate(parts, dateOrder);
+  // 1981 typed into a date cell is day 1981, which a spreadsheet saves as 3 June 1905.
+  if (date?.startsWith('1905-')) {
+    throw new BadCell('is what a spreadsheet makes of a bare year: format the cell as text', date);
+  }
   if (date && rules.checkDate(date) === 'invalid_date') {
     const order = { dmy: ', read day first', mdy: ', read month first' }[dateOrder];
     throw new BadCell(`is no such date${(parts.either && order) || ''}`);
@@ -81,15 +87,17 @@ const readList = (text, rule) => {
 
 const READERS = {
   number: readVinNumber,
-  vin: (text, { check }) => rules.readFullVin(checked(check, text)),
+  vin: readVin,
   date: (text, { dateOrder }) => readDate(text, dateOrder),
   text: readText,
   choice: readChoice,
   list: readList,
-  place: (text, rule) => placeName(rule.field, readText(text, rule)),
+  // What a place means depends on the rest of the row, and on the register.
+  place: readText,
 };
 
-export const CELL_READERS = rules.mapFields(
-  rules.VEHICLE,
-  (rule, field) => (text, dateOrder) => READERS[rule.kind](text, { ...rule, field, dateOrder }),
-);
+export const cellReaders = (dateOrder) =>
+  rules.mapFields(
+    rules.VEHICLE,
+    (rule) => (text) => READERS[rule.kind](text, { ...rule, dateOrder }),
+  );

@@ -1,14 +1,17 @@
-// Finds the register in a file: its sheet, its header row, and what each column holds.
+// The register's columns: their headings, and which of them holds the car's number.
 import { readFullVin, VEHICLE_FIELDS } from '#rules';
-import { fold } from '../search/fold.js';
-import { unreadable } from './index.js';
+import { numberIn } from './cells.js';
+import { cleanCell } from './reading/rows.js';
+import { headingKey } from './reading/table.js';
+import { VERSION } from './versions.js';
 
-const HEADER_WITHIN = 50;
+// Headings that may as well stand over a count of the rows, and ones that may as well name a model.
+const ANY_NUMBER = 'number, no, nr, n°, #, serial, serial number, serial no, nummer, numéro';
+const ANY_CAR = 'car, vehicle, fahrzeug, wagen, voiture, véhicule';
 
 /** What a column may be headed, besides its field's own name. */
 const HEADINGS = {
-  vin_number:
-    'vin number, vin no, vin nr, vin #, number, no, nr, #, vehicle number, vehicle no, car number, car no, car #, serial, serial number, serial no, chassis, chassis number, chassis no, nummer, numéro',
+  vin_number: `vin number, vin no, vin nr, vin #, vehicle number, vehicle no, car number, car no, car #, chassis, chassis number, chassis no, ${ANY_NUMBER}`,
   // Either of the two, as the other columns decide.
   vin: 'vin, fin',
   full_vin: 'full vin, complete vin, long vin, vin 17, fahrgestellnummer',
@@ -16,7 +19,8 @@ const HEADINGS = {
     'build date, built, date built, build, build month, build year, production date, produced, date of manufacture, manufactured, baudatum, baujahr, date de fabrication',
   exterior:
     'exterior, exterior colour, exterior color, colour, color, finish, paint, farbe, extérieur',
-  interior: 'interior, interior colour, interior color, trim, innenraum, intérieur',
+  interior:
+    'interior, interior colour, interior color, colour interior, color interior, trim, innenraum, intérieur',
   transmission: 'transmission, trans, gearbox, getriebe, boîte de vitesses',
   options: 'options, factory options, extras, ausstattung',
   original_market: 'original market, market, markt, marché',
@@ -27,82 +31,71 @@ const HEADINGS = {
   last_seen: 'last seen, last seen date, date last seen, seen, zuletzt gesehen',
 };
 
-const keyOf = (heading) => fold(heading.slice(0, 100)).replace(/[_*:]/g, '');
+const isHeaded = (list, heading) => list.split(', ').map(headingKey).includes(headingKey(heading));
 
-const FIELD_BY_HEADING = new Map([
-  ...VEHICLE_FIELDS.map((field) => [keyOf(field), field]),
-  ...Object.entries(HEADINGS).flatMap(([field, headings]) =>
-    headings.split(', ').map((heading) => [keyOf(heading), field]),
-  ),
-]);
+const textsIn = ({ body }, column) => body.flatMap((cells) => cleanCell(cells[column]) ?? []);
 
-const NUMBER_FIELDS = ['vin_number', 'vin', 'full_vin'];
-
-// Failing the whole heading, without a remark such as "(dd/mm/yyyy)".
-const fieldFor = (heading) =>
-  FIELD_BY_HEADING.get(keyOf(heading)) ?? FIELD_BY_HEADING.get(keyOf(heading.split('(')[0]));
-
-const bestHeader = (sheet) =>
-  sheet.read(HEADER_WITHIN).rows.reduce(
-    (best, cells, at) => {
-      const fields = cells.slice(0, 500).map(fieldFor);
-      const score = fields.filter(Boolean).length;
-      const usable = fields.some((field) => NUMBER_FIELDS.includes(field));
-      return usable && score > best.score ? { sheet, at, fields, score } : best;
-    },
-    { score: 0 },
+/** 1, 2, 3 in any order, also with some rows since deleted, or counted from the top of the sheet. */
+const countsRows = (table, column) => {
+  const texts = textsIn(table, column).filter((text) => /^\d+(\.0?|\))?$/.test(text));
+  const numbers = texts.map((text) => parseInt(text, 10));
+  const start = table.firstLine;
+  return (
+    numbers.some((number) => number <= start) &&
+    numbers.every((number) => number <= start + 2 * numbers.length)
   );
+};
+
+/** Mostly numbers of different cars, and so not models or years. */
+const holdsCars = (table, column) => {
+  const texts = textsIn(table, column);
+  return new Set(texts.map(numberIn).filter(Boolean)).size > texts.length / 2;
+};
 
 /**
  * A column headed "VIN" holds the full VIN beside a column of numbers. But when it holds numbers
  * itself, a "No." beside it is a row count or a membership number, and must not be taken for it.
  */
-const settleVinColumn = (fields, body) => {
-  const column = fields.indexOf('vin');
-  if (column === -1) return fields;
-  const holdsNumbers = body.some(({ [column]: cell = '' }) => /\d/.test(cell) && cell.length < 12);
-  const holdsFullVins = !holdsNumbers || body.some((cells) => readFullVin(cells[column] ?? ''));
+const settleVinColumn = (table, chosen) => {
+  const { fields } = table;
+  if (!fields.includes('vin')) return fields;
+  const texts = textsIn(table, fields.indexOf('vin'));
+  const holdsNumbers = texts.some((text) => /\d/.test(text) && text.length < 12);
+  const holdsFullVins = !holdsNumbers || texts.some(readFullVin);
   const isFullVin = holdsFullVins && fields.includes('vin_number') && !fields.includes('full_vin');
   if (isFullVin) return fields.map((field) => (field === 'vin' ? 'full_vin' : field));
-  return fields.map((field) =>
-    field === 'vin' ? 'vin_number' : field === 'vin_number' ? undefined : field,
-  );
+  const isChosen = [...chosen.values()].includes('vin_number');
+  const replaced = isChosen ? { vin: null } : { vin: 'vin_number', vin_number: null };
+  return fields.map((field) => (field in replaced ? replaced[field] : field));
 };
 
-export const findTable = (sheets) => {
-  const { sheet, at, ...best } = sheets
-    .map(bestHeader)
-    .reduce((a, b) => (b.score > a.score ? b : a));
-  if (!sheet) {
-    throw unreadable(
-      `No header row was found in the first ${HEADER_WITHIN} lines. The column of vehicle numbers needs a heading such as "VIN" or "vin_number".`,
-    );
+const settle = (table, chosen) => {
+  const { headings, labels } = table;
+  const open = [...headings.keys()].filter((at) => !chosen.has(at));
+  const vague = open.filter((at) => table.fields[at] && isHeaded(ANY_NUMBER, headings[at]));
+  const isNamed = table.fields.some((field, at) => field === 'vin_number' && !vague.includes(at));
+  const passedOver = vague.filter((at) => isNamed || countsRows(table, at));
+  const rest = table.fields.map((field, at) => (passedOver.includes(at) ? null : field));
+  const fields = settleVinColumn({ ...table, fields: rest }, chosen);
+  const taken = fields.indexOf('vin_number');
+  if (taken !== -1 && !vague.includes(taken)) return { fields };
+
+  const car = open.find((at) => isHeaded(ANY_CAR, headings[at]) && holdsCars(table, at));
+  if (fields.includes('full_vin')) return { fields };
+  if (car !== undefined && taken !== -1) {
+    const question = `Both "${labels[taken]}" and "${labels[car]}" could be the vehicle numbers. Choose the one that is.`;
+    return { fields: fields.with(taken, null), question };
   }
-  const { rows, brokenRow } = sheet.read();
-  if (brokenRow !== undefined) {
-    throw unreadable(
-      `Line ${brokenRow + 1} has a quotation mark that is misplaced or never closed.`,
-    );
-  }
-  const headings = rows[at].map((heading) => heading.trim());
-  const body = rows.slice(at + 1);
-  const fields = settleVinColumn(best.fields, body);
-  const repeat = fields.findIndex((field, column) => field && fields.indexOf(field) < column);
-  if (repeat !== -1) {
-    const first = headings[fields.indexOf(fields[repeat])];
-    throw unreadable(
-      `The columns "${first}" and "${headings[repeat]}" both mean ${fields[repeat]}. Rename or remove one.`,
-    );
-  }
-  const inUse = (column) => headings[column] || body.some((cells) => cells[column]?.trim());
-  return {
-    headings,
-    fields,
-    body,
-    firstLine: at + 2,
-    ignoredColumns: headings.flatMap((heading, column) =>
-      !fields[column] && inUse(column) ? [heading || `column ${column + 1} (no heading)`] : [],
-    ),
-    ignoredSheets: sheets.filter((other) => other.name && other !== sheet).map(({ name }) => name),
-  };
+  if (car !== undefined) return { fields: fields.with(car, 'vin_number') };
+  if (taken !== -1 || passedOver.length === 0) return { fields };
+  const question = `"${labels[passedOver[0]]}" seems only to count the rows. Choose the column that holds the vehicle numbers.`;
+  return { fields, question };
+};
+
+export const REGISTER_LAYOUT = {
+  fields: [...VEHICLE_FIELDS, VERSION],
+  headings: HEADINGS,
+  keys: ['vin_number', 'vin', 'full_vin'],
+  keyName: 'vehicle numbers',
+  settle,
 };

@@ -1,36 +1,13 @@
-// The one way in and out for the page and the command. The work runs in a process of its own.
-import { LIMITS } from '#rules';
-import { Refusal } from '../refusal.js';
+// The register's way in and out, for the page and the command. Each runs in a process of its own.
 import { runInChildProcess } from '../childProcess.js';
+import { importInChildProcess } from './reading/limits.js';
 
-const tooLarge = (message) => new Refusal('too_large', { message });
-const megabytes = (bytes) => `${bytes / 1024 / 1024} MB`;
-
-export const requireImportSize = (bytes) => {
-  if (bytes <= LIMITS.importBytes) return;
-  throw tooLarge(`The file is larger than ${megabytes(LIMITS.importBytes)}.`);
-};
-
-export const requireUnpackedSize = (bytes) => {
-  if (bytes <= LIMITS.importUnpackedBytes) return;
-  throw tooLarge(`The workbook unpacks to more than ${megabytes(LIMITS.importUnpackedBytes)}.`);
-};
-
-export const requireRowCount = (rows) => {
-  // The header is not one of the rows.
-  if (rows <= LIMITS.importRows + 1) return;
-  throw tooLarge(`The file has more than ${LIMITS.importRows.toLocaleString('en')} rows.`);
-};
-
-export const unreadable = (message) => new Refusal('unreadable_file', { message });
-
-/** `job` is `{file, bytes, actor, dryRun?, dateOrder?, previewedPlan?}`. Gives the report. */
+/**
+ * `job` is `{file, bytes, actor, choices}`, where the choices are the query of `POST /admin/import`.
+ * Gives the report.
+ */
 export const importVehicles = (job, onStep) =>
-  runInChildProcess(new URL('run.js', import.meta.url), 'runImport', job, onStep).catch((error) => {
-    // How Node ends when its heap is full.
-    if (error.signal !== 'SIGABRT') throw error;
-    throw tooLarge('The file has too many cells. Copy the register’s columns to a new sheet.');
-  });
+  importInChildProcess(new URL('run.js', import.meta.url), job, onStep);
 
 export const exportVehicles = (file) =>
   runInChildProcess(new URL('export.js', import.meta.url), 'writeCsv', file);

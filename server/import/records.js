@@ -1,12 +1,12 @@
 // From a table's rows to what they say about each car, and the rows that cannot be read.
-import { fieldsOfKind, PROBLEMS, readFullVin, readNumber, VEHICLE } from '#rules';
-import { BadCell, CELL_READERS, cleanCell } from './cells.js';
+import { fieldsOfKind, PLACE_LEVELS, PROBLEMS, readNumber, VEHICLE } from '#rules';
+import { cellReaders, fullVinIn } from './cells.js';
 import { orderShownBy, splitDate } from './dates.js';
-import { memoize } from './memoize.js';
+import { memoize } from './reading/memoize.js';
+import { cleanCell, isLost, listBadLines, quoted, readRows } from './reading/rows.js';
+import { VERSION, versionOf } from './versions.js';
 
 const DATE_FIELDS = fieldsOfKind(VEHICLE, 'date');
-
-const quoted = (text) => JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text);
 
 /** One order for the whole file: what most of its dates show, or a question when none does. */
 const decideDateOrder = ({ fields, body, firstLine }) => {
@@ -26,19 +26,9 @@ const decideDateOrder = ({ fields, body, firstLine }) => {
   return { order: shown.dmy >= shown.mdy ? 'dmy' : 'mdy', question: null };
 };
 
-const columnReader = (field, heading, dateOrder) =>
-  memoize((cell) => {
-    const text = cleanCell(cell);
-    try {
-      return { value: text ? CELL_READERS[field](text, dateOrder) : undefined };
-    } catch (error) {
-      if (error instanceof BadCell) return { cause: `${heading} ${quoted(text)} ${error.cause}` };
-      throw error;
-    }
-  });
-
+/** Completes a record's number and full VIN from each other, or gives the cause why not. */
 const settleNumber = (record, numberCell = '') => {
-  const typedVin = readFullVin(numberCell);
+  const typedVin = fullVinIn(numberCell);
   if (typedVin && record.full_vin && typedVin !== record.full_vin)
     return 'it has two different VINs';
   if (typedVin) record.full_vin = typedVin;
@@ -50,38 +40,46 @@ const settleNumber = (record, numberCell = '') => {
   return null;
 };
 
+const SUMMARY =
+  /^(((grand|sub)[ -]?)?totals?|sum|summe|gesamt|count|anzahl|updated|printed)\b.{0,20}$/i;
+
+/** "Total" in one cell and 4 in the next say nothing of car 4. */
+const findSummary = (cells, numberColumn) => {
+  const label = numberColumn > 0 && cells.find((cell) => cell.trim())?.trim();
+  return label && SUMMARY.test(label) && `${quoted(label)} makes it a footer, not a car`;
+};
+
+// What the register itself wrote must load again, whatever it looks like.
+const isAsExported = (record) => record[VERSION] === versionOf(record);
+
+/** The records are of every row that names a car, without its bad cells. */
 export const readRecords = (table, chosenOrder) => {
-  const { fields, headings, body, firstLine } = table;
+  if (table.question) return { records: [], bad: [], dateQuestion: null };
   const { order, question } = chosenOrder ? { order: chosenOrder } : decideDateOrder(table);
-  const readers = fields.map((field, at) => field && columnReader(field, headings[at], order));
+  const readers = { ...cellReaders(order), [VERSION]: (text) => text.toLowerCase() };
+  const rows = readRows(table, readers, isAsExported);
+  const numberColumn = table.fields.indexOf('vin_number');
   const lineOf = new Map();
-  const records = [];
-  const bad = [];
 
-  body.forEach((cells, at) => {
-    const line = firstLine + at;
-    const blank = cells.every((cell) => !cell.trim());
-    if (blank || headings.every((heading, column) => heading === cells[column]?.trim())) return;
-    const record = {};
-    const causes = [];
-    readers.forEach((read, column) => {
-      const { value, cause } = read ? read(cells[column]) : {};
-      if (cause) causes.push(cause);
-      else if (value !== undefined) record[fields[column]] = value;
-    });
-    if (cells.slice(headings.length).some((cell) => cell.trim())) {
-      causes.unshift('it has more cells than the header, so a value may need quotation marks');
+  for (const row of rows) {
+    const { line, cells, values: record, problems } = row;
+    // A place is one value, and without its number a row is nothing.
+    for (const problem of problems) {
+      if (PLACE_LEVELS.includes(problem.field)) PLACE_LEVELS.forEach((one) => delete record[one]);
+      if (problem.field === 'vin_number' || problem.field === VERSION) delete problem.field;
     }
-    const numberCell = cells[fields.indexOf('vin_number')];
-    const numberCause = causes.length === 0 && settleNumber(record, numberCell);
-    if (numberCause) causes.push(numberCause);
+    const cause =
+      !isLost(row) &&
+      (findSummary(cells, numberColumn) || settleNumber(record, cells[numberColumn]));
+    if (cause) problems.push({ cause });
     const { vin_number } = record;
-    if (lineOf.has(vin_number))
-      causes.push(`No. ${vin_number} repeats line ${lineOf.get(vin_number)}`);
-    else if (vin_number) lineOf.set(vin_number, line);
-
-    if (causes.length > 0) bad.push({ line, cause: `${causes.join('; ')}.` });
-    else records.push(record);
-  });
-  return { records, bad, dateQuestion: question ?? null };
+    if (lineOf.has(vin_number)) {
+      problems.push({ cause: `No. ${vin_number} repeats line ${lineOf.get(vin_number)}` });
+    } else if (!isLost(row)) lineOf.set(vin_number, line);
+  }
+  return {
+    records: rows.filter((row) => !isLost(row)).map(({ values }) => values),
+    bad: listBadLines(rows),
+    dateQuestion: question ?? null,
+  };
 };

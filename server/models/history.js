@@ -47,6 +47,22 @@ export const eraseMember = (db, member_id) =>
     .where({ member_id })
     .update({ member_id: null, before: null, after: null, note: null });
 
+const SLICE = 5000;
+
+/** Yields lists of `{vin_number, action, before}`, for each of `actions`, from the newest back. */
+export async function* changesToCars(db, actions) {
+  const last = (await db('history').max({ seq: 'seq' }))[0].seq ?? 0;
+  for (let upTo = last; upTo > 0; upTo -= SLICE) {
+    const rows = await db('history')
+      .join('history_vins', 'history_seq', 'seq')
+      .select('vin_number', 'action', 'before')
+      .whereBetween('seq', [upTo - SLICE + 1, upTo])
+      .whereIn('action', actions)
+      .orderBy('seq', 'desc');
+    yield rows.map((row) => ({ ...row, before: JSON.parse(row.before) }));
+  }
+}
+
 export const list = async (db, { member_id, vin_number, cursor }) => {
   const query = db('history')
     .leftJoin('members', 'members.id', 'member_id')

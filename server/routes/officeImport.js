@@ -1,17 +1,19 @@
 import { z } from 'zod';
 import * as spreadsheets from '../controllers/officeImport.js';
 import * as answers from '../schemas/registerAnswers.js';
-import { blankAsAbsent, name } from '../schemas/inputs.js';
+import { importChoices } from '../schemas/importing.js';
+import { blankAsAbsent } from '../schemas/inputs.js';
 
 export const officeImportRoutes = [
   {
     call: 'POST /admin/import',
-    summary: 'Previews or saves a CSV, TSV or XLSX file. With any bad row, nothing is saved',
+    summary: 'Previews or saves a CSV, TSV or XLSX file. With an open question, nothing is saved',
     upload: true,
-    query: z.object({
-      dry_run: z.stringbool().default(false),
+    query: importChoices.extend({
       date_order: blankAsAbsent(z.enum(['dmy', 'mdy'])),
-      plan: blankAsAbsent(name).meta({ description: 'A preview’s `plan`: saves only that' }),
+      keep: blankAsAbsent(z.enum(['register', 'file'])).meta({
+        description: 'Whose value stands in each of the `conflicts`',
+      }),
     }),
     answer: answers.importReport,
     refusals: ['unreadable_file', 'import_running', 'edit_conflict'],

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { PLACE_LEVELS } from '#rules';
 import { count, maybe, shape, string, values } from './answers.js';
+import { importReading } from './importing.js';
 
 const level = z.enum(PLACE_LEVELS);
 
@@ -25,16 +26,24 @@ export const placeMerge = shape({
   name: string,
 });
 
-export const importReport = shape({
-  saved: z.boolean(),
+const firstOf = (item) => shape({ total: count, items: z.array(item) });
+
+export const importReport = importReading.extend({
   counts: shape({ added: count, changed: count, unchanged: count, bad: count }),
   added: z.array(values),
-  changed: z.array(shape({ vin_number: count, before: values, after: values })),
-  bad: z.array(shape({ line: count, cause: string })),
-  ignored_columns: z.array(string),
-  ignored_sheets: z.array(string),
+  changed: z.array(
+    shape({ vin_number: count, before: values, after: values, changed_on_both_sides: z.boolean() }),
+  ),
+  conflicts: firstOf(
+    shape({
+      vin_number: count,
+      register: values.nullable().meta({ description: 'Null for a car that was deleted' }),
+      file: values,
+    }),
+  ),
+  stays_deleted: firstOf(count),
+  spellings: firstOf(shape({ level, typed: string, kept: string, cars: count })),
   date_question: maybe,
-  plan: string,
 });
 
 export const importProgress = shape({ step: z.enum(['reading', 'checking', 'saving']).nullable() });

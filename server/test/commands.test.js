@@ -5,6 +5,7 @@ import test from 'node:test';
 import { checkDigit } from '#rules';
 import { DEMO_PASSWORD } from '../demo/accounts.js';
 import { assertRefused, FIXTURE, fixtureFolder } from './support/folders.js';
+import { withoutVersions } from './support/importing.js';
 import {
   casePath,
   clientFor,
@@ -113,9 +114,34 @@ test('an import from the command line reaches a running server', async (t) => {
     /Line 3.*Line 6.*Nothing was saved/s,
   );
   assert.match((await run(CLEAN, '--dry-run')).output, /nothing saved: 4 added/);
-  assert.match((await run(CLEAN)).output, /^4 added/);
+  assert.match((await run(CLEAN)).output, /^4 added/m);
   await eventually(async () => (await visitor.get('/vehicles/525')).status === 200);
   assert.equal((await visitor.read('/locations')).items.length, 4);
+});
+
+test('the command has the preview’s choices', async () => {
+  const folder = await newClub();
+  const file = join(temporaryFolder(), 'cars.csv');
+  const run = (...words) => runCommand(folder, ['import', file, ...words]);
+  writeFileSync(file, 'No.,Wagen-Nr.,Colour\n1,525,Red\n2,Page 2,\n');
+  await assertRefused(run(), /"No." seems only to count the rows.*--column/);
+  await assertRefused(run('--sheet', 'Cars'), /no sheet "Cars"/);
+  const column = ['--column', 'Wagen-Nr.=vin_number', '--column', '3=interior'];
+  await assertRefused(run(...column), /Line 3.*--skip-bad/s);
+  const { output } = await run(...column, '--skip-bad');
+  assert.match(
+    output,
+    /Colour = interior\nIgnored columns: No.\nLine 3.*Left out: the row.\n1 added/,
+  );
+
+  const exported = join(temporaryFolder(), 'export.csv');
+  await runCommand(folder, ['export', exported]);
+  writeFileSync(file, 'vin,interior\n525,Grey');
+  await run();
+  writeFileSync(file, readFileSync(exported, 'utf8').replace('Red', 'Tan'));
+  await assertRefused(run(), /"Grey" in the register and "Tan" in the file.*--keep/s);
+  assert.match((await run('--keep', 'register')).output, /0 changed/);
+  assert.match((await run('--keep', 'file')).output, /1 changed/);
 });
 
 test('backup works while serving; restore checks the file and keeps what it replaces', async (t) => {
@@ -139,7 +165,10 @@ test('backup works while serving; restore checks the file and keeps what it repl
   await assertRefused(run('restore', CLEAN), /cannot be read as a database/);
   const kept = (await run('restore', backup)).output.match(/is now (.*)/)[1];
   await run('export', csv);
-  assert.equal(readFileSync(csv, 'utf8').replace(/\ufeff|\r/g, ''), readFileSync(CLEAN, 'utf8'));
+  assert.equal(
+    withoutVersions(readFileSync(csv, 'utf8')).replace(/\ufeff|\r/g, ''),
+    readFileSync(CLEAN, 'utf8'),
+  );
   await run('restore', kept);
   assert.equal(
     (await (await serverFor(t, folder)).visitor.read('/vehicles/526')).build_date,

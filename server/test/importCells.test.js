@@ -1,11 +1,16 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { findTable } from '../import/columns.js';
+import { REGISTER_LAYOUT } from '../import/columns.js';
+import { findTable } from '../import/reading/table.js';
 import { readRecords } from '../import/records.js';
+import { placeName } from '../services/placeNames.js';
 
 const BAD = Symbol('a bad row');
 
-const read = (...rows) => readRecords(findTable([{ read: () => ({ rows }) }]));
+const tableOf = (rows, choices) =>
+  findTable([{ read: () => ({ rows }) }], REGISTER_LAYOUT, choices);
+const read = (...rows) => readRecords(tableOf(rows));
+const rowsOf = (text) => text.split('|').map((line) => line.split(';'));
 
 const check = (field, examples) => {
   for (const [typed, expected] of examples) {
@@ -41,7 +46,7 @@ test('dates', () =>
     ...all('1982|1982.0|82|1982-00-00', '1982'),
     ...all('0000-00-00|00/00/0000|1/0/1900|1899-12-30|9999-12-31|1970-01-01|0|?|N/A', undefined),
     ...all(
-      '17-Mar|03/04|29662|1981-13|30 Feb 1981|spring 1981|c. 1981|1981?|1981-1982|2981|juin',
+      '17-Mar|03/04|29662|1981-13|30 Feb 1981|spring 1981|c. 1981|1981?|1981-1982|2981|juin|6/13/1905',
       BAD,
     ),
     ['5/5/99', '1999-05-05'],
@@ -52,6 +57,9 @@ test('numbers', () =>
   check('vin_number', [
     ...all('4300|04300|#4300|No. 4300|4300.0|4300,00|4,300|4.300|="04300"|\'04300|D-4300', 4300),
     ...all('52.5|5/6|-5|1.02E+04|Total: 4|4 or 5|0|unknown', BAD),
+    ...all('VIN: 4300|Car #4300|Nr. 4300|Nº 4300|BD004300|SCE DT26T 2BD 004300', 4300),
+    ...all('Page 2|p. 2|Updated March 2019|© 2019|4 cars|v2|Printed on 06.01.2019', BAD),
+    ...all('Updated August 2019|TOTAL ENTRIES 10234', BAD),
     ['5.000', 5000],
   ]));
 
@@ -61,13 +69,51 @@ test('transmissions and countries', () => {
     ...all('A|Auto.|3-speed automatic|Automatik', 'automatic'),
     ['manual to automatic', BAD],
   ]);
-  check('country', [
+  for (const [typed, name] of [
     ...all('USA|us|U.S.A.|united states of america|États-Unis', 'United States'),
-    ...all('UK|Great Britain|GBR', 'United Kingdom'),
+    ...all('UK|Great Britain|GBR|Wales|N. Ireland', 'United Kingdom'),
     ...all('Deutschland|GERMANY', 'Germany'),
     ['Atlantis', 'Atlantis'],
-    ...all('#REF!|#####', BAD),
-  ]);
+  ]) {
+    assert.equal(placeName('country', typed), name);
+  }
+});
+
+test('a spreadsheet’s errors and garbled text are bad, and any real language is not', () =>
+  check('city', [
+    ...all('#REF!|#####|#DIV/0!|#NAME?|#BEZUG!|#SPILL!|Err:502', BAD),
+    ...all('MŸnchen|KÃ¶ln|K√∂ln|Wroc³aw|£ódŸ|K\ufffdln|Wroc?aw|?ód?|MontrŽal|Montr‚al', BAD),
+    ...'Łódź|SÃO PAULO|L’Haÿ-les-Roses|Москва|東京|Hòa Bình|Aukštadvaris|Tír na nÓg|Reno?|“Gold”|4×4'
+      .split('|')
+      .map((text) => [text, text]),
+  ]));
+
+test('a total beside its label is no car', () => {
+  const { records, bad } = read(...rowsOf('Owner;VIN|Page;525|Total:;4'));
+  assert.deepEqual([records, bad.length], [[{ vin_number: 525 }], 1]);
+});
+
+test('a column that only counts the rows is not the number, unless it is chosen', () => {
+  const outcome = (text, column) => {
+    const table = tableOf(rowsOf(text), { column });
+    return table.question ? 'asks' : `${readRecords(table).records.map((one) => one.vin_number)}`;
+  };
+  for (const [text, expected, column] of [
+    ['No.;Car;Colour|1;525;Red|2;4300;Grey|3;77;Tan', '525,4300,77'],
+    ['No.;Car;Colour|1;DMC-12;Red|2;DMC-12;Grey|3;DMC-12;Tan', 'asks'],
+    ['#;Colour|4.;Red|1.;Grey|2.;Tan', 'asks'],
+    ['No.;Colour|1;Red|2;Grey', '1,2', ['No.=vin_number']],
+    ['No.;Car|1;525|2;4300', '1,2', ['1=vin_number']],
+    ['No.;VIN|1;525|2;4300', '1,2', ['1=vin_number']],
+    ['No.;Chassis|1;525|2;4300', '525,4300'],
+    ['No.;VIN|1;SCEDT26T2BD000525', '525'],
+    ['No.;Car|1207;525|88;4300', 'asks'],
+    ['No.;Colour|601;Red|602;Grey', '601,602'],
+    ['No.;Colour|1;Red|525;Grey', '1,525'],
+    ['VIN;Colour|1;Red|2;Grey', '1,2'],
+  ]) {
+    assert.equal(outcome(text, column), expected, text);
+  }
 });
 
 test('a column headed "VIN" is the number, unless it holds full VINs beside the numbers', () => {
@@ -76,7 +122,10 @@ test('a column headed "VIN" is the number, unless it holds full VINs beside the 
   assert.deepEqual(read(['No.', 'VIN'], ['525', vin]).records, [
     { vin_number: 525, full_vin: vin },
   ]);
-  assert.match(read(['No.', 'VIN'], ['1', vin]).bad[0].cause, /does not end in this car’s number/);
+  assert.match(
+    read(['No.', 'VIN'], ['526', vin]).bad[0].cause,
+    /does not end in this car’s number/,
+  );
 });
 
 test('a row with more cells than the header is not read out of step', () => {

@@ -15,6 +15,7 @@ export const renamedPlace = shape({
 export const twinPlaces = shape({
   within: z.array(string).meta({ description: 'The country and region that they lie in' }),
   places: z.array(shape({ name: string, cars: count })),
+  suggestion: string,
 });
 
 export const placeMerge = shape({

@@ -5,7 +5,7 @@ import * as history from '../models/history.js';
 import * as places from '../models/places.js';
 import * as vehicles from '../models/vehicles.js';
 import { orNotFound, refuseFields } from '../refusal.js';
-import { countryCode, twinKey } from './placeNames.js';
+import { countryCode, placeName, twinKey } from './placeNames.js';
 import { loadPlaces } from './placeTree.js';
 
 const pathTo = (place, depth) =>
@@ -22,14 +22,16 @@ const placesAt = (inUse, depth) => {
   return [...found.values()].sort((a, b) => b.cars - a.cars);
 };
 
-/** Neighbours that look like one place. */
+/** Neighbours that look like one place, with the name that the fullest would be given today. */
 export const findTwins = (inUse) =>
   PLACE_LEVELS.flatMap((level, depth) => {
     const groups = new Map();
     for (const { parent, name, cars } of placesAt(inUse, depth)) {
-      const key = JSON.stringify([parent, twinKey(level, name, countryCode(parent.country))]);
+      const country = countryCode(parent.country);
+      const key = JSON.stringify([parent, twinKey(level, name, country)]);
       const within = Object.values(parent).map((part) => part ?? UNKNOWN);
-      if (!groups.has(key)) groups.set(key, { within, places: [] });
+      const suggestion = placeName(level, name, country) ?? name;
+      if (!groups.has(key)) groups.set(key, { within, places: [], suggestion });
       groups.get(key).places.push({ name, cars });
     }
     return [...groups.values()].filter((group) => group.places.length > 1);
@@ -53,12 +55,14 @@ const planRename = async (db, path, typed) => {
   const carsIn = (name) =>
     siblings.reduce((sum, row) => sum + (row[level] === name ? row.cars : 0), 0);
   const cars = orNotFound(carsIn(place[level]));
-  const neighbour = placesAt(siblings, depth).find(
-    ({ name }) => name !== place[level] && parent.within(name) === meant.place,
-  );
-  const name = meant.listed || carsIn(meant.name) || !neighbour ? meant.name : neighbour.name;
+  // A neighbour's spelling is taken, unless it is one that would itself be corrected, such as TX.
+  const neighbour = placesAt(siblings, depth).find(({ name }) => {
+    const its = parent.meaning(name);
+    return name !== place[level] && its.place === meant.place && its.name === name;
+  });
+  const name = carsIn(meant.name) || !neighbour ? meant.name : neighbour.name;
   const joins = name === place[level] ? 0 : carsIn(name);
-  const nation = meant.nation ?? (meant.place === own && parent.meaning(place[level]).nation);
+  const nation = meant.place === own ? parent.meaning(place[level]).nation : meant.nation;
   return { world, merges, depth, level, place, parent, own, meant, nation, name, cars, joins };
 };
 

@@ -100,6 +100,23 @@ test('twins are pointed out, and a merge is announced with both counts', async (
   assert.deepEqual((await rename('Germany', 'n/a')).error.fields, { name: 'invalid' });
 });
 
+test('following each suggestion ends the twins, whichever is the fuller', async (t) => {
+  const { office, rename, stored } = await clubWith(
+    t,
+    ...['TX', 'TX', 'texas'].map((region) => `United States/${region}`),
+    ...['Scotland', 'Scotland', 'England'],
+  );
+  for (let step = 0; step < 4; step++) {
+    const [{ within, places, suggestion }] = (await office.read('/admin/places/twins')).items;
+    const { name } = places.findLast((place) => place.name !== suggestion);
+    await rename([...within, name].join('/'), suggestion);
+  }
+  assert.deepEqual(await stored(), [
+    ...Array(3).fill('United States/Texas'),
+    ...['Scotland', 'Scotland', 'England'].map((nation) => `United Kingdom/${nation}`),
+  ]);
+});
+
 test('a merge is followed through later renames, until it is undone or forgotten', async (t) => {
   const { office, type, rename, merges } = await clubWith(
     t,

@@ -4,30 +4,92 @@ import { PLACE_LEVELS, placeAt, UNKNOWN } from '@owners/rules';
 import { client } from '../api/client.js';
 import { useData } from '../api/data.js';
 import { FormDialog, DialogButton } from '../components/Dialog.jsx';
-import { Field } from '../components/Form.jsx';
-import { Loaded, Notice, Page } from '../components/Page.jsx';
+import { Failure, Loaded, Notice, Page } from '../components/Page.jsx';
 import { Table } from '../components/Table.jsx';
+import { RenamePlace } from '../dialogs/RenamePlace.jsx';
 import { pluralize, FIELD_LABELS, formatCount } from '../format.js';
 
 const linkTo = (path) => `/places?${new URLSearchParams(placeAt(path))}`;
 
-const Rename = ({ path, count, neighbours, ...dialog }) => (
+const RenameButton = (props) => <DialogButton dialog={RenamePlace} {...props} />;
+
+const formatPath = (path) => path.join(' › ') || 'World';
+
+const Section = ({ title, path, columns, children }) => {
+  const { data, error, refetch } = useData(path);
+  return (
+    <>
+      <Failure error={error} onRetry={refetch} />
+      {data?.items.length > 0 && (
+        <section className="card">
+          <h2>{title}</h2>
+          <p>{children}</p>
+          <Table label={title} rows={data.items} columns={columns} />
+        </section>
+      )}
+    </>
+  );
+};
+
+const Twins = ({ onSuccess }) => (
+  <Section
+    title="Places that look like twins"
+    path="/admin/places/twins"
+    columns={{
+      In: ({ within }) => <Link to={linkTo(within)}>{formatPath(within)}</Link>,
+      Names: ({ places }) =>
+        places.map(({ name, cars }) => `${name} (${formatCount(cars)})`).join(', '),
+      Actions: ({ within, places, suggestion }) => {
+        const { name, cars } = places.findLast((place) => place.name !== suggestion);
+        return (
+          <RenameButton
+            key={[...within, name].join()}
+            label="Merge"
+            path={[...within, name]}
+            count={cars}
+            suggestion={suggestion}
+            onSuccess={onSuccess}
+          />
+        );
+      },
+    }}
+  >
+    Nothing is merged until you say so.
+  </Section>
+);
+
+const ForgetMerge = ({ merge, ...dialog }) => (
   <FormDialog
-    title={`Rename or merge ${path.at(-1)}`}
-    submitLabel="Save"
-    perform={({ name }) => client.post('/admin/places/rename', { ...placeAt(path), name })}
+    title="Forget a merge"
+    submitLabel="Forget"
+    perform={() => client.delete(`/admin/places/merges/${merge.id}`)}
     {...dialog}
   >
     <p>
-      This changes {pluralize(count, 'car')}. To merge two places, give this one the other’s name.
+      “{merge[merge.level]}” will no longer be read as “{merge.name}”. No car changes now, but a
+      file with the old name will bring that place back.
     </p>
-    <Field label="New name" name="name" list="neighbours" defaultValue={path.at(-1)} required />
-    <datalist id="neighbours">
-      {neighbours.map((name) => (
-        <option key={name} value={name} />
-      ))}
-    </datalist>
   </FormDialog>
+);
+
+const Merges = () => (
+  <Section
+    title="Remembered merges"
+    path="/admin/places/merges"
+    columns={{
+      In: (merge) =>
+        formatPath(
+          PLACE_LEVELS.slice(0, PLACE_LEVELS.indexOf(merge.level)).map(
+            (level) => merge[level] ?? UNKNOWN,
+          ),
+        ),
+      'Old name': (merge) => merge[merge.level],
+      'Read as': (merge) => merge.name,
+      Actions: (merge) => <DialogButton dialog={ForgetMerge} label="Forget" merge={merge} />,
+    }}
+  >
+    Imports and the vehicle form follow these, so that an old name does not come back.
+  </Section>
 );
 
 export const Places = () => {
@@ -42,8 +104,7 @@ export const Places = () => {
     Cars: (row) => formatCount(row.count),
     Actions: (row) =>
       row[level] !== UNKNOWN && (
-        <DialogButton
-          dialog={Rename}
+        <RenameButton
           label="Rename or merge"
           path={[...path, row[level]]}
           count={row.count}
@@ -68,9 +129,10 @@ export const Places = () => {
       </nav>
       {renamed && (
         <Notice tone="good">
-          {pluralize(renamed.cars, 'car')} now in {renamed.name}.
+          {pluralize(renamed.cars + renamed.joins, 'car')} now in {renamed.name}.
         </Notice>
       )}
+      {path.length === 0 && <Twins onSuccess={setRenamed} />}
       <Loaded query={useData('/locations', placeAt(path))}>
         {({ items }) => (
           <Table
@@ -82,6 +144,7 @@ export const Places = () => {
           />
         )}
       </Loaded>
+      {path.length === 0 && <Merges />}
     </Page>
   );
 };

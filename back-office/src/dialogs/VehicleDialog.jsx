@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  blankRecord,
   checkDigit,
   fieldsOfKind,
   mapFields,
@@ -11,9 +12,11 @@ import {
 } from '@owners/rules';
 import { client } from '../api/client.js';
 import { useData } from '../api/data.js';
-import { FIELD_LABELS } from '../format.js';
+import { FIELD_LABELS, formatValue } from '../format.js';
 import { FormDialog, DialogLoader } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
+import { Notice } from '../components/Page.jsx';
+import { Changes } from '../components/Table.jsx';
 
 const HINTS = { date: 'As 1981, 1981-03 or 1981-03-17', list: 'Separated by ;' };
 // The place comes last, so that it has a row to itself.
@@ -40,27 +43,62 @@ const checkDigitHint = (typed) => {
   return `The check digit does not fit, so there may be a typing slip. You can still save.`;
 };
 
+/** Why a save was refused, with what the record holds that the form did not start from. */
+const NewerRecord = ({ number, opened, record, deleted }) => {
+  if (deleted) {
+    return (
+      <Notice tone="waiting">No. {number} has been deleted. Save again to bring it back.</Notice>
+    );
+  }
+  const before = opened ?? blankRecord(VEHICLE);
+  const differing = ['full_vin', ...DETAILS].filter(
+    (name) => formatValue(before[name]) !== formatValue(record[name]),
+  );
+  return (
+    <Notice tone="waiting">
+      The record of No. {number} {differing.length > 0 ? 'now holds:' : 'has no other values.'}
+      <Changes after={Object.fromEntries(differing.map((name) => [name, record[name]]))} />
+      What you typed is still in the form, and the other fields show the record. Save again to store
+      the form as it stands.
+    </Notice>
+  );
+};
+
+const findVehicle = (number) => client.get('/admin/vehicles', { params: { search: number } });
+
 const VehicleForm = ({ number, vehicle: current, children, ...dialog }) => {
   // The version that was opened, whatever is fetched later: the server refuses a save over a newer one.
-  const [vehicle] = useState(current);
+  const [opened] = useState(current);
+  // After such a refusal, `{number, record, deleted}`: the next save is over what was then shown.
+  const [refused, setRefused] = useState(null);
   const [typedNumber, setTypedNumber] = useState(String(number ?? ''));
-  const [fullVin, setFullVin] = useState(vehicle?.full_vin ?? '');
+  const [typedVin, setTypedVin] = useState(null);
   const target = readNumber(typedNumber);
+  const newer = refused?.number === target ? refused : null;
+  const vehicle = newer?.record ?? opened;
+  const fullVin = typedVin ?? vehicle?.full_vin ?? '';
 
   const save = async (typed) => {
     if (!target) throw Object.assign(new Error(), { fields: { vin_number: 'invalid_number' } });
-    return client.put(`/admin/vehicles/${target}`, {
-      ...mapFields(VEHICLE, ({ kind }, name) =>
-        kind === 'list' ? splitOptions(typed[name]) : typed[name] || null,
-      ),
-      updated_at: vehicle?.updated_at ?? null,
-    });
+    const values = mapFields(VEHICLE, ({ kind }, name) =>
+      kind === 'list' ? splitOptions(typed[name]) : typed[name] || null,
+    );
+    const updated_at = (!newer?.deleted && vehicle?.updated_at) || null;
+    try {
+      const saved = await client.put(`/admin/vehicles/${target}`, { ...values, updated_at });
+      return { saved, typed: values };
+    } catch (error) {
+      if (error.code !== 'edit_conflict') throw error;
+      const [record] = (await findVehicle(target)).items;
+      setRefused({ number: target, record: record ?? vehicle, deleted: !record });
+      throw error;
+    }
   };
 
   return (
     <FormDialog
       wide
-      title={vehicle ? `Edit No. ${number}` : 'Add a car'}
+      title={opened ? `Edit No. ${number}` : 'Add a car'}
       submitLabel="Save"
       perform={save}
       {...dialog}
@@ -72,20 +110,21 @@ const VehicleForm = ({ number, vehicle: current, children, ...dialog }) => {
           label="Number"
           value={typedNumber}
           onChange={(event) => setTypedNumber(event.target.value)}
-          readOnly={Boolean(vehicle)}
+          readOnly={Boolean(opened)}
           hint={target && String(target) !== typedNumber && `Read as No. ${target}`}
         />
         <Field
           name="full_vin"
           label="Full VIN"
           value={fullVin}
-          onChange={(event) => setFullVin(event.target.value)}
+          onChange={(event) => setTypedVin(event.target.value)}
           hint={checkDigitHint(fullVin)}
         />
         {DETAILS.map((name) => (
           <DetailField key={name} name={name} value={vehicle?.[name]} />
         ))}
       </div>
+      {newer && <NewerRecord {...newer} opened={opened} />}
     </FormDialog>
   );
 };

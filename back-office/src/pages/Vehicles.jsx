@@ -21,11 +21,18 @@ const DeleteVehicle = ({ number, ...dialog }) => (
   </FormDialog>
 );
 
+const describeSave = ({ saved, typed }) => {
+  const place = formatPlace(saved);
+  const done = `No. ${saved.vin_number} is saved.`;
+  if (!place || place === formatPlace(typed)) return done;
+  return `${done} Its place is stored as ${place}. To respell a place for all its cars, use Places.`;
+};
+
 export const Vehicles = () => {
   const [search, setSearch] = useState('');
   const [done, setDone] = useState(null);
   const list = useList('/admin/vehicles', { search: search.trim() });
-  const onSaved = ({ vin_number }) => setDone(`No. ${vin_number} is saved.`);
+  const onSaved = (result) => setDone(describeSave(result));
   const columns = {
     Number: (car) => <b>{car.vin_number}</b>,
     'Full VIN': (car) => formatValue(car.full_vin),

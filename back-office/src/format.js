@@ -43,6 +43,9 @@ export const formatCount = (count) => count.toLocaleString('en');
 export const pluralize = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 export const formatValue = (value) => (Array.isArray(value) ? value.join(', ') : value) || '—';
 
+export const formatNumbers = (numbers) =>
+  `No. ${numbers.slice(0, 5).join(', ')}${numbers.length > 5 ? ' and more' : ''}`;
+
 export const formatPlace = (vehicle) =>
   PLACE_LEVELS.map((level) => vehicle[level])
     .filter(Boolean)

@@ -1,5 +1,5 @@
 import { useList } from '../api/data.js';
-import { formatDateTime } from '../format.js';
+import { formatDateTime, formatNumbers } from '../format.js';
 import { Changes, ListTable, MemberLink } from './Table.jsx';
 
 const ACTIONS = {
@@ -27,6 +27,7 @@ const ACTIONS = {
   edit_vehicle: 'Edited a car',
   delete_vehicle: 'Deleted a car',
   rename_place: 'Renamed a place',
+  forget_merge: 'Forgot a merge of places',
   import: 'Imported a file',
   import_change: 'Changed by an import',
   add_administrator: 'Added an administrator',
@@ -44,9 +45,7 @@ const COLUMNS = {
   About: ({ member, vins }) => (
     <>
       {member && <MemberLink member={member} />}
-      {vins.length > 0 && (
-        <div>{`No. ${vins.slice(0, 5).join(', ')}${vins.length > 5 ? ' and more' : ''}`}</div>
-      )}
+      {vins.length > 0 && <div>{formatNumbers(vins)}</div>}
     </>
   ),
   'Before and after': (entry) => (

@@ -1,17 +1,46 @@
-import { fieldsOfKind, VEHICLE } from '@owners/rules';
+import { fieldsOfKind, mapFields, VEHICLE } from '@owners/rules';
 import {
   FIELD_LABELS,
   formatDetails,
-  pluralize,
   formatCount,
+  formatNumbers,
   formatPlace,
   formatValue,
 } from '../format.js';
-import { Notice } from './Page.jsx';
-import { Changes, Table } from './Table.jsx';
+import { BadLines, ReadingChoices, ReportList } from './ImportSteps.jsx';
+import { Filter, Notice } from './Page.jsx';
+import { Changes } from './Table.jsx';
 
-const BAD = { Line: (row) => row.line, Cause: (row) => row.cause };
-const CHANGED = { Number: (row) => row.vin_number, 'Old and new': (row) => <Changes {...row} /> };
+const COLUMN_LABELS = {
+  ...mapFields(VEHICLE, (_, field) => FIELD_LABELS[field]),
+  row_version: 'Version of an exported row',
+};
+const SIDES = [
+  ['register', 'Keep the register’s'],
+  ['file', 'Take the file’s'],
+];
+
+const CONFLICTS = {
+  Number: (row) => row.vin_number,
+  'In the register': ({ register }) => (register ? <Changes after={register} /> : 'Deleted'),
+  'In the file': ({ file }) => <Changes after={file} />,
+};
+const CHANGED = {
+  Number: (row) => row.vin_number,
+  'Old and new': (row) => (
+    <>
+      <Changes {...row} />
+      {row.changed_on_both_sides && (
+        <div className="quiet">Also changed in the register since the export.</div>
+      )}
+    </>
+  ),
+};
+const SPELLINGS = {
+  'In the file': (row) => row.typed,
+  'Stored as': (row) => formatValue(row.kept),
+  Cars: (row) => formatCount(row.cars),
+};
 const dateColumn = (field) => [
   FIELD_LABELS[field],
   (car) => <span className="date">{formatValue(car[field])}</span>,
@@ -24,20 +53,17 @@ const ADDED = {
   Place: (car) => formatValue(formatPlace(car)),
 };
 
-const Section = ({ title, total, rows, columns }) =>
-  total > 0 && (
-    <>
-      <h3>
-        {title}
-        {total > rows.length && `: the first ${formatCount(rows.length)} of ${formatCount(total)}`}
-      </h3>
-      <Table label={title} columns={columns} rows={rows} />
-    </>
-  );
+const DateQuestion = ({ question, onAnswer }) => (
+  <Notice tone="waiting">
+    {question} Which comes first in this file?{' '}
+    <button onClick={() => onAnswer('dmy')}>Day first (31/12)</button>{' '}
+    <button onClick={() => onAnswer('mdy')}>Month first (12/31)</button>
+  </Notice>
+);
 
-/** What a file would do. `children` are the ways to go on. */
-export const ImportPreview = ({ report, children }) => {
-  const { counts, ignored_columns, ignored_sheets } = report;
+const Summary = ({ importing: { report, lastReport, choices, save } }) => {
+  const { counts, conflicts, ignored_columns, ignored_sheets, stays_deleted } = lastReport;
+  const isSettled = (!counts.bad || choices.skip_bad) && (!conflicts.total || choices.keep);
   return (
     <>
       <p role="status">
@@ -49,21 +75,68 @@ export const ImportPreview = ({ report, children }) => {
       </p>
       {ignored_columns.length > 0 && <Notice>Ignored columns: {ignored_columns.join(', ')}</Notice>}
       {ignored_sheets.length > 0 && <Notice>Ignored sheets: {ignored_sheets.join(', ')}</Notice>}
-      {counts.bad > 0 && (
-        <Notice tone="bad">
-          {pluralize(counts.bad, 'row')} cannot be read, so the file cannot be saved. Correct it in
-          your spreadsheet program, and choose it again.
+      {stays_deleted.total > 0 && (
+        <Notice>
+          Deleted since the export, and not brought back: {formatNumbers(stays_deleted.items)}.
         </Notice>
       )}
-      {children}
-      <Section title="Bad rows" total={counts.bad} rows={report.bad} columns={BAD} />
-      <Section
-        title="Cars to change"
-        total={counts.changed}
-        rows={report.changed}
-        columns={CHANGED}
-      />
-      <Section title="Cars to add" total={counts.added} rows={report.added} columns={ADDED} />
+      {isSettled && counts.added + counts.changed > 0 && (
+        <div className="tools">
+          <button className="main" disabled={!report} onClick={save}>
+            Save to the register
+          </button>
+        </div>
+      )}
+    </>
+  );
+};
+
+/** What a file would do to the register, and the ways to go on. */
+export const ImportPreview = ({ importing }) => {
+  const { lastReport, choices, choose, error } = importing;
+  const { counts, conflicts, spellings, column_question, date_question } = lastReport;
+  const isRead = !error && !column_question && !date_question;
+  return (
+    <>
+      {date_question && (
+        <DateQuestion question={date_question} onAnswer={(date_order) => choose({ date_order })} />
+      )}
+      {isRead && (
+        <>
+          <Summary importing={importing} />
+          <BadLines importing={importing} />
+          <ReportList title="Changed on both sides" {...conflicts} columns={CONFLICTS}>
+            <Notice tone="waiting">
+              Since the export, these were changed both in the register and in the file. Choose
+              which stand.
+            </Notice>
+            <Filter
+              label="Which values stand"
+              options={SIDES}
+              value={choices.keep}
+              onChange={(keep) => choose({ keep })}
+            />
+          </ReportList>
+        </>
+      )}
+      <ReadingChoices importing={importing} labels={COLUMN_LABELS} />
+      {isRead && (
+        <>
+          <ReportList title="Places stored under another name" {...spellings} columns={SPELLINGS} />
+          <ReportList
+            title="Cars to change"
+            total={counts.changed}
+            items={lastReport.changed}
+            columns={CHANGED}
+          />
+          <ReportList
+            title="Cars to add"
+            total={counts.added}
+            items={lastReport.added}
+            columns={ADDED}
+          />
+        </>
+      )}
     </>
   );
 };

@@ -1,56 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { Link } from 'react-router';
-import { LIMITS } from '@owners/rules';
-import { client, download } from '../api/client.js';
-import { useChange, useData } from '../api/data.js';
+import { download } from '../api/client.js';
+import { MOST_MB, useImport } from '../api/useImport.js';
 import { DialogButton, FormDialog } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
 import { ImportPreview } from '../components/ImportPreview.jsx';
+import { FileChooser } from '../components/ImportSteps.jsx';
 import { Failure, Notice, Page } from '../components/Page.jsx';
 import { formatCount } from '../format.js';
 
-const STEPS = { reading: 'Reading the file…', checking: 'Checking the rows…', saving: 'Saving…' };
-const MOST_MB = LIMITS.importBytes / 1024 / 1024;
-
-const Progress = ({ uploaded }) => {
-  const { data } = useData('/admin/import', null, { refetchInterval: 200 });
-  const step = Object.keys(STEPS).indexOf(data?.step);
-  return (
-    <label className="field" role="status">
-      {STEPS[data?.step] ?? 'Sending the file…'}
-      <progress max={4} value={step === -1 ? uploaded : step + 1} />
-    </label>
-  );
-};
-
-const DateQuestion = ({ question, onAnswer }) => (
-  <Notice tone="waiting">
-    {question} Which comes first in this file?{' '}
-    <button onClick={() => onAnswer('dmy')}>Day first (31/12)</button>{' '}
-    <button onClick={() => onAnswer('mdy')}>Month first (12/31)</button>
-  </Notice>
-);
-
 const Import = () => {
-  const [uploaded, setUploaded] = useState(0);
-  const sending = useChange(async ({ file, ...params }) => {
-    if (file.size > LIMITS.importBytes) throw new Error(`The file is larger than ${MOST_MB} MB.`);
-    setUploaded(0);
-    return client.post('/admin/import', file, {
-      params,
-      onUploadProgress: ({ progress }) => setUploaded(progress),
-    });
-  });
-  const { data: report, variables: { file, date_order } = {}, mutate: send } = sending;
-  const preview = (more) => send({ file, date_order, dry_run: true, ...more });
-  const choose = ({ target }) => {
-    if (target.files[0]) send({ file: target.files[0], dry_run: true });
-    // So that the same file, once corrected, can be chosen again.
-    target.value = '';
-  };
-  const savable = report && !report.counts.bad && report.counts.added + report.counts.changed > 0;
-
+  const importing = useImport('/admin/import');
+  const { lastReport } = importing;
   return (
     <section className="card">
       <h2>Import</h2>
@@ -59,49 +20,15 @@ const Import = () => {
         are matched by number, and empty cells change nothing. You see a preview before anything is
         saved.
       </p>
-      <div className="tools">
-        <label className="button main">
-          Choose a file
-          <input
-            type="file"
-            accept=".csv,.tsv,.txt,.xlsx"
-            disabled={sending.isPending}
-            onChange={choose}
-          />
-        </label>
-        {file?.name}
-      </div>
-      {sending.isPending && <Progress uploaded={uploaded} />}
-      <Failure
-        error={sending.error}
-        onRetry={['unreadable_file', 'too_large'].includes(sending.error?.code) ? null : preview}
-      />
-      {report?.saved && (
+      <FileChooser importing={importing} />
+      {lastReport?.saved && (
         <Notice tone="good">
-          Saved: {formatCount(report.counts.added)} added, {formatCount(report.counts.changed)}{' '}
-          changed. <Link to="/vehicles">See the vehicles</Link>
+          Saved: {formatCount(lastReport.counts.added)} added,{' '}
+          {formatCount(lastReport.counts.changed)} changed.{' '}
+          <Link to="/vehicles">See the vehicles</Link>
         </Notice>
       )}
-      {report?.date_question && (
-        <DateQuestion
-          question={report.date_question}
-          onAnswer={(order) => preview({ date_order: order })}
-        />
-      )}
-      {report && !report.saved && !report.date_question && (
-        <ImportPreview report={report}>
-          {savable && (
-            <div className="tools">
-              <button
-                className="main"
-                onClick={() => send({ file, date_order, plan: report.plan })}
-              >
-                Save to the register
-              </button>
-            </div>
-          )}
-        </ImportPreview>
-      )}
+      {lastReport && !lastReport.saved && <ImportPreview importing={importing} />}
     </section>
   );
 };
@@ -112,8 +39,8 @@ const Export = () => {
     <section className="card">
       <h2>Export</h2>
       <p>
-        Every car, as a file that opens in Excel and imports again. It holds no members. It also
-        shows the headings that an import understands.
+        Every car, as a file that opens in Excel and imports again. It holds no members. Leave its
+        last column as it is: by it, an import takes only what you edited, and undoes no later work.
       </p>
       <Failure error={error} />
       <div className="tools">

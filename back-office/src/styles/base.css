@@ -38,6 +38,14 @@ blockquote {
   padding-left: 12px;
   border-left: 3px solid var(--red);
 }
+.progress {
+  display: flex;
+  flex: 1 1 240px;
+  align-items: center;
+  gap: 8px;
+  color: var(--quiet);
+  white-space: nowrap;
+}
 progress {
   width: 100%;
   accent-color: var(--red);
@@ -169,6 +177,13 @@ legend {
   padding: 12px 16px;
   border-radius: 8px;
   overflow-wrap: anywhere;
+}
+.notice .quiet {
+  color: inherit;
+}
+.notice .changes {
+  margin-block: 4px;
+  font-weight: 500;
 }
 .pill {
   padding: 3px 8px;

@@ -1,0 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { LIMITS } from '@owners/rules';
+import { client } from './client.js';
+import { queryClient } from './data.js';
+
+export const MOST_MB = LIMITS.importBytes / 1024 / 1024;
+
+/**
+ * One file on its way through the import at `path`. `open(file)` and `choose(changes)` preview it,
+ * and `save()` saves what was previewed. The `choices` are the call's query.
+ *
+ * `report` is of the current choices, and `lastReport` stays while the next is fetched or fails.
+ */
+export const useImport = (path) => {
+  const [uploaded, setUploaded] = useState(0);
+  const [lastReport, setLastReport] = useState(null);
+  const sending = useMutation({
+    // One after another, since the server runs one import at a time.
+    scope: { id: 'import' },
+    mutationFn: async ({ file, choices, step }) => {
+      if (!file.bytes) throw new Error(`The file is larger than ${MOST_MB} MB.`);
+      setUploaded(0);
+      return client.post(path, await file.bytes, {
+        params: { ...choices, ...step },
+        paramsSerializer: { indexes: null },
+        onUploadProgress: ({ progress }) => setUploaded(progress),
+      });
+    },
+    onSuccess: ({ saved }) => void (saved && queryClient.invalidateQueries()),
+  });
+  const { file, choices } = sending.variables ?? {};
+  const send = (changes) =>
+    sending.mutate(
+      { file, choices, step: { dry_run: true }, ...changes },
+      { onSuccess: setLastReport },
+    );
+  return {
+    file,
+    choices,
+    uploaded,
+    lastReport,
+    report: sending.data,
+    error: sending.error,
+    isPending: sending.isPending,
+    open(chosen) {
+      setLastReport(null);
+      // Read once: a browser will not send a file that has been saved again since it was chosen.
+      const bytes = chosen.size <= LIMITS.importBytes && chosen.arrayBuffer();
+      send({ file: { name: chosen.name, bytes }, choices: {} });
+    },
+    choose: (changes) => send({ choices: { ...choices, ...changes } }),
+    save: () => send({ step: { plan: sending.data.plan } }),
+  };
+};

@@ -1,6 +1,6 @@
 // What a file's records would do to the register.
 import { PLACE_LEVELS, VEHICLE_FIELDS } from '#rules';
-import { difference } from '../models/history.js';
+import { difference, isSame } from '../models/history.js';
 import { settlePlaces } from '../services/placeTree.js';
 import { blankVehicle } from '../services/vehicles.js';
 
@@ -19,8 +19,8 @@ const withWholePlace = (fields) =>
     : fields;
 
 const changedFields = (before, after) => {
-  const given = DETAILS.filter((field) => after[field] !== undefined);
-  return withWholePlace(Object.keys(difference(before, after, given).after));
+  const differs = (field) => after[field] !== undefined && !isSame(before[field], after[field]);
+  return withWholePlace(DETAILS.filter(differs));
 };
 
 /**
@@ -101,10 +101,11 @@ export const planChanges = (records, { register, origins, world }, fileWins) => 
   const added = outcomes.filter(({ request }) => !request.stored).map(({ vehicle }) => vehicle);
   const changed = outcomes
     .filter(({ request, after }) => request.stored && Object.keys(after).length > 0)
-    .map(({ request: { stored, contested }, ...outcome }) => ({
-      ...outcome,
-      stored,
-      changedOnBothSides: contested.length > 0,
+    .map(({ request, vehicle, before, after }) => ({
+      vehicle,
+      before,
+      after,
+      changedOnBothSides: request.contested.length > 0,
     }));
   return {
     added,

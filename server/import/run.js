@@ -1,3 +1,4 @@
+import { bulkInsert } from '../models/bulkInsert.js';
 import { connect, transact } from '../models/database.js';
 import * as history from '../models/history.js';
 import * as vehicles from '../models/vehicles.js';
@@ -7,6 +8,7 @@ import { nextStamp } from '../services/vehicles.js';
 import { digest } from '../tokens.js';
 import { REGISTER_LAYOUT } from './columns.js';
 import { planChanges } from './plan.js';
+import { memoize } from './reading/memoize.js';
 import { readSheets } from './reading/sheets.js';
 import { describeTable, findTable } from './reading/table.js';
 import { readRecords } from './records.js';
@@ -25,13 +27,12 @@ const makePlan = async (db, records, fileWins) => {
 };
 
 const save = async (trx, actor, { added, changed }, badLines) => {
-  const stamp = nextStamp();
-  await vehicles.saveAll(trx, [
-    ...added.map((vehicle) => ({ ...vehicle, updated_at: stamp })),
-    ...changed.map(({ vehicle, stored }) => ({ ...vehicle, updated_at: nextStamp(stored) })),
-  ]);
+  const stampAfter = memoize(nextStamp);
+  const stamped = (vehicle) => ({ ...vehicle, updated_at: stampAfter(vehicle.updated_at) });
+  const cars = [...added, ...changed.map(({ vehicle }) => vehicle)];
+  await vehicles.saveAll(trx, cars.map(stamped), bulkInsert);
   const leftOut = badLines > 0 ? `, ${badLines} left out in whole or in part` : '';
-  await history.recordAll(trx, actor, [
+  const entries = [
     ...changed.map(({ vehicle, before, after }) => ({
       action: 'import_change',
       vins: [vehicle.vin_number],
@@ -43,7 +44,8 @@ const save = async (trx, actor, { added, changed }, badLines) => {
       vins: added.map(({ vin_number }) => vin_number),
       note: `${added.length} added, ${changed.length} changed${leftOut}`,
     },
-  ]);
+  ];
+  await history.recordAll(trx, actor, entries, bulkInsert);
 };
 
 export const runImport = async ({ file, bytes, actor, choices }, onStep) => {

@@ -9,17 +9,17 @@ export const THE_MEMBER = '(the member)';
 // A list shows this many of an entry's cars: renaming a country can touch thousands.
 const NUMBERS_SHOWN = 10;
 
+export const isSame = (a, b) => a === b || (typeof a === 'object' && isDeepStrictEqual(a, b));
+
 /** The fields of `after` that differ from `before`, as `{before, after}`. */
 export const difference = (before, after, fields = Object.keys(after)) => {
-  const changed = fields.filter(
-    (field) => before[field] !== after[field] && !isDeepStrictEqual(before[field], after[field]),
-  );
+  const changed = fields.filter((field) => !isSame(before[field], after[field]));
   const pick = (record) => Object.fromEntries(changed.map((field) => [field, record[field]]));
   return { before: pick(before), after: pick(after) };
 };
 
 /** An entry is `{action, member_id?, vins?, before?, after?, note?}`. */
-export const recordAll = async (db, actor, entries) => {
+export const recordAll = async (db, actor, entries, insert = insertAll) => {
   const last = (await db('history').max({ seq: 'seq' }))[0].seq ?? 0;
   const created_at = now();
   const rows = entries.map(({ action, member_id = null, before, after, note }, at) => ({
@@ -35,8 +35,8 @@ export const recordAll = async (db, actor, entries) => {
   const links = entries.flatMap(({ vins = [] }, at) =>
     [...new Set(vins)].map((vin_number) => ({ vin_number, history_seq: rows[at].seq })),
   );
-  await insertAll(db, 'history', rows);
-  await insertAll(db, 'history_vins', links);
+  await insert(db, 'history', rows);
+  await insert(db, 'history_vins', links);
 };
 
 export const record = (db, actor, entry) => recordAll(db, actor, [entry]);

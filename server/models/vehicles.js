@@ -24,8 +24,8 @@ export const all = async (db) => {
   return vehicles;
 };
 
-export const saveAll = async (db, vehicles) => {
-  await insertAll(db, 'vehicles', vehicles.map(toRow), 'vin_number');
+export const saveAll = async (db, vehicles, insert = insertAll) => {
+  await insert(db, 'vehicles', vehicles.map(toRow), 'vin_number');
   if (vehicles.length === 1) await noteChange(db, 'vehicle', vehicles[0].vin_number);
   if (vehicles.length > 1) await noteChange(db, 'register');
 };

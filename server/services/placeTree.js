@@ -90,8 +90,8 @@ const descend = (car, level) => {
   const otherNation = read.nation && was.nation && read.nation !== was.nation;
   car.moved ||= Boolean(was.name) && (read.place !== was.place || Boolean(otherNation));
   car.nation = read.nation ?? (car.moved ? undefined : was.nation);
-  [car.from, car.to] = [from.within(old), read.place];
-  [car.old, car.name, car.listed] = [old, read.name, read.listed];
+  const { place, name, listed } = read;
+  Object.assign(car, { from: from.within(old), to: place, old, name, listed });
 };
 
 /** Spells one place for the `cars` that end up in it. `leaving` are those that go elsewhere. */
@@ -122,21 +122,26 @@ const groupBy = (cars, side) => {
   return groups;
 };
 
+export const changesPlace = (stored, typed) =>
+  PLACE_LEVELS.some(
+    (level) => typed[level] !== undefined && typed[level] !== (stored?.[level] ?? null),
+  );
+
 /**
- * The `{country, region, city}` to store for each `{stored, typed, deliberate}`. A part of `typed`
- * is undefined where nothing was said, and null where it was cleared.
+ * The `{country, region, city}` to store for each `{stored, typed, deliberate}`, or `{}` if it asks
+ * for no change. A part of `typed` is undefined where nothing was said, and null if it was cleared.
  *
  * A place keeps the register's spelling, unless `deliberate` edits give all its cars another.
  */
 export const settlePlaces = (world, edits) => {
-  const cars = edits.map(({ stored, typed, deliberate }) => ({
-    stored,
-    typed,
-    deliberate,
-    from: world,
-    to: world,
-  }));
-  const settled = cars.map(() => ({}));
+  const settled = [];
+  const cars = [];
+  for (const { stored, typed, deliberate } of edits) {
+    const place = {};
+    settled.push(place);
+    if (changesPlace(stored, typed))
+      cars.push({ stored, typed, deliberate, place, from: world, to: world });
+  }
   for (const level of PLACE_LEVELS) {
     for (const car of cars) descend(car, level);
     const leaving = groupBy(
@@ -145,7 +150,7 @@ export const settlePlaces = (world, edits) => {
     );
     const named = cars.filter(({ name }) => name);
     for (const [place, here] of groupBy(named, 'to')) spell(place, here, leaving.get(place) ?? []);
-    cars.forEach(({ name }, at) => (settled[at][level] = name));
+    for (const { place, name } of cars) place[level] = name;
   }
   return settled;
 };

@@ -1,15 +1,15 @@
 // The administrator's changes to cars, each with its history entry.
-import { blankRecord, PLACE_LEVELS, readNumber, VEHICLE } from '#rules';
+import { blankRecord, readNumber, VEHICLE } from '#rules';
 import * as history from '../models/history.js';
 import * as vehicles from '../models/vehicles.js';
 import { orNotFound, Refusal, refuseFields } from '../refusal.js';
-import { loadPlaces, settlePlaces } from './placeTree.js';
+import { changesPlace, loadPlaces, settlePlaces } from './placeTree.js';
 
 export const blankVehicle = (vin_number) => ({ ...blankRecord(VEHICLE), vin_number });
 
 /** Always later than the stamp it replaces, since editors tell versions apart by it. */
-export const nextStamp = (stored) =>
-  new Date(Math.max(Date.now(), stored ? Date.parse(stored.updated_at) + 1 : 0)).toISOString();
+export const nextStamp = (replaced) =>
+  new Date(Math.max(Date.now(), replaced ? Date.parse(replaced) + 1 : 0)).toISOString();
 
 /** `seen` is the stamp the editor started from: null for a new car, undefined to skip the check. */
 const requireVersion = (stored, seen) => {
@@ -19,7 +19,7 @@ const requireVersion = (stored, seen) => {
 };
 
 const settlePlace = async (trx, stored, typed) => {
-  if (PLACE_LEVELS.every((level) => typed[level] === stored?.[level])) return {};
+  if (!changesPlace(stored, typed)) return {};
   const { world } = await loadPlaces(trx);
   return settlePlaces(world, [{ stored, typed, deliberate: true }])[0];
 };
@@ -36,7 +36,7 @@ export const saveVehicle = async (trx, actor, given, seenVersion) => {
   if (stored && Object.keys(changes.after).length === 0) return stored;
   // Only now, so that a save whose answer was lost can be sent again.
   requireVersion(stored, seenVersion);
-  vehicle.updated_at = nextStamp(stored);
+  vehicle.updated_at = nextStamp(stored?.updated_at);
   await vehicles.saveAll(trx, [vehicle]);
   await history.record(trx, actor, {
     action: stored ? 'edit_vehicle' : 'add_vehicle',

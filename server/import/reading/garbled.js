@@ -37,4 +37,5 @@ const IN_A_CODE_PAGE = anyOf(
 
 /** `codePage` says that the file was not saved as Unicode. */
 export const looksGarbled = (text, codePage) =>
-  IN_ANY_FILE.test(text) || (Boolean(codePage) && IN_A_CODE_PAGE.test(text));
+  /[?\P{ASCII}]/u.test(text) &&
+  (IN_ANY_FILE.test(text) || (Boolean(codePage) && IN_A_CODE_PAGE.test(text)));

@@ -107,7 +107,11 @@ test('a car that both sides changed waits for a choice', async ({ open, club }) 
   await expect(button(page, 'Save to the register')).toBeHidden();
   await inspect(page, 'office-import-conflict');
   await button(page, 'Take the file’s').click();
-  await save(page);
+  club.fail(/plan=/, { how: 'slow answer' });
+  await button(page, 'Save to the register').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  expect(await button(page, 'Keep the register’s').count()).toBe(0);
+  await expect(text(page, 'Saved: ')).toBeVisible();
   expect(tallyCars(await club.cars(), ['vin_number', 'exterior'])).toEqual({
     '1/Grey': 1,
     '3/': 1,

@@ -50,6 +50,10 @@ export const useImport = (path) => {
       send({ file: { name: chosen.name, bytes }, choices: {} });
     },
     choose: (changes) => send({ choices: { ...choices, ...changes } }),
-    save: () => send({ step: { plan: sending.data.plan } }),
+    save() {
+      // No choice may follow now: its preview would hide that the file was saved.
+      setLastReport(null);
+      send({ step: { plan: sending.data.plan } });
+    },
   };
 };

@@ -1,4 +1,6 @@
-import { joinRequest, PASSWORD } from '../server/test/support/index.js';
+import { readFileSync } from 'node:fs';
+import Papa from 'papaparse';
+import { casePath, clubFor, joinRequest, PASSWORD } from '../server/test/support/index.js';
 import {
   button,
   expect,
@@ -22,6 +24,47 @@ const agreeAndJoin = async (page, submit = 'Join the directory') => {
   await page.getByRole('checkbox').click();
   await button(page, submit).click();
 };
+
+test('a member list is invited, and an owner follows their link to a waiting message', async ({
+  open,
+}) => {
+  let stop;
+  const club = await clubFor({ after: (stopClub) => (stop = stopClub) }, { onDisk: true });
+  const alex = await club.addMember({ first_name: 'Alex', last_name: 'Harper', vins: [525] });
+  await alex.send(4300, 'Is it still gold?');
+  const office = await openOffice(open, club, 'invitations');
+  const choose = () =>
+    office.getByLabel('Choose a file').setInputFiles(casePath('member-list.csv'));
+  await choose();
+  await expect(row(office, 'Kim & Jo Müller')).toContainText('600');
+  await expect(row(office, 'Pat Friend')).toContainText('Has no car');
+  await inspect(office, 'office-list-preview');
+  const [download] = await Promise.all([
+    office.waitForEvent('download'),
+    button(office, 'Invite 6 owners').click(),
+  ]);
+  await expect(row(office, 'Robin Novak')).toContainText('open');
+  await inspect(office, 'office-list-invited');
+  const { data: letters } = Papa.parse(readFileSync(await download.path(), 'utf8').trim(), {
+    header: true,
+  });
+  expect(letters.at(-1).last_name).toBe("'=Offline");
+
+  const page = await open(club, letters[0].link);
+  await expect(field(page, 'First name')).toHaveValue('Robin');
+  await agreeAndJoin(page);
+  await page.getByRole('switch', { name: 'Show my e-mail' }).click();
+  await expect.poll(async () => (await alex.read('/directory?vin=4300')).total).toBe(1);
+  await inspect(page, 'joined-by-invitation');
+  await button(page, 'Read 1 waiting message').click();
+  await button(page, /still gold/).click();
+  await expect(field(page, 'Reply')).toBeVisible();
+
+  await choose();
+  await expect(text(office, '0 to invite, 8 to pass over')).toBeVisible();
+  await Promise.all([page.close(), office.close()]);
+  await stop();
+});
 
 test('one owner is invited by mail, and the code reaches no address or referrer', async ({
   open,

@@ -1,8 +1,10 @@
 import { numberSearchedFor } from '#rules';
+import { importMemberList } from '../import/index.js';
 import * as invitations from '../models/invitations.js';
 import { orNotFound } from '../refusal.js';
 import { fold } from '../search/fold.js';
 import * as inviting from '../services/invitations.js';
+import { importingWith } from './officeImport.js';
 
 export const list = ({ db }, { query: { search = '', ...query } }) =>
   invitations.list(db, {
@@ -13,6 +15,8 @@ export const list = ({ db }, { query: { search = '', ...query } }) =>
 
 export const invite = (context, { body, administrator }) =>
   context.write(async (trx) => (await inviting.invite(trx, administrator.login_id, [body]))[0]);
+
+export const importList = importingWith(importMemberList);
 
 export const reissue = (context, { params, administrator }) =>
   context.write(async (trx) => {

@@ -2,13 +2,7 @@
 import * as rules from '#rules';
 import { fold } from '../search/fold.js';
 import { joinDate, splitDate } from './dates.js';
-import { BadCell } from './reading/rows.js';
-
-const checked = (check, text) => {
-  const problem = check(text);
-  if (problem) throw new BadCell(rules.PROBLEMS[problem]);
-  return text;
-};
+import { BadCell, checked } from './reading/rows.js';
 
 const readText = (text, { check }) => checked(check, text);
 

@@ -52,6 +52,15 @@ export const findAll = async (db, ids) => {
 
 export const find = async (db, id) => (await findAll(db, [id]))[0];
 
+/** Every member, whatever their status, with just enough to recognise them. */
+export const roll = async (db) => {
+  const rows = await db('members').select('id', 'first_name', 'last_name', 'email', 'status');
+  const members = new Map(rows.map((row) => [row.id, { ...row, vins: [] }]));
+  for (const { member_id, vin_number } of await vinsInOrder(db))
+    members.get(member_id).vins.push(vin_number);
+  return [...members.values()];
+};
+
 export const verifiedIds = (db) => db('members').where({ status: 'verified' }).pluck('id');
 
 export const addAll = async (db, members) => {

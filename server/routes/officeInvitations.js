@@ -2,7 +2,18 @@ import { z } from 'zod';
 import { checkEmail, INVITATION_STATUSES, LIMITS } from '#rules';
 import * as invitations from '../controllers/officeInvitations.js';
 import * as answers from '../schemas/answers.js';
+import { importChoices, importReading } from '../schemas/importing.js';
 import { blankAsAbsent, clearable, cursor, idParam, name, vinNumbers } from '../schemas/inputs.js';
+
+const { count, shape, string } = answers;
+const person = answers.invitee.extend({ line: count });
+
+const listReport = importReading.extend({
+  counts: shape({ invited: count, skipped: count, bad: count }),
+  people: z.array(person),
+  skipped: z.array(person.extend({ reason: string })),
+  invitations: z.array(answers.issuedInvitation),
+});
 
 export const officeInvitationRoutes = [
   {
@@ -28,6 +39,15 @@ export const officeInvitationRoutes = [
     status: 201,
     answer: answers.issuedInvitation,
     handle: invitations.invite,
+  },
+  {
+    call: 'POST /admin/invitations/import',
+    summary: 'Previews or invites a member list in CSV, TSV or XLSX. Nobody is invited twice',
+    upload: true,
+    query: importChoices,
+    answer: listReport,
+    refusals: ['unreadable_file', 'import_running', 'edit_conflict'],
+    handle: invitations.importList,
   },
   {
     call: 'POST /admin/invitations/reissue',

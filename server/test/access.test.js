@@ -46,7 +46,8 @@ const TABLE = [
      GET /admin/import, GET /admin/export, POST /admin/backup, POST /admin/logout,
      GET /admin/invitations, POST /admin/invitations, POST /admin/invitations/reissue,
      POST /admin/invitations/:id/reissue, POST /admin/invitations/:id/revoke,
-     POST /admin/updates/:id/reopen, POST /admin/password, GET /admin/administrators, POST /admin/administrators,
+     POST /admin/invitations/import, POST /admin/updates/:id/reopen,
+     POST /admin/password, GET /admin/administrators, POST /admin/administrators,
      DELETE /admin/administrators/:id, PUT /admin/club`,
   ],
 ].flatMap(([outcomes, calls]) => calls.split(/,\s+/).map((call) => ({ call, outcomes })));

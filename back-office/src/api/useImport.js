@@ -8,11 +8,12 @@ export const MOST_MB = LIMITS.importBytes / 1024 / 1024;
 
 /**
  * One file on its way through the import at `path`. `open(file)` and `choose(changes)` preview it,
- * and `save()` saves what was previewed. The `choices` are the call's query.
+ * and `save()` saves what was previewed, then calls `onSaved(report)`.
+ * The `choices` are the call's query.
  *
  * `report` is of the current choices, and `lastReport` stays while the next is fetched or fails.
  */
-export const useImport = (path) => {
+export const useImport = (path, onSaved) => {
   const [uploaded, setUploaded] = useState(0);
   const [lastReport, setLastReport] = useState(null);
   const sending = useMutation({
@@ -27,7 +28,11 @@ export const useImport = (path) => {
         onUploadProgress: ({ progress }) => setUploaded(progress),
       });
     },
-    onSuccess: ({ saved }) => void (saved && queryClient.invalidateQueries()),
+    onSuccess: (report) => {
+      if (!report.saved) return;
+      onSaved?.(report);
+      queryClient.invalidateQueries();
+    },
   });
   const { file, choices } = sending.variables ?? {};
   const send = (changes) =>

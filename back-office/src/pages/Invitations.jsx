@@ -2,6 +2,7 @@ import { fullName, INVITATION_STATUSES } from '@owners/rules';
 import { useList } from '../api/data.js';
 import { DialogButton } from '../components/Dialog.jsx';
 import { MailLink } from '../components/MailLink.jsx';
+import { MemberListImport } from '../components/MemberListImport.jsx';
 import { Filter, Page, Pill, SearchBox } from '../components/Page.jsx';
 import { ListTable, MemberLink } from '../components/Table.jsx';
 import { Invite, Reissue, ReissueAll, Revoke } from '../dialogs/InvitationDialogs.jsx';
@@ -45,6 +46,7 @@ export const Invitations = () => {
       title="Invitations"
       actions={<DialogButton dialog={Invite} label="Invite an owner" main />}
     >
+      <MemberListImport />
       <div className="tools">
         <SearchBox label="Name, e-mail or car" value={search} onChange={setSearch} />
         <Filter label="Status" options={STATUSES} value={status} onChange={setStatus} />

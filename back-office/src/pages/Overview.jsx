@@ -50,7 +50,8 @@ export const Overview = () => (
           {overview.cars === 0 ? (
             <Notice>
               The register is empty. Start with <Link to="/import">importing your spreadsheet</Link>
-              , then give <Link to="/club">your club’s name and contact</Link>.
+              , give <Link to="/club">your club’s name and contact</Link>, then{' '}
+              <Link to="/invitations">invite your members</Link>.
             </Notice>
           ) : (
             <section className="card">

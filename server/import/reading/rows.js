@@ -1,5 +1,5 @@
 // From a table's rows to their values, and what is wrong with each.
-import { tidy } from '#rules';
+import { PROBLEMS, tidy } from '#rules';
 import { meansUnknown } from '../../services/unknown.js';
 import { looksGarbled } from './garbled.js';
 import { unreadable } from './limits.js';
@@ -26,6 +26,13 @@ export class BadCell {
     Object.assign(this, { cause, value });
   }
 }
+
+/** `text`, unless it fails one of the rules' checks. */
+export const checked = (check, text) => {
+  const problem = check(text);
+  if (problem) throw new BadCell(PROBLEMS[problem]);
+  return text;
+};
 
 export const quoted = (text) => JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text);
 

@@ -22,9 +22,18 @@ export const readNumber = (input) => {
   return /^\d+$/.test(digits) ? inRange(Number(digits)) : null;
 };
 
-/** The car that a search box names. A member ID has digits too, but is no number. */
-export const numberSearchedFor = (search) =>
-  /^[#\d\s,.]+$/.test(search) || readFullVin(search) ? readNumber(search) : null;
+// A label needs something between it and the digits, since no4821 is the ID of a member named No.
+const LABELLED_DIGITS = /^((no|nr|vin)[\s.:]|n°|[a-z\s]*#)?[\s#.,:]*\d[\d\s#.,]*$/i;
+// A VIN has many digits, some of them between letters. A name or an ID of its length has not.
+const LIKE_A_VIN = /^(?=.*\d[A-Z])(.*\d){5}/;
+
+/** Whether a search box holds a number, valid or not, rather than a name, an ID or an address. */
+export const isNumberSearch = (search) =>
+  LABELLED_DIGITS.test(normalize(search.replace(/[№º]/, '#'), 'NFKC').trim()) ||
+  (!search.includes('@') && LIKE_A_VIN.test(readFullVin(search) ?? ''));
+
+/** The car that a search box names, or null. */
+export const numberSearchedFor = (search) => (isNumberSearch(search) ? readNumber(search) : null);
 
 const WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
 // A character's position here, modulo 10, is its value in 49 CFR 565.15. I, O and Q have none.

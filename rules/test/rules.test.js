@@ -30,6 +30,30 @@ test('a JSON number must be an integer in range', () => {
   }
 });
 
+test('a search is for a number only when it can be nothing else', () => {
+  const labelled = [
+    'No. 525',
+    'no 525',
+    'Nr.525',
+    'VIN 525',
+    'VIN: 525',
+    'n° 525',
+    '№525',
+    'Nº 525',
+  ];
+  for (const typed of [...labelled, ' 525', '#00525', 'DMC #525', '５２５', 'sce dt26t2bd000525']) {
+    assert.equal(rules.numberSearchedFor(typed), 525, typed);
+  }
+  for (const typed of ['0', '20106', 'No. 20106', 'SCEDT26T6CD01023X']) {
+    assert.deepEqual([rules.isNumberSearch(typed), rules.numberSearchedFor(typed)], [true, null]);
+  }
+  const ids = ['harper4821', 'no4821', 'vin4821', 'featherstone10234'];
+  const addresses = ['525@example.org', 'a1b2c3@d4e5f6.010234'];
+  for (const typed of [...ids, ...addresses, 'Harp3r', 'Alexander Hamilt0n', 'No', '#', '..', '']) {
+    assert.deepEqual([rules.isNumberSearch(typed), rules.numberSearchedFor(typed)], [false, null]);
+  }
+});
+
 test('check digits agree with known VINs', () => {
   for (const vin of ['SCEDT26T6CD010234', 'SCEDT26T2BD000525', '1M8GDM9AXKP042788']) {
     assert.equal(rules.checkDigit(vin), vin[8]);

@@ -2,6 +2,7 @@ import { releasedView } from '#rules';
 import * as blocks from '../models/blocks.js';
 import * as members from '../models/members.js';
 import { orNotFound, Refusal } from '../refusal.js';
+import { phoneLink } from '../services/phoneLinks.js';
 
 export const search = async ({ memory, throttles }, { query, session }) => {
   const { last_name, vin, cursor } = query;
@@ -20,5 +21,6 @@ export const showProfile = async ({ db, throttles }, { params, session }) => {
   const member = await members.find(db, params.id);
   orNotFound(member?.status === 'verified');
   const viewerIsBlocked = await blocks.exists(db, member.id, session.member_id);
-  return releasedView(member, { viewerIsBlocked });
+  const profile = releasedView(member, { viewerIsBlocked });
+  return { ...profile, phone_link: profile.phone && phoneLink(profile.phone) };
 };

@@ -39,9 +39,10 @@ export const directory = page(directoryRow.extend({ matched: numbers.optional() 
   has_record: z.boolean().optional(),
 });
 
-export const profile = directoryRow.extend(
-  rules.mapFields(rules.CONTACT, (rule) => fieldShape(rule, string).optional()),
-);
+export const profile = directoryRow.extend({
+  ...rules.mapFields(rules.CONTACT, (rule) => fieldShape(rule, string).optional()),
+  phone_link: string.optional().meta({ description: 'A tel: link, if phone is surely one number' }),
+});
 
 export const member = listed.extend({
   login_id: string,

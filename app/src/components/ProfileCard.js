@@ -8,13 +8,8 @@ import { Hint } from './AppText';
 
 const LINKS = {
   // Encoded, so that an address cannot carry a subject or a second recipient.
-  email: (address) => `mailto:${address.split('@').map(encodeURIComponent).join('@')}`,
-  // Without the "(0)" of "+44 (0)113", or an extension after the number.
-  phone: (number) =>
-    `tel:${number
-      .replace(/^(\+.*)\(0\)/, '$1')
-      .match(/[+\d][^a-z,;]*/i)[0]
-      .replace(/[^+\d]/g, '')}`,
+  email: ({ email }) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,
+  phone: ({ phone_link }) => phone_link,
 };
 
 /** A contact field as text; empty when the member has not filled it in. */
@@ -27,8 +22,11 @@ export const contactText = (t, member, field) =>
 export const ProfileCard = ({ profile, isPreview }) => {
   const { t } = useTranslation();
   const fields = RELEASABLE_FIELDS.filter((field) => contactText(t, profile, field));
-  const open = (field) =>
-    Linking.openURL(LINKS[field](profile[field])).catch(() => showToast(t('profile.cannotOpen')));
+  const opener = (field) => {
+    const link = !isPreview && LINKS[field]?.(profile);
+    if (!link) return undefined;
+    return () => Linking.openURL(link).catch(() => showToast(t('profile.cannotOpen')));
+  };
   return (
     <RowCard>
       <PersonRow member={profile} vins={profile.vins} />
@@ -37,7 +35,7 @@ export const ProfileCard = ({ profile, isPreview }) => {
           key={field}
           label={t(`fields.${field}`)}
           value={contactText(t, profile, field)}
-          onPress={!isPreview && LINKS[field] ? () => open(field) : undefined}
+          onPress={opener(field)}
         />
       ))}
       {fields.length === 0 && (

@@ -1,5 +1,6 @@
 import { releasedView } from '#rules';
-import { NameIndex } from '../search/nameIndex.js';
+import { Listing, NameIndex } from '../search/nameIndex.js';
+import { pageOf } from '../search/paging.js';
 import { Suggestions } from '../search/suggestions.js';
 
 /** A directory row. Unreleased fields never get this far, so they cannot affect a search. */
@@ -16,8 +17,7 @@ export class Directory {
   #names;
 
   constructor(rows) {
-    for (const row of rows) this.#list(row);
-    this.#names = new NameIndex(rows);
+    this.#names = new NameIndex(rows.map((row) => this.#list(row)));
   }
 
   /** Brings one member up to date; `member` is missing once they are erased. */
@@ -26,41 +26,37 @@ export class Directory {
     if (old) {
       this.#byId.delete(id);
       // After a transfer, the VIN may already point at its new owner.
-      for (const vin of old.vins) if (this.#byVin.get(vin) === old) this.#byVin.delete(vin);
-      this.#suggestions.remove(old.last_name);
+      for (const vin of old.row.vins) if (this.#byVin.get(vin) === old.row) this.#byVin.delete(vin);
+      this.#suggestions.remove(old.row.last_name);
       this.#names.remove(old);
     }
-    if (member?.status === 'verified') {
-      const row = rowFor(member);
-      this.#list(row);
-      this.#names.add(row);
-    }
+    if (member?.status === 'verified') this.#names.add(this.#list(rowFor(member)));
   }
 
   ownerOf(vinNumber) {
     return this.#byVin.get(vinNumber);
   }
 
-  search(lastName, cursor) {
-    const { found, total, next } = this.#names.search(lastName, cursor);
+  search(name, cursor) {
+    const matches = this.#names.match(name);
+    const { page, next } = pageOf(matches, cursor);
     return {
-      items: found.map(({ member: { id, first_name, last_name, vins, city }, matched }) => ({
-        id,
-        first_name,
-        last_name,
-        vins,
-        city,
-        matched,
+      items: page.map(({ listing, last, first }) => ({
+        ...listing.row,
+        matched: last,
+        matched_first: first,
       })),
-      total,
+      total: matches.length,
       next,
-      suggestions: total === 0 ? this.#suggestions.for(lastName) : [],
+      suggestions: matches.length === 0 ? this.#suggestions.for(name) : [],
     };
   }
 
   #list(row) {
-    this.#byId.set(row.id, row);
+    const listing = new Listing(row);
+    this.#byId.set(row.id, listing);
     for (const vin of row.vins) this.#byVin.set(vin, row);
     this.#suggestions.add(row.last_name);
+    return listing;
   }
 }

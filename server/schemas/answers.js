@@ -33,7 +33,16 @@ export const administrator = shape({ id: string, login_id: string, created_at: t
 const listed = shape({ id: string, first_name: string, last_name: string, vins: numbers });
 const directoryRow = listed.extend({ city: string.optional() });
 
-export const directory = page(directoryRow.extend({ matched: numbers.optional() }), {
+const slice = (name) =>
+  numbers
+    .optional()
+    .meta({ description: `Start and end of the match in ${name}, in UTF-16 units` });
+const match = directoryRow.extend({
+  matched: slice('last_name'),
+  matched_first: slice('first_name'),
+});
+
+export const directory = page(match, {
   total: count,
   suggestions: z.array(string),
   has_record: z.boolean().optional(),

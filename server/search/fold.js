@@ -59,6 +59,8 @@ export const spell = (letters) => {
   });
 };
 
+export const spellingsOf = (letters) => spell(letters).map((spelling) => spelling.join(''));
+
 export const foldLetters = (letters) => letters.map(({ plain }) => plain).join('');
 
 export const fold = (text) => foldLetters(readParts(text).flat());

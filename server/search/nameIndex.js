@@ -1,120 +1,99 @@
-import { LIMITS } from '#rules';
-import { readParts, sortKey, spell } from './fold.js';
-
-const EXACT = 0;
-const STARTS_NAME = 1;
-const STARTS_LATER_PART = 2;
+import { readParts, sortKey, spellingsOf } from './fold.js';
+import { endOf, formsOf, rankOf, RANKS } from './forms.js';
+import { fit, readingsOf, readWords } from './wholeName.js';
 
 const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
-const compareEntries = (a, b) => compareText(a.key, b.key) || compareText(a.order, b.order);
-
-/**
- * For each character of a key, where in the name its letter ends. Null when that is simply the next
- * position, as it is for most names.
- */
-const letterEnds = (letters, spelling) => {
-  const ends = letters.flatMap(({ end }, at) => Array(spelling[at].length).fill(end));
-  return ends.every((end, at) => end === letters[0].start + at + 1) ? null : ends;
-};
-
-/** A name is filed under each spelling of what follows the start of each of its parts. */
-const entriesFor = (member) => {
-  const order = sortKey(member);
-  const parts = readParts(member.last_name);
-  return parts.flatMap((_, part) => {
-    const letters = parts.slice(part).flat();
-    return spell(letters).map((spelling, _, spellings) => ({
-      alone: parts.length === 1 && spellings.length === 1,
-      key: spelling.join(''),
-      order,
-      member,
-      part,
-      start: letters[0].start,
-      ends: letterEnds(letters, spelling),
-    }));
-  });
-};
-
-/** The slice of the last name that the first `length` characters of an entry's key came from. */
-const matchedSlice = ({ start, ends }, length) => [start, ends?.[length - 1] ?? start + length];
-
-const rankOf = (entry, prefix) => {
-  if (entry.part > 0) return STARTS_LATER_PART;
-  return entry.key.length === prefix.length ? EXACT : STARTS_NAME;
-};
-
-const comesBefore = (a, b) => (a.rank === b.rank ? a.order < b.order : a.rank < b.rank);
+const compareForms = (a, b) =>
+  compareText(a.key, b.key) || compareText(a.listing.order, b.listing.order);
 
 const isBetter = (match, known) =>
-  !known || (match.rank === known.rank ? match.length > known.length : match.rank < known.rank);
+  !known || (match.rank === known.rank ? match.last[1] > known.last[1] : match.rank < known.rank);
 
-/** Members by prefix of their last name: a sorted list, searched by halving. */
+/** A member as the index holds them: their `row`, their place in the order, and their names' forms. */
+export class Listing {
+  constructor(row) {
+    this.row = row;
+    this.order = sortKey(row);
+    this.first = formsOf(row.first_name, this);
+    this.last = formsOf(row.last_name, this);
+  }
+}
+
+/** Listings by prefix of their last name: a sorted list of its forms, searched by halving. */
 export class NameIndex {
-  #entries;
+  #forms;
 
-  constructor(members) {
-    this.#entries = members.flatMap(entriesFor).sort(compareEntries);
+  constructor(listings) {
+    this.#forms = listings.flatMap(({ last }) => last).sort(compareForms);
   }
 
-  add(member) {
-    for (const entry of entriesFor(member)) this.#entries.splice(this.#seek(entry), 0, entry);
+  add({ last }) {
+    for (const form of last) this.#forms.splice(this.#seek(form), 0, form);
   }
 
-  remove(member) {
-    for (const entry of entriesFor(member)) this.#entries.splice(this.#seek(entry), 1);
+  remove({ last }) {
+    for (const form of last) this.#forms.splice(this.#seek(form), 1);
   }
 
-  /** One page of matches. `next` is a place in the order, so edits between pages shift nothing. */
-  search(query, cursor = '0') {
-    const after = { rank: Number(cursor[0]), order: cursor.slice(1) };
-    const matches = this.#match(query);
-    // Only the first few are put in order. Matches come almost sorted, so most fail one comparison.
-    const first = [];
-    for (const match of matches) {
-      const worst = first[LIMITS.page];
-      if ((worst && comesBefore(worst, match)) || !comesBefore(after, match)) continue;
-      first.splice(first.findLastIndex((other) => comesBefore(other, match)) + 1, 0, match);
-      if (worst) first.pop();
-    }
-    const page = first.slice(0, LIMITS.page);
-    return {
-      total: matches.length,
-      next: first.length > page.length ? `${page.at(-1).rank}${page.at(-1).order}` : null,
-      found: page.map(({ entry, length }) => ({
-        member: entry.member,
-        matched: matchedSlice(entry, length),
-      })),
-    };
+  /**
+   * Each matching listing's best match, with the slices of its `last` and `first` name that matched.
+   * Whoever the query finds as a last name ranks before anyone it finds as a whole name.
+   */
+  match(query) {
+    const matches = this.#matchLastName(query);
+    const others = this.#matchWholeName(query);
+    if (others.size === 0) return matches;
+    for (const { listing } of matches) others.delete(listing);
+    return matches.concat([...others.values()]);
   }
 
-  /** Each matching member's best match. */
-  #match(query) {
+  #matchLastName(query) {
     const letters = readParts(query).flat();
     if (letters.length === 0) return [];
-    const prefixes = spell(letters).map((spelling) => spelling.join(''));
+    const prefixes = spellingsOf(letters);
     const matches = [];
     const best = new Map();
     for (const prefix of prefixes) {
-      const { length } = prefix;
-      const end = this.#seek({ key: `${prefix}\uffff`, order: '' });
-      for (let at = this.#seek({ key: prefix, order: '' }); at < end; at++) {
-        const entry = this.#entries[at];
-        const match = { entry, length, order: entry.order, rank: rankOf(entry, prefix) };
+      for (const form of this.#startingWith(prefix)) {
+        const { listing, part, key, start } = form;
+        const rank = rankOf(part, key.length === prefix.length);
+        const match = { listing, rank, last: [start, endOf(form, prefix.length)] };
         // Only a name or a query with several spellings or parts can match twice.
-        if (entry.alone && prefixes.length === 1) matches.push(match);
-        else if (isBetter(match, best.get(entry.member))) best.set(entry.member, match);
+        if (listing.last.length === 1 && prefixes.length === 1) matches.push(match);
+        else if (isBetter(match, best.get(listing))) best.set(listing, match);
       }
     }
     return matches.concat([...best.values()]);
   }
 
-  /** The position of the first entry that does not sort before `probe`. */
+  #matchWholeName(query) {
+    const best = new Map();
+    for (const reading of readingsOf(readWords(query))) {
+      for (const prefix of reading.last[0].spellings) {
+        for (const { listing } of this.#startingWith(prefix)) {
+          const first = fit(reading.first, listing.first);
+          const last = first && fit(reading.last, listing.last);
+          if (!last) continue;
+          const match = { listing, rank: RANKS + last.rank, last: last.slice, first: first.slice };
+          if (isBetter(match, best.get(listing))) best.set(listing, match);
+        }
+      }
+    }
+    return best;
+  }
+
+  #startingWith(prefix) {
+    const before = (key) => this.#seek({ key, listing: { order: '' } });
+    return this.#forms.slice(before(prefix), before(`${prefix}\uffff`));
+  }
+
+  /** The position of the first form that does not sort before `probe`. */
   #seek(probe) {
     let low = 0;
-    let high = this.#entries.length;
+    let high = this.#forms.length;
     while (low < high) {
       const middle = (low + high) >> 1;
-      if (compareEntries(this.#entries[middle], probe) < 0) low = middle + 1;
+      if (compareForms(this.#forms[middle], probe) < 0) low = middle + 1;
       else high = middle;
     }
     return low;

@@ -12,19 +12,29 @@ const Initials = ({ member: { first_name, last_name } }) => (
   </View>
 );
 
+const Name = ({ name, matched: [start, end] = [] }) =>
+  end ? (
+    <>
+      {name.slice(0, start)}
+      <AppText testID="matched" weight="bold" color={palette.red}>
+        {name.slice(start, end)}
+      </AppText>
+      {name.slice(end)}
+    </>
+  ) : (
+    name
+  );
+
 /** A member's initials and name, with the letters that a search matched picked out. */
 export const PersonRow = ({ member, detail, vins = [], onPress }) => {
-  const { first_name, last_name, matched: [start, end] = [0, 0] } = member;
+  const { first_name, last_name, matched, matched_first } = member;
   return (
     <Row onPress={onPress}>
       <Initials member={member} />
       <Grow>
         <AppText weight="medium">
-          {first_name} {last_name.slice(0, start)}
-          <AppText testID="matched" weight="bold" color={palette.red}>
-            {last_name.slice(start, end)}
-          </AppText>
-          {last_name.slice(end)}
+          <Name name={first_name} matched={matched_first} />{' '}
+          <Name name={last_name} matched={matched} />
         </AppText>
         {Boolean(detail) && <Hint>{detail}</Hint>}
         {vins.length > 0 && (

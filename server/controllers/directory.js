@@ -1,16 +1,18 @@
-import { releasedView } from '#rules';
+import { PLACE_LEVELS, releasedView } from '#rules';
 import * as blocks from '../models/blocks.js';
 import * as members from '../models/members.js';
 import { orNotFound, Refusal } from '../refusal.js';
 import { phoneLink } from '../services/phoneLinks.js';
 
 export const search = async ({ memory, throttles }, { query, session }) => {
-  const { last_name, vin, cursor } = query;
-  if (!last_name === !vin) {
-    throw new Refusal('invalid_input', { message: 'Give either last_name or vin.' });
+  const { last_name: name, lives_in: city, preference, vin, cursor } = query;
+  const place = PLACE_LEVELS.map((level) => query[level]).filter(Boolean);
+  if (!vin === !(name || place[0] || city || preference)) {
+    const message = 'Give vin alone, or any of last_name, country, lives_in and preference.';
+    throw new Refusal('invalid_input', { message });
   }
   await throttles.directory(session.member_id);
-  if (last_name) return memory.directory.search(last_name, cursor);
+  if (!vin) return memory.directory.search({ name, place, city, preference, cursor });
   const items = [memory.directory.ownerOf(vin)].filter(Boolean);
   const has_record = Boolean(memory.register.find(vin));
   return { items, total: items.length, next: null, suggestions: [], has_record };

@@ -1,23 +1,57 @@
-import { releasedView } from '#rules';
+import { PREFERENCES, releasedView } from '#rules';
+import { spellingsOfText } from '../search/fold.js';
 import { Listing, NameIndex } from '../search/nameIndex.js';
 import { pageOf } from '../search/paging.js';
 import { Suggestions } from '../search/suggestions.js';
+import { OwnersByPlace } from './ownersByPlace.js';
 
-/** A directory row. Unreleased fields never get this far, so they cannot affect a search. */
-export const rowFor = (member) => {
-  const { id, first_name, last_name, vins, city } = releasedView(member);
-  return { id, first_name, last_name, vins, city };
+const bitOf = (preference) => 1 << PREFERENCES.indexOf(preference);
+
+/** Made from the released view alone, so that an unreleased field cannot affect a search. */
+export class ListedOwner extends Listing {
+  constructor(member) {
+    const { id, first_name, last_name, vins, city, preferences = [] } = releasedView(member);
+    super({ id, first_name, last_name, vins, city });
+    this.citySpellings = city && spellingsOfText(city);
+    this.preferences = preferences.reduce((bits, one) => bits | bitOf(one), 0);
+  }
+}
+
+const livesIn = (typed) => {
+  const starts = spellingsOfText(typed);
+  const begins = (city) => starts.some((start) => city.startsWith(start));
+  return (owner) => owner.citySpellings?.some(begins);
 };
 
-/** The verified members, by VIN and by last name. */
+const prefers = (preference) => {
+  const bit = bitOf(preference);
+  return (owner) => owner.preferences & bit;
+};
+
+const itemFor = ({ listing: { row }, last, first }) => ({
+  id: row.id,
+  first_name: row.first_name,
+  last_name: row.last_name,
+  vins: row.vins,
+  city: row.city,
+  matched: last,
+  matched_first: first,
+});
+
+/** The verified members, by VIN, by name and by where their cars are. */
 export class Directory {
   #byId = new Map();
   #byVin = new Map();
+  #byPlace = new OwnersByPlace();
   #suggestions = new Suggestions();
   #names;
+  #findCar;
 
-  constructor(rows) {
-    this.#names = new NameIndex(rows.map((row) => this.#list(row)));
+  /** `findCar` gives the current record of a number, if it has one. */
+  constructor(owners, findCar) {
+    this.#findCar = findCar;
+    for (const owner of owners) this.#list(owner);
+    this.#names = new NameIndex(owners);
   }
 
   /** Brings one member up to date; `member` is missing once they are erased. */
@@ -26,37 +60,63 @@ export class Directory {
     if (old) {
       this.#byId.delete(id);
       // After a transfer, the VIN may already point at its new owner.
-      for (const vin of old.row.vins) if (this.#byVin.get(vin) === old.row) this.#byVin.delete(vin);
-      this.#suggestions.remove(old.row.last_name);
+      for (const vin of old.row.vins) if (this.#byVin.get(vin) === old) this.#byVin.delete(vin);
+      this.#byPlace.remove(old);
+      this.#suggestions.remove(old);
       this.#names.remove(old);
     }
-    if (member?.status === 'verified') this.#names.add(this.#list(rowFor(member)));
+    if (member?.status === 'verified') {
+      const owner = new ListedOwner(member);
+      this.#list(owner);
+      this.#names.add(owner);
+    }
+  }
+
+  followCar(vinNumber) {
+    if (this.#byVin.has(vinNumber)) this.#place(this.#byVin.get(vinNumber));
+  }
+
+  followAllCars() {
+    this.#byPlace = new OwnersByPlace();
+    for (const owner of this.#byId.values()) this.#place(owner);
   }
 
   ownerOf(vinNumber) {
-    return this.#byVin.get(vinNumber);
+    return this.#byVin.get(vinNumber)?.row;
   }
 
-  search(name, cursor) {
-    const matches = this.#names.match(name);
+  /** One page of those who fit all that is given. `place` is a path, such as `['Canada']`. */
+  search({ name, place = [], city, preference, cursor }) {
+    const inPlace = place.length > 0 ? this.#byPlace.at(place) : undefined;
+    const tests = [
+      preference && prefers(preference),
+      city && livesIn(city),
+      name && inPlace && ((owner) => inPlace.has(owner)),
+    ].filter(Boolean);
+    const passes = (owner) => tests.every((test) => test(owner));
+    const matches = name
+      ? this.#names.match(name).filter(({ listing }) => passes(listing))
+      : [...(inPlace ?? this.#byId.values())]
+          .filter(passes)
+          .map((listing) => ({ listing, rank: 0 }));
     const { page, next } = pageOf(matches, cursor);
     return {
-      items: page.map(({ listing, last, first }) => ({
-        ...listing.row,
-        matched: last,
-        matched_first: first,
-      })),
+      items: page.map(itemFor),
       total: matches.length,
       next,
-      suggestions: matches.length === 0 ? this.#suggestions.for(name) : [],
+      suggestions: name && matches.length === 0 ? this.#suggestions.closeTo(name, passes) : [],
     };
   }
 
-  #list(row) {
-    const listing = new Listing(row);
-    this.#byId.set(row.id, listing);
-    for (const vin of row.vins) this.#byVin.set(vin, row);
-    this.#suggestions.add(row.last_name);
-    return listing;
+  #list(owner) {
+    this.#byId.set(owner.row.id, owner);
+    for (const vin of owner.row.vins) this.#byVin.set(vin, owner);
+    this.#place(owner);
+    this.#suggestions.add(owner);
+  }
+
+  #place(owner) {
+    // A number with no record is nowhere, as in the location counts.
+    this.#byPlace.file(owner, owner.row.vins.filter(this.#findCar).map(this.#findCar));
   }
 }

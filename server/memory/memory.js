@@ -5,7 +5,7 @@ import * as members from '../models/members.js';
 import { inBatches } from '../models/queries.js';
 import * as vehicles from '../models/vehicles.js';
 import { Refusal } from '../refusal.js';
-import { Directory, rowFor } from './directory.js';
+import { Directory, ListedOwner } from './directory.js';
 import { Register } from './register.js';
 import { Sessions } from './sessions.js';
 
@@ -32,11 +32,11 @@ export class Memory extends EventEmitter {
   async load() {
     this.seen = await latestChange(this.#db);
     this.register = new Register(await vehicles.all(this.#db));
-    const rows = [];
+    const owners = [];
     await inBatches(await members.verifiedIds(this.#db), async (ids) => {
-      rows.push(...(await members.findAll(this.#db, ids)).map(rowFor));
+      for (const one of await members.findAll(this.#db, ids)) owners.push(new ListedOwner(one));
     });
-    this.directory = new Directory(rows);
+    this.directory = new Directory(owners, (number) => this.register.find(number));
   }
 
   /** Never fails: if the database cannot be read, memory is behind until a later try succeeds. */
@@ -69,9 +69,13 @@ export class Memory extends EventEmitter {
     const keysOf = (wanted) =>
       new Set(changes.filter(({ kind }) => kind === wanted).map(({ key }) => key));
 
-    if (keysOf('register').size > 0) this.register = new Register(await vehicles.all(this.#db));
+    if (keysOf('register').size > 0) {
+      this.register = new Register(await vehicles.all(this.#db));
+      this.directory.followAllCars();
+    }
     for (const number of [...keysOf('vehicle')].map(Number)) {
       this.register.refresh(number, await vehicles.find(this.#db, number));
+      this.directory.followCar(number);
     }
     await this.#refreshMembers(keysOf('member'));
     this.seen = changes.at(-1).seq;

@@ -61,6 +61,12 @@ export const spell = (letters) => {
 
 export const spellingsOf = (letters) => spell(letters).map((spelling) => spelling.join(''));
 
+/** The spellings of `text` as a whole; none if it has no letters. */
+export const spellingsOfText = (text) => {
+  const letters = readParts(text).flat();
+  return letters.length > 0 ? spellingsOf(letters) : [];
+};
+
 export const foldLetters = (letters) => letters.map(({ plain }) => plain).join('');
 
 export const fold = (text) => foldLetters(readParts(text).flat());

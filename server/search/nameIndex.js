@@ -1,4 +1,4 @@
-import { readParts, sortKey, spellingsOf } from './fold.js';
+import { sortKey, spellingsOfText } from './fold.js';
 import { endOf, formsOf, rankOf, RANKS } from './forms.js';
 import { fit, readingsOf, readWords } from './wholeName.js';
 
@@ -48,9 +48,7 @@ export class NameIndex {
   }
 
   #matchLastName(query) {
-    const letters = readParts(query).flat();
-    if (letters.length === 0) return [];
-    const prefixes = spellingsOf(letters);
+    const prefixes = spellingsOfText(query);
     const matches = [];
     const best = new Map();
     for (const prefix of prefixes) {

@@ -69,28 +69,33 @@ const distance = (typed, name) => {
 export class Suggestions {
   #names = new Map();
 
-  add(name) {
+  add(listing) {
+    const name = listing.row.last_name;
     if (!this.#names.has(name)) {
-      this.#names.set(name, { name, members: 0, forms: formsOf(name, PIECE_OF_NAME) });
+      this.#names.set(name, { name, bearers: [], forms: formsOf(name, PIECE_OF_NAME) });
     }
-    this.#names.get(name).members++;
+    this.#names.get(name).bearers.push(listing);
   }
 
-  remove(name) {
-    if (--this.#names.get(name).members === 0) this.#names.delete(name);
+  remove(listing) {
+    const { name, bearers } = this.#names.get(listing.row.last_name);
+    bearers.splice(bearers.indexOf(listing), 1);
+    if (bearers.length === 0) this.#names.delete(name);
   }
 
-  for(query) {
+  /** The names closest to `query`, of those with a bearer who is `wanted`. */
+  closeTo(query, wanted) {
     const typedForms = formsOf(query, PIECE_OF_QUERY).filter(({ text }) => text.length > 1);
     const close = [];
-    for (const { name, members, forms } of this.#names.values()) {
+    for (const { name, bearers, forms } of this.#names.values()) {
       let score = Infinity;
       for (const typed of typedForms) {
         for (const form of forms) {
           score = Math.min(score, distance(typed, form) + typed.penalty + form.penalty);
         }
       }
-      if (score < Infinity) close.push({ name, members, score });
+      const members = score < Infinity ? bearers.filter(wanted).length : 0;
+      if (members > 0) close.push({ name, members, score });
     }
     return close
       .sort((a, b) => a.score - b.score || b.members - a.members || a.name.localeCompare(b.name))

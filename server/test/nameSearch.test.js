@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import fc from 'fast-check';
-import { Directory } from '../memory/directory.js';
+import { Listing, NameIndex } from '../search/nameIndex.js';
 import { clubFor, readAll, readCase } from './support/index.js';
 
 const cases = JSON.parse(readCase('last-names.json'));
@@ -80,13 +80,13 @@ test('every listed name is found by each of its prefixes, in upper and lower cas
         last_name,
         vins: [],
       }));
-      const directory = new Directory(rows.slice(0, 25));
-      for (const { id, last_name } of rows.slice(0, 25)) {
+      const index = new NameIndex(rows.map((row) => new Listing(row)));
+      for (const { id, last_name } of rows) {
         for (let length = 2; length <= last_name.length; length++) {
           const prefix = last_name.slice(0, length);
           if (prefix.replace(/[ʼ’ .-]/g, '').length < 2) continue;
           for (const typed of [prefix.toUpperCase(), prefix.toLowerCase()]) {
-            const ids = directory.search(typed.normalize('NFC')).items.map((row) => row.id);
+            const ids = index.match(typed.normalize('NFC')).map(({ listing }) => listing.row.id);
             assert.equal(ids.filter((other) => other === id).length, 1, `${typed} in ${last_name}`);
           }
         }

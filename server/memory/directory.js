@@ -104,8 +104,17 @@ export class Directory {
       items: page.map(itemFor),
       total: matches.length,
       next,
-      suggestions: name && matches.length === 0 ? this.#suggestions.closeTo(name, passes) : [],
+      suggestions: name ? this.#suggest(name, matches, passes) : [],
     };
+  }
+
+  #suggest(name, matches, passes) {
+    if (matches.length === 0) return this.#suggestions.closeTo(name, passes);
+    // Made only when a name comes up to be checked, which for most queries it does not.
+    let found;
+    const isFound = (owner) =>
+      (found ??= new Set(matches.map(({ listing }) => listing))).has(owner);
+    return this.#suggestions.otherSpellingsOf(name, (owner) => passes(owner) && !isFound(owner));
   }
 
   #list(owner) {

@@ -1,103 +1,79 @@
-// "Did you mean": the listed last names closest to a query that found nobody.
-import damerauLevenshtein from 'damerau-levenshtein';
-import { doubleMetaphone } from 'double-metaphone';
-import { foldLetters, readParts } from './fold.js';
+// "Did you mean": the listed last names that a query may stand for.
+import { fold } from './fold.js';
+import { scoreOf, shapesOfName, shapesOfQuery } from './likeness.js';
+import { romanize } from './romanize.js';
 
 const MOST = 5;
-// No last name is told apart by letters past these, and comparing them would only cost time.
-const LONGEST = 30;
+// Less than one slip: the same letters, or a slip that leaves the sound as it is.
+const NEARLY_THE_SAME = 1;
+// Ahead of any score for likeness.
+const SAME_FAMILY = -1;
 
-// Scores are in slips, lowest first. These place the other kinds of likeness among them.
-const SOUNDS_ALIKE = -0.4;
-const ONLY_SOUNDS_ALIKE = 2.3;
-const UNFINISHED = 2.2;
-const PIECE_OF_QUERY = 0.7;
-const PIECE_OF_NAME = 0.2;
+/** The same for Muller, Müller and Mueller, and for Ivanov and Иванов. */
+const familyOf = (text) => fold(romanize(text) ?? text).replace(/([aou])e|(a)a/g, '$1$2');
 
-const describe = (letters, penalty) => {
-  const text = foldLetters(letters).replace(/^mac/, 'mc').slice(0, LONGEST);
-  let used = 0;
-  for (let at = 0; at < text.length; at++) used |= 1 << (text.charCodeAt(at) & 31);
-  // Double Metaphone sounds the silent p of Thompson and Simpson.
-  return { text, used, sounds: doubleMetaphone(text.replace('mps', 'ms')), penalty };
-};
-
-/** The whole of a text, and its first and last part when it has several. */
-const formsOf = (text, penalty) => {
-  const parts = readParts(text);
-  const pieces = parts.length > 1 ? [parts[0], parts.at(-1)] : [];
-  // A first name before a last name of several parts: "Anna van der Berg".
-  if (parts.length > 2) pieces.push(parts.slice(1).flat());
-  return [
-    describe(parts.flat(), 0),
-    ...pieces.filter((piece) => piece.length > 1).map((piece) => describe(piece, penalty)),
-  ];
-};
-
-/** Whether `a` has at most `most` letters that `b` lacks: rules out most names in a few steps. */
-const fewForeignLetters = (a, b, most) => {
-  let foreign = a.used & ~b.used;
-  for (let left = most; left > 0; left--) foreign &= foreign - 1;
-  return foreign === 0;
-};
-
-const slipsBetween = (a, b) => damerauLevenshtein(a, b).steps;
-
-const distance = (typed, name) => {
-  const { length } = typed.text;
-  const allowed = length >= 5 ? 2 : 1;
-  const [sound, otherSound] = typed.sounds;
-  const soundsAlike =
-    sound.length > 1 && (name.sounds.includes(sound) || name.sounds.includes(otherSound));
-  const near =
-    Math.abs(length - name.text.length) <= allowed &&
-    fewForeignLetters(typed, name, allowed) &&
-    fewForeignLetters(name, typed, allowed);
-  if (near || soundsAlike) {
-    const slips = slipsBetween(typed.text, name.text);
-    if (slips <= allowed) return slips + (soundsAlike ? SOUNDS_ALIKE : 0);
-    if (soundsAlike && slips <= length / 2 + 1) return ONLY_SOUNDS_ALIKE + slips / 100;
+/** The `[entry, score]` of each of `entries` that scores less than `limit`. */
+const closerThan = (limit, query, entries) => {
+  const shapes = shapesOfQuery(query);
+  const close = [];
+  for (const entry of entries) {
+    const score = scoreOf(shapes, entry.shapes);
+    if (score < limit) close.push([entry, score]);
   }
-  const unfinished =
-    length >= 5 &&
-    name.text.length > length &&
-    fewForeignLetters(typed, name, 1) &&
-    slipsBetween(typed.text, name.text.slice(0, length)) <= 1;
-  return unfinished ? UNFINISHED : Infinity;
+  return close;
 };
 
+/** A name is suggested only if one of the listings that bear it is `wanted`. */
 export class Suggestions {
   #names = new Map();
+  #families = new Map();
+  #inOtherScripts = new Set();
 
   add(listing) {
     const name = listing.row.last_name;
-    if (!this.#names.has(name)) {
-      this.#names.set(name, { name, bearers: [], forms: formsOf(name, PIECE_OF_NAME) });
-    }
-    this.#names.get(name).bearers.push(listing);
+    if (this.#names.has(name)) return void this.#names.get(name).bearers.push(listing);
+    const entry = { name, bearers: [listing], shapes: shapesOfName(name) };
+    const family = familyOf(name);
+    this.#names.set(name, entry);
+    this.#families.set(family, [entry].concat(this.#families.get(family) ?? []));
+    if (romanize(name)) this.#inOtherScripts.add(entry);
   }
 
   remove(listing) {
-    const { name, bearers } = this.#names.get(listing.row.last_name);
-    bearers.splice(bearers.indexOf(listing), 1);
-    if (bearers.length === 0) this.#names.delete(name);
+    const entry = this.#names.get(listing.row.last_name);
+    entry.bearers.splice(entry.bearers.indexOf(listing), 1);
+    if (entry.bearers.length > 0) return;
+    const family = familyOf(entry.name);
+    const others = this.#families.get(family).filter((other) => other !== entry);
+    if (others.length > 0) this.#families.set(family, others);
+    else this.#families.delete(family);
+    this.#names.delete(entry.name);
+    this.#inOtherScripts.delete(entry);
   }
 
-  /** The names closest to `query`, of those with a bearer who is `wanted`. */
+  /** For a query that found nobody: the closest names. */
   closeTo(query, wanted) {
-    const typedForms = formsOf(query, PIECE_OF_QUERY).filter(({ text }) => text.length > 1);
-    const close = [];
-    for (const { name, bearers, forms } of this.#names.values()) {
-      let score = Infinity;
-      for (const typed of typedForms) {
-        for (const form of forms) {
-          score = Math.min(score, distance(typed, form) + typed.penalty + form.penalty);
-        }
-      }
-      const members = score < Infinity ? bearers.filter(wanted).length : 0;
-      if (members > 0) close.push({ name, members, score });
-    }
-    return close
+    return this.#best(query, closerThan(Infinity, query, this.#names.values()), wanted);
+  }
+
+  /** For a query that found someone: the same name, spelled another way. */
+  otherSpellingsOf(query, wanted) {
+    const crossesScripts = this.#inOtherScripts.size > 0 && !romanize(query);
+    const close = crossesScripts ? closerThan(NEARLY_THE_SAME, query, this.#inOtherScripts) : [];
+    return this.#best(query, close, wanted);
+  }
+
+  #best(query, close, wanted) {
+    const scores = new Map(close);
+    const family = familyOf(query);
+    if (family) this.#families.get(family)?.forEach((entry) => scores.set(entry, SAME_FAMILY));
+    return [...scores]
+      .map(([{ name, bearers }, score]) => ({
+        name,
+        score,
+        members: bearers.filter(wanted).length,
+      }))
+      .filter(({ members }) => members > 0)
       .sort((a, b) => a.score - b.score || b.members - a.members || a.name.localeCompare(b.name))
       .slice(0, MOST)
       .map(({ name }) => name);

@@ -154,6 +154,45 @@ test('any change to a member shows in the very next search', async (t) => {
   assert.equal((await row('jon')).id, member.id);
 });
 
+test('a Latin spelling suggests the name in its own script, and the other way round', async (t) => {
+  const examples = {
+    Ivanov: 'Иванов',
+    'Sergei Vasilyev': 'Васильев',
+    Papadopoulos: 'Παπαδόπουλος',
+    Koufos: 'ΚΟΥΦΟΣ',
+    Harutyunyan: 'Հարությունյան',
+    Tsiklauri: 'წიკლაური',
+    Kumar: 'कुमार',
+    Friedman: 'פרידמן',
+    Kim: '김',
+    Wang: '王',
+    Петров: 'Petrov',
+  };
+  const { search } = await directoryOf(t, [...Object.values(examples), 'Harper', 'Ivens']);
+  for (const [query, name] of Object.entries(examples)) {
+    const { total, suggestions } = await search(query);
+    assert.deepEqual([total, suggestions[0]], [0, name], query);
+  }
+});
+
+test('other spellings of a name are suggested beside those who were found', async (t) => {
+  const names = ['Müller', 'Mueller', 'Miller', 'Ivanov', 'Иванов', 'Kim', '김', '한', 'Harper'];
+  const { search, office, listed } = await directoryOf(t, names);
+  for (const [query, found, suggested] of [
+    ['muller', ['Müller'], ['Mueller']],
+    ['müller', ['Mueller', 'Müller'], []],
+    ['Ivanov', ['Ivanov'], ['Иванов']],
+    ['иванов', ['Иванов'], ['Ivanov']],
+    ['Kim', ['Kim'], ['김']],
+    ['Har', ['Harper'], []],
+  ]) {
+    const { items, suggestions } = await search(query);
+    assert.deepEqual([lastNames(items), suggestions], [found, suggested], query);
+  }
+  for (const at of [1, 6]) await office.post(`/admin/members/${listed[at].id}/suspend`);
+  for (const query of ['muller', 'Kim']) assert.deepEqual((await search(query)).suggestions, []);
+});
+
 test('suggestions cover slips, sounds, Mc and Mac, and full names', async (t) => {
   const more = [
     'Thompson',

@@ -3,7 +3,6 @@ import * as heldMessages from '../models/heldMessages.js';
 import * as invitations from '../models/invitations.js';
 import * as members from '../models/members.js';
 import { orNotFound } from '../refusal.js';
-import { fold } from '../search/fold.js';
 import * as resetCodes from '../services/resetCodes.js';
 import * as vetting from '../services/vetting.js';
 
@@ -43,10 +42,10 @@ const withCars = async (context, listed) => {
   }));
 };
 
-export const list = async (context, { query: { search = '', ...query } }) => {
-  const vin_number = !search.includes('@') && numberSearchedFor(search);
-  const words = vin_number ? [] : search.split(/\s+/).map(fold).filter(Boolean);
-  const { items, next } = await members.list(context.db, { ...query, vin_number, words });
+export const list = async (context, { query: { search: text = '', ...query } }) => {
+  const vin_number = numberSearchedFor(text);
+  const search = text && !vin_number && { text, ids: context.memory.memberIdsNamed(text) };
+  const { items, next } = await members.list(context.db, { ...query, vin_number, search });
   return { items: await withCars(context, items), next };
 };
 

@@ -85,6 +85,10 @@ export class Directory {
     return this.#byVin.get(vinNumber)?.row;
   }
 
+  idsNamed(query) {
+    return this.#names.idsNamed(query);
+  }
+
   /** One page of those who fit all that is given. `place` is a path, such as `['Canada']`. */
   search({ name, place = [], city, preference, cursor }) {
     const inPlace = place.length > 0 ? this.#byPlace.at(place) : undefined;

@@ -3,11 +3,13 @@ import pLimit from 'p-limit';
 import { changesAfter, latestChange } from '../models/changes.js';
 import * as members from '../models/members.js';
 import { inBatches } from '../models/queries.js';
+import * as unlisted from '../models/unlisted.js';
 import * as vehicles from '../models/vehicles.js';
 import { Refusal } from '../refusal.js';
 import { Directory, ListedOwner } from './directory.js';
 import { Register } from './register.js';
 import { Sessions } from './sessions.js';
+import { Unlisted } from './unlisted.js';
 
 /**
  * What the server answers from without a query. It follows the `changes` table, and emits
@@ -17,6 +19,7 @@ export class Memory extends EventEmitter {
   #db;
   #log;
   #sessions;
+  #unlisted;
   #inTurn = pLimit(1);
   #behind = false;
   /** The last change that is reflected here. */
@@ -37,6 +40,12 @@ export class Memory extends EventEmitter {
       for (const one of await members.findAll(this.#db, ids)) owners.push(new ListedOwner(one));
     });
     this.directory = new Directory(owners, (number) => this.register.find(number));
+    this.#unlisted = new Unlisted(await unlisted.names(this.#db));
+  }
+
+  /** For the back office: members of any status whose name, or first name alone, fits `query`. */
+  memberIdsNamed(query) {
+    return this.directory.idsNamed(query).concat(this.#unlisted.idsNamed(query));
   }
 
   /** Never fails: if the database cannot be read, memory is behind until a later try succeeds. */
@@ -86,7 +95,10 @@ export class Memory extends EventEmitter {
     this.#sessions.forget(changed);
     await inBatches([...changed], async (ids) => {
       const current = new Map((await members.findAll(this.#db, ids)).map((one) => [one.id, one]));
-      for (const id of ids) this.directory.refresh(id, current.get(id));
+      for (const id of ids) {
+        this.directory.refresh(id, current.get(id));
+        this.#unlisted.refresh(id, current.get(id));
+      }
     });
     this.emit('members', changed);
   }

@@ -1,5 +1,5 @@
 import { RELEASABLE_FIELDS } from '#rules';
-import { fold, sortKey } from '../search/fold.js';
+import { sortKey } from '../search/fold.js';
 import { noteChange } from './changes.js';
 import { countRows, insertAll, readPage } from './queries.js';
 
@@ -21,9 +21,7 @@ const toRow = ({ vins, ...member }) => ({
   preferences: JSON.stringify(member.preferences),
   email_key: member.email?.toLowerCase() ?? null,
   sort_key: sortKey(member),
-  search_text: [member.first_name, member.last_name, member.login_id, member.email ?? '']
-    .map(fold)
-    .join(' '),
+  search_text: `${member.login_id} ${member.email ?? ''}`.toLowerCase(),
 });
 
 const withVins = (rows, vinRows) => {
@@ -113,13 +111,19 @@ export const verifiedOwnersOf = async (db, numbers) =>
 
 export const count = (db, status) => countRows(db('members').where({ status }));
 
-/** The back office's list: waiting requests oldest first, anyone else by name. */
-export const list = async (db, { status, words = [], vin_number, without_car, cursor }) => {
+/**
+ * The back office's list: waiting requests oldest first, anyone else by name. `search` keeps those
+ * with its `text` in their member ID or e-mail address, and those among its `ids`.
+ */
+export const list = async (db, { status, search, vin_number, without_car, cursor }) => {
   const query = db('members').select('id');
   if (without_car) query.whereNotIn('id', db('member_vins').select('member_id'));
   if (vin_number) query.whereIn('id', db('member_vins').select('member_id').where({ vin_number }));
-  for (const word of words) {
-    query.whereRaw("search_text like ? escape '!'", [`%${word.replace(/[!%_]/g, '!$&')}%`]);
+  if (search) {
+    const pattern = `%${search.text.toLowerCase().replace(/[!%_]/g, '!$&')}%`;
+    query.where((either) =>
+      either.whereRaw("search_text like ? escape '!'", [pattern]).orWhereIn('id', search.ids),
+    );
   }
   const column = status === 'pending' ? 'seq' : 'sort_key';
   // As an expression, the status cannot draw SQLite away from the index that gives the order.

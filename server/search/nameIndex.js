@@ -47,6 +47,16 @@ export class NameIndex {
     return matches.concat([...others.values()]);
   }
 
+  /** The ids of those whom `query` matches, and of those whose first name alone it fits. */
+  idsNamed(query) {
+    const ids = new Set(this.match(query).map(({ listing }) => listing.row.id));
+    const words = readWords(query);
+    if (words.length > 0) {
+      for (const { listing } of this.#forms) if (fit(words, listing.first)) ids.add(listing.row.id);
+    }
+    return [...ids];
+  }
+
   #matchLastName(query) {
     const prefixes = spellingsOfText(query);
     const matches = [];

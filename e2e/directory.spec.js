@@ -1,4 +1,4 @@
-import { button, expect, field, heading, test, text } from './support.js';
+import { button, expect, field, heading, inspect, test, text } from './support.js';
 
 const box = (page) => field(page, 'Last name or vehicle number');
 
@@ -57,6 +57,53 @@ test('a slip brings suggestions, and a number brings its owner or a way to write
   await expect(button(page, 'Message this VIN')).toBeVisible();
   await box(page).fill('SCEDT26T6CD010234');
   await expect(button(page, /Alex Harper/)).not.toContainText('Austin');
+});
+
+test('no verdict is shown for a query that has not been answered', async ({ open, club }) => {
+  const page = await open(club, '/owners', { member: club.sam });
+  for (const [before, shown, typed, asked, found] of [
+    ['9', 'No. 9 has no listed owner', '525', 'vin=525', 'Alex Harper'],
+    ['525', 'Alex Harper', '9', 'vin=9', 'No. 9 has no listed owner'],
+    ['Harpre', 'Nobody by that name', 'Harper', 'last_name=Harper', 'Alex Harper'],
+  ]) {
+    await box(page).fill(before);
+    await expect(text(page, shown)).toBeVisible();
+    const slow = new Promise((resolve) =>
+      page.route(`**/directory?${asked}`, resolve, { times: 1 }),
+    );
+    await box(page).fill(typed);
+    const held = await slow;
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await expect(text(page, /no listed owner|Nobody|Alex Harper|\d member/)).toHaveCount(0);
+    await held.continue();
+    await expect(text(page, found)).toBeVisible();
+  }
+});
+
+test('whole names, other spellings and labelled numbers share the one field', async ({
+  open,
+  club,
+}) => {
+  await club.addMembers([
+    { first_name: 'Kim', last_name: 'Müller', vins: [3] },
+    { first_name: 'Lee', last_name: 'Mueller' },
+    { first_name: 'Олег', last_name: 'Иванов' },
+  ]);
+  const page = await open(club, '/owners', { member: club.sam });
+  await box(page).fill('harp, a');
+  await expect(page.getByTestId('matched')).toHaveText(['A', 'Harp']);
+  await box(page).fill('Harp3r');
+  await expect(button(page, 'Harper')).toBeVisible();
+  await box(page).fill('No. 3');
+  await expect(button(page, /Kim Müller/)).toBeVisible();
+  await box(page).fill('Ivanov');
+  await button(page, 'Иванов').click();
+  await expect(button(page, /Олег Иванов/)).toBeVisible();
+  await box(page).fill('muller');
+  await expect(text(page, 'Also spelled')).toBeVisible();
+  await inspect(page, 'directory-other-spellings');
+  await button(page, 'Mueller').click();
+  await expect(text(page, '2 members')).toBeVisible();
 });
 
 test('more load on scroll, and coming back keeps the query and the position', async ({

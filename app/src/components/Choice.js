@@ -1,8 +1,9 @@
+import { Picker } from '@react-native-picker/picker';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { Check } from '../constants/icons';
 import { corners, palette, softShadow, space, TOUCH_TARGET } from '../constants/theme';
 import { Grow, Row } from './Card';
-import { FieldLabel } from './Field';
+import { fieldBox, FieldLabel, fieldText } from './Field';
 import { Hint, AppText } from './AppText';
 
 /** A checkbox or, by `role`, a radio button. */
@@ -40,6 +41,25 @@ export const RadioGroup = ({ label, options, value, onChange }) => (
         onPress={() => onChange(option)}
       />
     ))}
+  </View>
+);
+
+/** The platform's own picker, for more `options` than radio buttons have room for. */
+export const Select = ({ label, options, value, onChange }) => (
+  <View style={styles.select}>
+    <FieldLabel aria-hidden>{label}</FieldLabel>
+    <Picker
+      accessibilityLabel={label}
+      selectedValue={value}
+      // By position, since the web gives every value back as text.
+      onValueChange={(_, position) => onChange(options[position][0])}
+      style={styles.picker}
+      itemStyle={styles.wheel}
+    >
+      {options.map(([option, text]) => (
+        <Picker.Item key={option} value={option} label={text} />
+      ))}
+    </Picker>
   </View>
 );
 
@@ -106,6 +126,10 @@ const styles = StyleSheet.create({
   round: { borderRadius: corners.round },
   checked: { backgroundColor: palette.red, borderColor: palette.red },
   label: { flex: 1 },
+  select: { gap: space.tiny },
+  picker: { ...fieldBox, ...fieldText, paddingHorizontal: space.small },
+  // iOS shows a wheel, which would otherwise take a third of the screen.
+  wheel: { ...fieldText, height: 100 },
   tabs: {
     flexDirection: 'row',
     padding: space.tiny,

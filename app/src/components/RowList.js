@@ -1,17 +1,22 @@
+import { Children } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { corners, palette, space } from '../constants/theme';
 import { Failure, LastUpdated, RefreshFailure } from './Notice';
 import { useColumnProps } from './Screen';
 import { Loaded, Loading } from './States';
 
-/** A query's `items` as one long card. Only rows near the screen are drawn; more load on scroll. */
-export const RowList = ({ query, renderRow, empty, footer, ...list }) => {
+/**
+ * A query's `items` as one long card. Only rows near the screen are drawn; more load on scroll.
+ * `header` scrolls with them, and stays while there are none.
+ */
+export const RowList = ({ query, renderRow, header, empty, footer, ...list }) => {
   const items = query.data?.items ?? [];
   const { hasNextPage, isFetching, isFetchNextPageError, isPlaceholderData, fetchNextPage } = query;
   const loadMore = () => {
     if (hasNextPage && !isFetching && !isFetchNextPageError && !isPlaceholderData) fetchNextPage();
   };
   const listed = items.length > 0;
+  const outdated = listed && !isFetchNextPageError && Boolean(query.error || query.staleSince);
   const more = isFetchNextPageError ? (
     <Failure error={query.error} onRetry={fetchNextPage} />
   ) : (
@@ -38,10 +43,11 @@ export const RowList = ({ query, renderRow, empty, footer, ...list }) => {
         </View>
       )}
       ListHeaderComponent={
-        listed && !isFetchNextPageError && (query.error || query.staleSince) ? (
+        outdated || Children.toArray(header).length > 0 ? (
           <View style={styles.above}>
-            <RefreshFailure query={query} />
-            <LastUpdated query={query} />
+            {header}
+            {outdated && <RefreshFailure query={query} />}
+            {outdated && <LastUpdated query={query} />}
           </View>
         ) : null
       }

@@ -6,6 +6,7 @@ export { default as ChevronRight } from 'lucide-react-native/icons/chevron-right
 export { default as CircleCheck } from 'lucide-react-native/icons/circle-check';
 export { default as Clock } from 'lucide-react-native/icons/clock';
 export { default as FilePen } from 'lucide-react-native/icons/file-pen-line';
+export { default as Filters } from 'lucide-react-native/icons/sliders-horizontal';
 export { default as Flag } from 'lucide-react-native/icons/flag';
 export { default as Gear } from 'lucide-react-native/icons/settings';
 export { default as Inbox } from 'lucide-react-native/icons/inbox';

@@ -1,22 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PLACE_LEVELS, placeAt, UNKNOWN } from '@owners/rules';
+import { fullName, PLACE_LEVELS, placeAt } from '@owners/rules';
 import { Button } from '../../components/Button';
-import { Grow, LinkRow, Row } from '../../components/Card';
+import { Grow, Row } from '../../components/Card';
+import { RefreshFailure } from '../../components/Notice';
 import { Wrap } from '../../components/Pill';
 import { RowList } from '../../components/RowList';
 import { Pinned, Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
 import { Hint, AppText } from '../../components/AppText';
-import { ChevronRight, MapPin } from '../../constants/icons';
+import { ChevronRight, MapPin, Users } from '../../constants/icons';
 import { corners, palette, space } from '../../constants/theme';
+import { useOwnersAt } from '../../hooks/useOwners';
 import { useLocations } from '../../hooks/usePublicData';
-
-const pathOf = (params = {}) => {
-  const gap = PLACE_LEVELS.findIndex((level) => !params[level]);
-  return PLACE_LEVELS.slice(0, gap === -1 ? undefined : gap).map((level) => params[level]);
-};
-const shownName = (t, name) => (name === UNKNOWN ? t('locations.unknown') : name);
+import { useStatus } from '../../stores/session';
+import { pathOf, shownName } from './placePath';
 
 const Breadcrumb = ({ path, navigation }) => {
   const { t } = useTranslation();
@@ -69,11 +67,29 @@ const PlaceRow = ({ name, count, most, onPress }) => {
   );
 };
 
+const CarRow = ({ number, owner, onPress }) => {
+  const { t } = useTranslation();
+  return (
+    <Row onPress={onPress}>
+      <AppText>{t('common.number', { number })}</AppText>
+      <Grow>
+        {owner && (
+          <AppText weight="medium" style={styles.owner}>
+            {fullName(owner)}
+          </AppText>
+        )}
+      </Grow>
+    </Row>
+  );
+};
+
 export const Locations = ({ route, navigation }) => {
   const { t } = useTranslation();
   const path = pathOf(route.params);
   const level = PLACE_LEVELS[path.length];
   const query = useLocations(placeAt(path));
+  const { owners, error } = useOwnersAt(placeAt(path), !level);
+  const isVerified = useStatus() === 'verified';
   const counts = query.data?.items.map((item) => item.count ?? 1) ?? [];
   const most = counts.reduce((a, b) => Math.max(a, b), 0);
 
@@ -86,8 +102,9 @@ export const Locations = ({ route, navigation }) => {
     />
   );
   const renderCar = (number) => (
-    <LinkRow
-      label={t('common.number', { number })}
+    <CarRow
+      number={number}
+      owner={owners?.get(number)}
       onPress={() => navigation.navigate('VehicleDetail', { number })}
     />
   );
@@ -100,6 +117,21 @@ export const Locations = ({ route, navigation }) => {
       <RowList
         testID="places"
         query={query}
+        header={
+          isVerified &&
+          path.length > 0 &&
+          counts.length > 0 && (
+            <>
+              <Button
+                kind="outline"
+                icon={Users}
+                label={t('locations.owners')}
+                onPress={() => navigation.navigate('DirectorySearch', placeAt(path))}
+              />
+              {!query.error && <RefreshFailure query={{ error }} />}
+            </>
+          )
+        }
         renderRow={level ? renderPlace : renderCar}
         empty={
           <Empty icon={MapPin} title={t('locations.emptyTitle')} text={t('locations.emptyText')} />
@@ -119,6 +151,7 @@ const styles = StyleSheet.create({
   place: { gap: space.small },
   line: { flexDirection: 'row', gap: space.medium },
   name: { flex: 1 },
+  owner: { textAlign: 'right' },
   track: { height: 6, borderRadius: corners.round, backgroundColor: palette.faint },
   bar: { height: 6, minWidth: 6, borderRadius: corners.round, backgroundColor: palette.red },
 });

@@ -3,18 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { AwaitingVerification } from '../../components/AwaitingVerification';
 import { Button } from '../../components/Button';
 import { Card, RowCard } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import { PersonRow } from '../../components/Person';
 import { AppText } from '../../components/AppText';
 import { FilePen, Send } from '../../constants/icons';
 import { useMe } from '../../hooks/useMe';
+import { useOwnerOf } from '../../hooks/useOwners';
 import { useStatus } from '../../stores/session';
 
-/** What follows a car's record. A non-member learns nothing of whether it has a listed owner. */
-export const OwnerSection = ({ number, owner }) => {
+/**
+ * What follows a car's record. A non-member learns nothing of whether it has a listed owner.
+ * `answered` is false until the server has answered for this car.
+ */
+export const OwnerSection = ({ number, owner: onRecord, answered }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const status = useStatus();
   const isOwn = useMe().data?.vins.includes(number);
+  // A number with no record can have an owner too, so only the directory can say there is none.
+  const listed = useOwnerOf(number, !onRecord && answered !== false);
+  const owner = onRecord ?? listed;
 
   if (status === 'pending') return <AwaitingVerification />;
   if (status === 'visitor') {
@@ -38,6 +46,13 @@ export const OwnerSection = ({ number, owner }) => {
             onPress={() => navigate('MemberProfile', { id: owner.id })}
           />
         </RowCard>
+      )}
+      {owner === null && (
+        <Notice
+          tone="plain"
+          title={t('directory.noListedOwner')}
+          text={t('directory.canStillWrite')}
+        />
       )}
       {!isOwn && (
         <Button

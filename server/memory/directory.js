@@ -1,32 +1,25 @@
-import { PREFERENCES, releasedView } from '#rules';
-import { spellingsOfText } from '../search/fold.js';
+import { LIMITS, releasedView } from '#rules';
 import { Listing, NameIndex } from '../search/nameIndex.js';
-import { pageOf } from '../search/paging.js';
+import { pageOf, readCursor } from '../search/paging.js';
 import { Suggestions } from '../search/suggestions.js';
-import { OwnersByPlace } from './ownersByPlace.js';
-
-const bitOf = (preference) => 1 << PREFERENCES.indexOf(preference);
+import { Filters } from './filters.js';
+import { sizeOf } from './groups.js';
 
 /** Made from the released view alone, so that an unreleased field cannot affect a search. */
 export class ListedOwner extends Listing {
+  // The groups that `Filters` has them in.
+  inPlaces;
+  inCity;
+  inPreferences;
+
   constructor(member) {
     const { id, first_name, last_name, vins, city, preferences = [] } = releasedView(member);
     super({ id, first_name, last_name, vins, city });
-    this.citySpellings = city && spellingsOfText(city);
-    this.preferences = preferences.reduce((bits, one) => bits | bitOf(one), 0);
+    this.preferences = preferences;
   }
 }
 
-const livesIn = (typed) => {
-  const starts = spellingsOfText(typed);
-  const begins = (city) => starts.some((start) => city.startsWith(start));
-  return (owner) => owner.citySpellings?.some(begins);
-};
-
-const prefers = (preference) => {
-  const bit = bitOf(preference);
-  return (owner) => owner.preferences & bit;
-};
+const passingAll = (filters) => (owner) => filters.every(({ passes }) => passes(owner));
 
 const itemFor = ({ listing: { row }, last, first }) => ({
   id: row.id,
@@ -38,19 +31,18 @@ const itemFor = ({ listing: { row }, last, first }) => ({
   matched_first: first,
 });
 
-/** The verified members, by VIN, by name and by where their cars are. */
+/** The verified members, by VIN, by name and by filters. */
 export class Directory {
   #byId = new Map();
   #byVin = new Map();
-  #byPlace = new OwnersByPlace();
   #suggestions = new Suggestions();
+  #filters;
   #names;
-  #findCar;
 
-  /** `findCar` gives the current record of a number, if it has one. */
   constructor(owners, findCar) {
-    this.#findCar = findCar;
-    for (const owner of owners) this.#list(owner);
+    this.#filters = new Filters(findCar);
+    // In order, each one only joins the end of their groups.
+    for (const owner of owners.toSorted((a, b) => (a.order < b.order ? -1 : 1))) this.#list(owner);
     this.#names = new NameIndex(owners);
   }
 
@@ -61,9 +53,7 @@ export class Directory {
       this.#byId.delete(id);
       // After a transfer, the VIN may already point at its new owner.
       for (const vin of old.row.vins) if (this.#byVin.get(vin) === old) this.#byVin.delete(vin);
-      this.#byPlace.remove(old);
-      this.#suggestions.remove(old);
-      this.#names.remove(old);
+      for (const index of [this.#filters, this.#suggestions, this.#names]) index.remove(old);
     }
     if (member?.status === 'verified') {
       const owner = new ListedOwner(member);
@@ -73,12 +63,11 @@ export class Directory {
   }
 
   followCar(vinNumber) {
-    if (this.#byVin.has(vinNumber)) this.#place(this.#byVin.get(vinNumber));
+    if (this.#byVin.has(vinNumber)) this.#filters.followCarsOf(this.#byVin.get(vinNumber));
   }
 
   followAllCars() {
-    this.#byPlace = new OwnersByPlace();
-    for (const owner of this.#byId.values()) this.#place(owner);
+    this.#filters.followAllCars();
   }
 
   ownerOf(vinNumber) {
@@ -89,47 +78,42 @@ export class Directory {
     return this.#names.idsNamed(query);
   }
 
-  /** One page of those who fit all that is given. `place` is a path, such as `['Canada']`. */
-  search({ name, place = [], city, preference, cursor }) {
-    const inPlace = place.length > 0 ? this.#byPlace.at(place) : undefined;
-    const tests = [
-      preference && prefers(preference),
-      city && livesIn(city),
-      name && inPlace && ((owner) => inPlace.has(owner)),
-    ].filter(Boolean);
-    const passes = (owner) => tests.every((test) => test(owner));
-    const matches = name
-      ? this.#names.match(name).filter(({ listing }) => passes(listing))
-      : [...(inPlace ?? this.#byId.values())]
-          .filter(passes)
-          .map((listing) => ({ listing, rank: 0 }));
-    const { page, next } = pageOf(matches, cursor);
-    return {
-      items: page.map(itemFor),
-      total: matches.length,
-      next,
-      suggestions: name ? this.#suggest(name, matches, passes) : [],
-    };
+  /** One page of those who fit `name`, `place` (a path), `city` and `preference`: one or more. */
+  search({ name, cursor, ...narrowing }) {
+    const after = readCursor(cursor);
+    const filters = this.#filters.choose(narrowing);
+    const { matches, total, suggestions } = name
+      ? this.#byName(name, passingAll(filters))
+      : this.#byFilters(filters, after);
+    const { page, next } = pageOf(matches, after);
+    return { items: page.map(itemFor), total, next, suggestions };
   }
 
-  #suggest(name, matches, passes) {
-    if (matches.length === 0) return this.#suggestions.closeTo(name, passes);
-    // Made only when a name comes up to be checked, which for most queries it does not.
-    let found;
-    const isFound = (owner) =>
-      (found ??= new Set(matches.map(({ listing }) => listing))).has(owner);
-    return this.#suggestions.otherSpellingsOf(name, (owner) => passes(owner) && !isFound(owner));
+  #byName(name, passes) {
+    const matches = this.#names.match(name).filter(({ listing }) => passes(listing));
+    const isFound = (owner) => matches.some(({ listing }) => listing === owner);
+    const suggestions =
+      matches.length > 0
+        ? this.#suggestions.otherSpellingsOf(name, passes, isFound)
+        : this.#suggestions.closeTo(name, passes);
+    return { matches, total: matches.length, suggestions };
+  }
+
+  /** Only the narrowest filter's groups are gone through, and only their heads can be on the page. */
+  #byFilters([narrowest, ...others], after) {
+    const groups = narrowest.groups.map((group) =>
+      others.length > 0 ? group.only(passingAll(others)) : group,
+    );
+    const matches = groups
+      .flatMap((group) => group.following(after.order, LIMITS.page + 1))
+      .map((listing) => ({ listing, rank: 0, order: listing.order }));
+    return { matches, total: sizeOf(groups), suggestions: [] };
   }
 
   #list(owner) {
     this.#byId.set(owner.row.id, owner);
     for (const vin of owner.row.vins) this.#byVin.set(vin, owner);
-    this.#place(owner);
+    this.#filters.add(owner);
     this.#suggestions.add(owner);
-  }
-
-  #place(owner) {
-    // A number with no record is nowhere, as in the location counts.
-    this.#byPlace.file(owner, owner.row.vins.filter(this.#findCar).map(this.#findCar));
   }
 }

@@ -15,21 +15,18 @@ const letterEnds = (letters, spelling) => {
   return ends.every((end, at) => end === letters[0].start + at + 1) ? null : ends;
 };
 
-/** One form for each spelling of what follows the start of each part. `listing` is whose it is. */
-export const formsOf = (name, listing) => {
+/** A form for each spelling of what follows the start of each part of `name`. */
+export const formsOf = (name) => {
   const parts = readParts(name);
-  const forms = parts.flatMap((_, part) => {
+  return parts.flatMap((_, part) => {
     const letters = parts.slice(part).flat();
     return spell(letters).map((spelling) => ({
       key: spelling.join(''),
-      listing,
       part,
       start: letters[0].start,
       ends: letterEnds(letters, spelling),
     }));
   });
-  // A copy has no room to grow, which is most of the size of so short a list.
-  return forms.slice();
 };
 
 /** Where in the name the first `length` characters of a form's key end. */

@@ -15,12 +15,24 @@ const PIECE_OF_QUERY = 0.7;
 const PIECE_OF_NAME = 0.2;
 const OTHER_SCRIPT = 0.1;
 
+const bitOf = (sound) =>
+  1 << [...sound].reduce((hash, one) => (hash * 7 + one.charCodeAt(0)) % 29, 0);
+
 const describe = (letters, penalty) => {
   const text = foldLetters(letters).replace(/^mac/, 'mc').slice(0, LONGEST);
   let used = 0;
   for (let at = 0; at < text.length; at++) used |= 1 << (text.charCodeAt(at) & 31);
   // Double Metaphone sounds the silent p of Thompson and Simpson.
-  return { text, used, sounds: doubleMetaphone(text.replace('mps', 'ms')), penalty };
+  const sounds = doubleMetaphone(text.replace('mps', 'ms'));
+  // The numbers rule out most names without a look at their text.
+  return {
+    text,
+    sounds,
+    penalty,
+    length: text.length,
+    used,
+    heard: bitOf(sounds[0]) | bitOf(sounds[1]),
+  };
 };
 
 /** The whole of a text, and its first and last part when it has several. */
@@ -58,13 +70,14 @@ const fewForeignLetters = (a, b, most) => {
 const slipsBetween = (a, b) => damerauLevenshtein(a, b).steps;
 
 const distance = (typed, name) => {
-  const { length } = typed.text;
+  const { length, sounds } = typed;
   const allowed = length >= 5 ? 2 : 1;
-  const [sound, otherSound] = typed.sounds;
   const soundsAlike =
-    sound.length > 1 && (name.sounds.includes(sound) || name.sounds.includes(otherSound));
+    (typed.heard & name.heard) !== 0 &&
+    sounds[0].length > 1 &&
+    (name.sounds.includes(sounds[0]) || name.sounds.includes(sounds[1]));
   const near =
-    Math.abs(length - name.text.length) <= allowed &&
+    Math.abs(length - name.length) <= allowed &&
     fewForeignLetters(typed, name, allowed) &&
     fewForeignLetters(name, typed, allowed);
   if (near || soundsAlike) {
@@ -74,7 +87,7 @@ const distance = (typed, name) => {
   }
   const unfinished =
     length >= 5 &&
-    name.text.length > length &&
+    name.length > length &&
     fewForeignLetters(typed, name, 1) &&
     slipsBetween(typed.text, name.text.slice(0, length)) <= 1;
   return unfinished ? UNFINISHED : Infinity;

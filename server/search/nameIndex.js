@@ -1,21 +1,37 @@
 import { sortKey, spellingsOfText } from './fold.js';
 import { endOf, formsOf, rankOf, RANKS } from './forms.js';
+import { seek } from './seek.js';
 import { fit, readingsOf, readWords } from './wholeName.js';
 
 const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
-const compareForms = (a, b) =>
-  compareText(a.key, b.key) || compareText(a.listing.order, b.listing.order);
+const compareForms = (a, b) => compareText(a.key, b.key) || compareText(a.order, b.order);
 
 const isBetter = (match, known) =>
   !known || (match.rank === known.rank ? match.last[1] > known.last[1] : match.rank < known.rank);
+
+/** One bit for the first letter of each of `texts`. */
+const initialsOf = (texts) =>
+  texts.reduce((bits, text) => bits | (1 << (text.charCodeAt(0) % 30)), 0);
 
 /** A member as the index holds them: their `row`, their place in the order, and their names' forms. */
 export class Listing {
   constructor(row) {
     this.row = row;
     this.order = sortKey(row);
-    this.first = formsOf(row.first_name, this);
-    this.last = formsOf(row.last_name, this);
+    // A copy has no room to grow, which is most of the size of so short a list.
+    this.first = formsOf(row.first_name).slice();
+    const firstInitials = initialsOf(this.first.map(({ key }) => key));
+    // A search goes through thousands of these, and each holds enough to spare it the listing.
+    this.last = formsOf(row.last_name).map(({ key, part, start, ends }, _, { length }) => ({
+      key,
+      part,
+      start,
+      ends,
+      listing: this,
+      order: this.order,
+      alone: length === 1,
+      firstInitials,
+    }));
   }
 }
 
@@ -49,12 +65,18 @@ export class NameIndex {
 
   /** The ids of those whom `query` matches, and of those whose first name alone it fits. */
   idsNamed(query) {
-    const ids = new Set(this.match(query).map(({ listing }) => listing.row.id));
     const words = readWords(query);
-    if (words.length > 0) {
-      for (const { listing } of this.#forms) if (fit(words, listing.first)) ids.add(listing.row.id);
-    }
-    return [...ids];
+    const initials = initialsOf(words[0]?.spellings ?? []);
+    const byFirstName = this.#forms.filter(
+      (form) => form.firstInitials & initials && fit(words, form.listing.first),
+    );
+    return [
+      ...new Set(
+        this.match(query)
+          .concat(byFirstName)
+          .map(({ listing }) => listing.row.id),
+      ),
+    ];
   }
 
   #matchLastName(query) {
@@ -63,11 +85,11 @@ export class NameIndex {
     const best = new Map();
     for (const prefix of prefixes) {
       for (const form of this.#startingWith(prefix)) {
-        const { listing, part, key, start } = form;
+        const { listing, order, alone, part, key, start } = form;
         const rank = rankOf(part, key.length === prefix.length);
-        const match = { listing, rank, last: [start, endOf(form, prefix.length)] };
+        const match = { listing, rank, order, last: [start, endOf(form, prefix.length)] };
         // Only a name or a query with several spellings or parts can match twice.
-        if (listing.last.length === 1 && prefixes.length === 1) matches.push(match);
+        if (alone && prefixes.length === 1) matches.push(match);
         else if (isBetter(match, best.get(listing))) best.set(listing, match);
       }
     }
@@ -77,12 +99,14 @@ export class NameIndex {
   #matchWholeName(query) {
     const best = new Map();
     for (const reading of readingsOf(readWords(query))) {
+      const initials = initialsOf(reading.first[0].spellings);
       for (const prefix of reading.last[0].spellings) {
-        for (const { listing } of this.#startingWith(prefix)) {
-          const first = fit(reading.first, listing.first);
+        for (const { listing, order, firstInitials } of this.#startingWith(prefix)) {
+          const first = firstInitials & initials && fit(reading.first, listing.first);
           const last = first && fit(reading.last, listing.last);
           if (!last) continue;
-          const match = { listing, rank: RANKS + last.rank, last: last.slice, first: first.slice };
+          const rank = RANKS + last.rank;
+          const match = { listing, rank, order, last: last.slice, first: first.slice };
           if (isBetter(match, best.get(listing))) best.set(listing, match);
         }
       }
@@ -91,19 +115,12 @@ export class NameIndex {
   }
 
   #startingWith(prefix) {
-    const before = (key) => this.#seek({ key, listing: { order: '' } });
+    const before = (key) => this.#seek({ key, order: '' });
     return this.#forms.slice(before(prefix), before(`${prefix}\uffff`));
   }
 
   /** The position of the first form that does not sort before `probe`. */
   #seek(probe) {
-    let low = 0;
-    let high = this.#forms.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (compareForms(this.#forms[middle], probe) < 0) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    return seek(this.#forms, (form) => compareForms(form, probe) < 0);
   }
 }

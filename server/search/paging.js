@@ -1,14 +1,13 @@
+// Pages by rank and then in directory order. A cursor is a place in that order, so edits between
+// pages shift nothing.
 import { LIMITS } from '#rules';
 
-const comesBefore = (a, b) =>
-  a.rank === b.rank ? a.listing.order < b.listing.order : a.rank < b.rank;
+const comesBefore = (a, b) => (a.rank === b.rank ? a.order < b.order : a.rank < b.rank);
 
-/**
- * One page of `{listing, rank}`, by rank and then in directory order. `next` is a place in that
- * order, so edits between pages shift nothing.
- */
-export const pageOf = (matches, cursor = '0') => {
-  const after = { rank: Number(cursor[0]), listing: { order: cursor.slice(1) } };
+export const readCursor = (cursor = '0') => ({ rank: Number(cursor[0]), order: cursor.slice(1) });
+
+/** The page of `matches`, each with a `rank` and an `order`, that comes `after` a cursor. */
+export const pageOf = (matches, after) => {
   // Only the first few are put in order. Most of the rest fail one comparison.
   const first = [];
   for (const match of matches) {
@@ -19,5 +18,5 @@ export const pageOf = (matches, cursor = '0') => {
   }
   const page = first.slice(0, LIMITS.page);
   const last = page.at(-1);
-  return { page, next: first.length > page.length ? `${last.rank}${last.listing.order}` : null };
+  return { page, next: first.length > page.length ? `${last.rank}${last.order}` : null };
 };

@@ -56,14 +56,14 @@ export class Suggestions {
     return this.#best(query, closerThan(Infinity, query, this.#names.values()), wanted);
   }
 
-  /** For a query that found someone: the same name, spelled another way. */
-  otherSpellingsOf(query, wanted) {
+  /** For a query that found someone: the same name in the spellings that it did not find. */
+  otherSpellingsOf(query, wanted, isFound) {
     const crossesScripts = this.#inOtherScripts.size > 0 && !romanize(query);
     const close = crossesScripts ? closerThan(NEARLY_THE_SAME, query, this.#inOtherScripts) : [];
-    return this.#best(query, close, wanted);
+    return this.#best(query, close, wanted, isFound);
   }
 
-  #best(query, close, wanted) {
+  #best(query, close, wanted, isFound = () => false) {
     const scores = new Map(close);
     const family = familyOf(query);
     if (family) this.#families.get(family)?.forEach((entry) => scores.set(entry, SAME_FAMILY));
@@ -71,10 +71,13 @@ export class Suggestions {
       .map(([{ name, bearers }, score]) => ({
         name,
         score,
-        members: bearers.filter(wanted).length,
+        members: bearers.filter(wanted),
       }))
-      .filter(({ members }) => members > 0)
-      .sort((a, b) => a.score - b.score || b.members - a.members || a.name.localeCompare(b.name))
+      .filter(({ members: [first] }) => first && !isFound(first))
+      .sort(
+        (a, b) =>
+          a.score - b.score || b.members.length - a.members.length || a.name.localeCompare(b.name),
+      )
       .slice(0, MOST)
       .map(({ name }) => name);
   }

@@ -1,0 +1,83 @@
+import { PLACE_LEVELS, UNKNOWN } from '#rules';
+import { spellingsOfText } from '../search/fold.js';
+import { Group, Groups, sizeOf } from './groups.js';
+
+// No name has a line break.
+const placeKey = (path) => path.join('\n');
+
+const placesOf = (car) => {
+  const path = PLACE_LEVELS.map((level) => car[level] ?? UNKNOWN);
+  return path.map((_, depth) => placeKey(path.slice(0, depth + 1)));
+};
+
+/** The listed owners, grouped by where their cars are, by their city and by their preferences. */
+export class Filters {
+  #everyone = new Group();
+  #places = new Groups();
+  #cities = new Groups((city) => ({ spellings: spellingsOfText(city) }));
+  #preferences = new Groups();
+  #findCar;
+
+  /** `findCar` gives the current record of a number, if it has one. */
+  constructor(findCar) {
+    this.#findCar = findCar;
+  }
+
+  add(owner) {
+    this.#everyone.add(owner);
+    this.#joinPlaces(owner);
+    [owner.inCity] = this.#cities.join(owner, owner.row.city ? [owner.row.city] : []);
+    owner.inPreferences = this.#preferences.join(owner, owner.preferences);
+  }
+
+  remove(owner) {
+    this.#everyone.remove(owner);
+    this.#places.leave(owner, owner.inPlaces);
+    this.#cities.leave(owner, owner.inCity ? [owner.inCity] : []);
+    this.#preferences.leave(owner, owner.inPreferences);
+  }
+
+  followCarsOf(owner) {
+    this.#places.leave(owner, owner.inPlaces);
+    this.#joinPlaces(owner);
+  }
+
+  followAllCars() {
+    this.#places = new Groups();
+    for (const owner of this.#everyone.listings) this.#joinPlaces(owner);
+  }
+
+  /**
+   * A filter for each thing that is given, narrowest first. It has the `groups` of those who pass,
+   * which share nobody, and a test of whether one owner `passes`.
+   */
+  choose({ place = [], city, preference }) {
+    return [
+      place.length > 0 && this.#inPlace(this.#places.get(placeKey(place))),
+      city && this.#livingIn(spellingsOfText(city)),
+      preference && this.#preferring(this.#preferences.get(preference)),
+    ]
+      .filter(Boolean)
+      .sort((a, b) => sizeOf(a.groups) - sizeOf(b.groups));
+  }
+
+  #inPlace(group) {
+    return { groups: [group], passes: (owner) => owner.inPlaces.includes(group) };
+  }
+
+  #preferring(group) {
+    return { groups: [group], passes: (owner) => owner.inPreferences.includes(group) };
+  }
+
+  #livingIn(starts) {
+    const begins = (city) => starts.some((start) => city.startsWith(start));
+    const cities = new Set(this.#cities.all().filter(({ spellings }) => spellings.some(begins)));
+    return { groups: [...cities], passes: (owner) => cities.has(owner.inCity) };
+  }
+
+  #joinPlaces(owner) {
+    // A number with no record is nowhere, as in the location counts.
+    const cars = owner.row.vins.map(this.#findCar).filter(Boolean);
+    owner.inPlaces = this.#places.join(owner, cars.flatMap(placesOf));
+  }
+}

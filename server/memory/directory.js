@@ -66,8 +66,8 @@ export class Directory {
     if (this.#byVin.has(vinNumber)) this.#filters.followCarsOf(this.#byVin.get(vinNumber));
   }
 
-  followAllCars() {
-    this.#filters.followAllCars();
+  get ownedNumbers() {
+    return [...this.#byVin.keys()];
   }
 
   ownerOf(vinNumber) {

@@ -1,18 +1,12 @@
 import { PLACE_LEVELS, UNKNOWN } from '#rules';
 import { spellingsOfText } from '../search/fold.js';
-import { Group, Groups, sizeOf } from './groups.js';
+import { Groups, sizeOf } from './groups.js';
 
 // No name has a line break.
 const placeKey = (path) => path.join('\n');
 
-const placesOf = (car) => {
-  const path = PLACE_LEVELS.map((level) => car[level] ?? UNKNOWN);
-  return path.map((_, depth) => placeKey(path.slice(0, depth + 1)));
-};
-
 /** The listed owners, grouped by where their cars are, by their city and by their preferences. */
 export class Filters {
-  #everyone = new Group();
   #places = new Groups();
   #cities = new Groups((city) => ({ spellings: spellingsOfText(city) }));
   #preferences = new Groups();
@@ -24,27 +18,23 @@ export class Filters {
   }
 
   add(owner) {
-    this.#everyone.add(owner);
-    this.#joinPlaces(owner);
+    owner.inPlaces = this.#places.join(owner, this.#placesOf(owner));
     [owner.inCity] = this.#cities.join(owner, owner.row.city ? [owner.row.city] : []);
     owner.inPreferences = this.#preferences.join(owner, owner.preferences);
   }
 
   remove(owner) {
-    this.#everyone.remove(owner);
     this.#places.leave(owner, owner.inPlaces);
     this.#cities.leave(owner, owner.inCity ? [owner.inCity] : []);
     this.#preferences.leave(owner, owner.inPreferences);
   }
 
   followCarsOf(owner) {
-    this.#places.leave(owner, owner.inPlaces);
-    this.#joinPlaces(owner);
-  }
-
-  followAllCars() {
-    this.#places = new Groups();
-    for (const owner of this.#everyone.listings) this.#joinPlaces(owner);
+    const places = this.#placesOf(owner);
+    const { inPlaces } = owner;
+    if (places.size === inPlaces.length && inPlaces.every(({ key }) => places.has(key))) return;
+    this.#places.leave(owner, inPlaces);
+    owner.inPlaces = this.#places.join(owner, places);
   }
 
   /**
@@ -75,9 +65,16 @@ export class Filters {
     return { groups: [...cities], passes: (owner) => cities.has(owner.inCity) };
   }
 
-  #joinPlaces(owner) {
+  #placesOf(owner) {
+    const keys = new Set();
     // A number with no record is nowhere, as in the location counts.
-    const cars = owner.row.vins.map(this.#findCar).filter(Boolean);
-    owner.inPlaces = this.#places.join(owner, cars.flatMap(placesOf));
+    for (const car of owner.row.vins.map(this.#findCar).filter(Boolean)) {
+      const path = [];
+      for (const level of PLACE_LEVELS) {
+        path.push(car[level] ?? UNKNOWN);
+        keys.add(placeKey(path));
+      }
+    }
+    return keys;
   }
 }

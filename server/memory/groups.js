@@ -1,7 +1,7 @@
 import { seek } from '../search/seek.js';
 
 /** Listings kept in directory order, so that a page of them needs no sorting. */
-export class Group {
+class Group {
   constructor(listings = []) {
     this.listings = listings;
   }
@@ -42,9 +42,9 @@ export class Groups {
     this.#describe = describe;
   }
 
-  /** Puts `listing` in the group of each key, and gives those groups. */
+  /** Puts `listing` in the group of each of the distinct `keys`, and gives those groups. */
   join(listing, keys) {
-    return [...new Set(keys)].map((key) => {
+    return [...keys].map((key) => {
       if (!this.#byKey.has(key)) {
         this.#byKey.set(key, Object.assign(new Group(), { key }, this.#describe(key)));
       }

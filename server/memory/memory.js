@@ -80,7 +80,9 @@ export class Memory extends EventEmitter {
 
     if (keysOf('register').size > 0) {
       this.register = new Register(await vehicles.all(this.#db));
-      this.directory.followAllCars();
+      await inBatches(this.directory.ownedNumbers, (numbers) => {
+        for (const number of numbers) this.directory.followCar(number);
+      });
     }
     for (const number of [...keysOf('vehicle')].map(Number)) {
       this.register.refresh(number, await vehicles.find(this.#db, number));

@@ -48,6 +48,9 @@ export const readParts = (text) => {
   return parts.filter((part) => part.length > 0);
 };
 
+// Most names have one part, and flat() would cost as much as folding it.
+export const lettersOf = (parts) => (parts.length === 1 ? parts[0] : parts.flat());
+
 /** Every spelling of `letters`, as one string for each letter. The plain one comes first. */
 export const spell = (letters) => {
   const choices = Math.min(letters.filter(({ spelled }) => spelled).length, FREE_CHOICES);
@@ -63,13 +66,13 @@ export const spellingsOf = (letters) => spell(letters).map((spelling) => spellin
 
 /** The spellings of `text` as a whole; none if it has no letters. */
 export const spellingsOfText = (text) => {
-  const letters = readParts(text).flat();
+  const letters = lettersOf(readParts(text));
   return letters.length > 0 ? spellingsOf(letters) : [];
 };
 
 export const foldLetters = (letters) => letters.map(({ plain }) => plain).join('');
 
-export const fold = (text) => foldLetters(readParts(text).flat());
+export const fold = (text) => foldLetters(lettersOf(readParts(text)));
 
 /** Directory order. A space sorts before any folded letter, and the id makes the key unique. */
 export const sortKey = ({ last_name, first_name, id }) =>

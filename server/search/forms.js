@@ -1,5 +1,5 @@
 // The forms under which a name is filed, and the way back from a form to the name's own letters.
-import { readParts, spell } from './fold.js';
+import { lettersOf, readParts, spell } from './fold.js';
 
 const EXACT = 0;
 const STARTS_NAME = 1;
@@ -11,15 +11,16 @@ export const RANKS = 3;
  * position, as it is for most names.
  */
 const letterEnds = (letters, spelling) => {
-  const ends = letters.flatMap(({ end }, at) => Array(spelling[at].length).fill(end));
-  return ends.every((end, at) => end === letters[0].start + at + 1) ? null : ends;
+  const isNext = ({ end }, at) => spelling[at].length === 1 && end === letters[0].start + at + 1;
+  if (letters.every(isNext)) return null;
+  return letters.flatMap(({ end }, at) => Array(spelling[at].length).fill(end));
 };
 
 /** A form for each spelling of what follows the start of each part of `name`. */
 export const formsOf = (name) => {
   const parts = readParts(name);
   return parts.flatMap((_, part) => {
-    const letters = parts.slice(part).flat();
+    const letters = lettersOf(parts.slice(part));
     return spell(letters).map((spelling) => ({
       key: spelling.join(''),
       part,

@@ -1,7 +1,7 @@
 // How far a query is from a last name, by its letters and by its sound.
 import damerauLevenshtein from 'damerau-levenshtein';
 import { doubleMetaphone } from 'double-metaphone';
-import { foldLetters, readParts } from './fold.js';
+import { foldLetters, lettersOf, readParts } from './fold.js';
 import { romanize } from './romanize.js';
 
 // No last name is told apart by letters past these, and comparing them would only cost time.
@@ -40,9 +40,9 @@ const piecesOf = (text, penalty, piecePenalty) => {
   const parts = readParts(text);
   const pieces = parts.length > 1 ? [parts[0], parts.at(-1)] : [];
   // A first name before a last name of several parts: "Anna van der Berg".
-  if (parts.length > 2) pieces.push(parts.slice(1).flat());
+  if (parts.length > 2) pieces.push(lettersOf(parts.slice(1)));
   return [
-    describe(parts.flat(), penalty),
+    describe(lettersOf(parts), penalty),
     ...pieces
       .filter((piece) => piece.length > 1)
       .map((piece) => describe(piece, penalty + piecePenalty)),

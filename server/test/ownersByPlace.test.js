@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import fc from 'fast-check';
 import { PREFERENCES, RELEASABLE_FIELDS } from '#rules';
+import { Directory } from '../memory/directory.js';
 import { clubFor, readAll } from './support/index.js';
 
 const AUSTIN = { country: 'United States', region: 'Texas', city: 'Austin' };
@@ -120,6 +121,61 @@ test('a place is paged in directory order', async (t) => {
     numbers.toReversed(),
   );
   assert.equal((await viewer.read(path(AUSTIN))).total, 60);
+});
+
+test('after any edits, each filter gives what going through everyone would', () => {
+  const NUMBERS = 80;
+  const slot = fc.nat(NUMBERS / 2 - 1);
+  const place = fc.constantFrom(AUSTIN, AUSTIN, AUSTIN, DALLAS, KOELN, undefined);
+  const member = fc.record({
+    status: fc.constantFrom('verified', 'verified', 'verified', 'verified', 'suspended'),
+    last_name: fc.constantFrom('Abel', 'Hart', 'Young'),
+    city: fc.constantFrom('Aachen', 'Austin', 'Bonn', null),
+    preferences: fc.subarray(['events', 'parts_swap'], { minLength: 1 }),
+  });
+  const edits = fc.array(fc.tuple(slot, member, fc.nat(NUMBERS - 1), place), {
+    minLength: 150,
+    maxLength: 200,
+  });
+  const filters = fc.record(
+    {
+      place: fc.constantFrom(['United States'], Object.values(AUSTIN), ['Germany', 'NRW']),
+      city: fc.constantFrom('A', 'Au', 'B'),
+      preference: fc.constantFrom('events', 'parts_swap'),
+      name: fc.constant('Hart'),
+    },
+    { requiredKeys: [] },
+  );
+  fc.assert(
+    fc.property(edits, fc.array(filters, { minLength: 10 }), (edits, searches) => {
+      const [cars, members] = [[], []];
+      const directory = new Directory([], (number) => cars[number]);
+      for (const [at, details, number, moved] of edits) {
+        const fixed = { id: `${10 + at}`, first_name: 'A', vins: [2 * at, 2 * at + 1] };
+        members[at] = { ...fixed, ...details, released: ['city', 'preferences'] };
+        directory.refresh(fixed.id, members[at]);
+        cars[number] = moved;
+        directory.followCar(number);
+      }
+      for (const search of searches.filter((one) => Object.keys(one).length > 0)) {
+        const { place, city, preference, name } = search;
+        const isThere = (car) => car && place.every((one, at) => Object.values(car)[at] === one);
+        const expected = members
+          .filter((one) => one.status === 'verified' && (!name || one.last_name === name))
+          .filter((one) => !place || one.vins.some((number) => isThere(cars[number])))
+          .filter((one) => !city || one.city?.startsWith(city))
+          .filter((one) => !preference || one.preferences.includes(preference))
+          .sort((a, b) => a.last_name.localeCompare(b.last_name));
+        const first = directory.search(search);
+        const rest = first.next ? directory.search({ ...search, cursor: first.next }).items : [];
+        assert.deepEqual(
+          [first.total, [...first.items, ...rest].map(({ id }) => id)],
+          [expected.length, expected.map(({ id }) => id)],
+        );
+      }
+    }),
+    { numRuns: 40 },
+  );
 });
 
 test('changing an unreleased field changes no answer, under any filter', async (t) => {

@@ -24,11 +24,14 @@ export const readNumber = (input) => {
 
 // A label needs something between it and the digits, since no4821 is the ID of a member named No.
 const LABELLED_DIGITS = /^((no|nr|vin)[\s.:]|n°|[a-z\s]*#)?[\s#.,:]*\d[\d\s#.,]*$/i;
+// The end of a VIN, as in D002498. The digits of an ID never start with 0.
+const END_OF_A_VIN = /^[a-z]{1,2}0\d{5}$/i;
 // A VIN has many digits, some of them between letters. A name or an ID of its length has not.
 const LIKE_A_VIN = /^(?=.*\d[A-Z])(.*\d){5}/;
 
 /** Whether a search box holds a number, valid or not, rather than a name, an ID or an address. */
 export const isNumberSearch = (search) =>
+  END_OF_A_VIN.test(search.trim()) ||
   LABELLED_DIGITS.test(normalize(search.replace(/[№º]/, '#'), 'NFKC').trim()) ||
   (!search.includes('@') && LIKE_A_VIN.test(readFullVin(search) ?? ''));
 

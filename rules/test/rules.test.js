@@ -41,7 +41,15 @@ test('a search is for a number only when it can be nothing else', () => {
     '№525',
     'Nº 525',
   ];
-  for (const typed of [...labelled, ' 525', '#00525', 'DMC #525', '５２５', 'sce dt26t2bd000525']) {
+  for (const typed of [
+    ...labelled,
+    ' 525',
+    '#00525',
+    'DMC #525',
+    'D000525',
+    '５２５',
+    'sce dt26t2bd000525',
+  ]) {
     assert.equal(rules.numberSearchedFor(typed), 525, typed);
   }
   for (const typed of ['0', '20106', 'No. 20106', 'SCEDT26T6CD01023X']) {

@@ -79,18 +79,20 @@ export class Directory {
   }
 
   /** One page of those who fit `name`, `place` (a path), `city` and `preference`: one or more. */
-  search({ name, cursor, ...narrowing }) {
+  search({ name, place, city, preference, cursor }) {
     const after = readCursor(cursor);
-    const filters = this.#filters.choose(narrowing);
+    const filters = this.#filters.choose({ place, city, preference });
     const { matches, total, suggestions } = name
-      ? this.#byName(name, passingAll(filters))
+      ? this.#byName(name, filters)
       : this.#byFilters(filters, after);
     const { page, next } = pageOf(matches, after);
     return { items: page.map(itemFor), total, next, suggestions };
   }
 
-  #byName(name, passes) {
-    const matches = this.#names.match(name).filter(({ listing }) => passes(listing));
+  #byName(name, filters) {
+    const passes = passingAll(filters);
+    const named = this.#names.match(name);
+    const matches = filters.length > 0 ? named.filter(({ listing }) => passes(listing)) : named;
     const isFound = (owner) => matches.some(({ listing }) => listing === owner);
     const suggestions =
       matches.length > 0

@@ -93,12 +93,13 @@ export class NameIndex {
         else if (isBetter(match, best.get(listing))) best.set(listing, match);
       }
     }
-    return matches.concat([...best.values()]);
+    for (const match of best.values()) matches.push(match);
+    return matches;
   }
 
   #matchWholeName(query) {
     const best = new Map();
-    for (const reading of readingsOf(readWords(query))) {
+    for (const reading of readingsOf(query)) {
       const initials = initialsOf(reading.first[0].spellings);
       for (const prefix of reading.last[0].spellings) {
         for (const { listing, order, firstInitials } of this.#startingWith(prefix)) {

@@ -7,7 +7,7 @@ const MOST_WORDS = 12;
 // A hyphen or an apostrophe stays within one name, so O'Con does not find Olivia Conway.
 const BETWEEN_NAMES = /[\s,.·・。．]/u;
 // Written with nothing between the last and the first name.
-const UNSPACED = /^[\p{Script=Han}\p{Script=Hangul}]/u;
+const UNSPACED = /[\p{Script=Han}\p{Script=Hangul}]/u;
 
 const splitUnspaced = (letters) =>
   letters.every(({ plain }) => UNSPACED.test(plain)) ? letters.map((one) => [one]) : [letters];
@@ -23,10 +23,13 @@ export const readWords = (query) => {
 };
 
 /**
- * Each way to take a run of `words` as the first name. The last name follows it and then goes on
+ * Each way to take a run of a query's words as the first name. The last name follows it and then goes on
  * from the start, which covers "Anna van der Berg", "van der Berg, Anna" and "Berg, Anna van der".
  */
-export const readingsOf = (words) => {
+export const readingsOf = (query) => {
+  // Most queries are one word, and need not be read again to see it.
+  if (!BETWEEN_NAMES.test(query) && !UNSPACED.test(query)) return [];
+  const words = readWords(query);
   const cuts = [...words.keys(), words.length].filter((at) => words[at]?.opens ?? true);
   return cuts.flatMap((from) =>
     cuts

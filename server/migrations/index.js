@@ -3,6 +3,7 @@ import * as erasures from './002-erasures.js';
 import * as places from './003-places.js';
 import * as conversations from './004-conversations.js';
 import * as joining from './005-joining.js';
+import * as memberSearch from './006-member-search.js';
 
 // Knex insists on a way down, and the first migration's refuses.
 const { down } = firstRelease;
@@ -14,4 +15,5 @@ export const MIGRATIONS = Object.entries({
   '003-places.js': places,
   '004-conversations.js': conversations,
   '005-joining.js': joining,
+  '006-member-search.js': memberSearch,
 }).map(([name, { up }]) => ({ name, up, down }));

@@ -1,6 +1,6 @@
 import { LIMITS } from '#rules';
 import { DAY, fromNow, now } from '../clock.js';
-import { fold } from '../search/fold.js';
+import { spellingsOfText } from '../search/fold.js';
 import { insertAll, readPage } from './queries.js';
 import { eraseRows } from './scrubbing.js';
 
@@ -27,7 +27,7 @@ const toRow = ({ vins, ...invitation }) => ({
   vins: JSON.stringify(vins),
   state: 'open',
   search_text: [invitation.first_name, invitation.last_name, invitation.email ?? '']
-    .map(fold)
+    .flatMap(spellingsOfText)
     .concat(vins.map(carWord))
     .join(' '),
 });

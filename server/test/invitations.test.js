@@ -168,7 +168,7 @@ test('invitations are found by name, address and car', async (t) => {
     invite({ vins: [52] }),
     invite({ last_name: 'Müller', email: null, vins: [525] }),
   ]);
-  for (const search of ['muller', 'robin@', '52', '525']) {
+  for (const search of ['muller', 'Mueller', 'robin@', '52', 'No. 525']) {
     assert.equal((await statuses(`?search=${search}`)).length, 1, search);
   }
 });

@@ -1,17 +1,16 @@
-import { Picker } from '@react-native-picker/picker';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { checkMessage, checkNumber, fullName, LIMITS, optional, readNumber } from '@owners/rules';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CountedField, fieldBox, FieldLabel, fieldText, NumberField } from '../../components/Field';
+import { Select } from '../../components/Choice';
+import { CountedField, NumberField } from '../../components/Field';
 import { Notice, RefreshFailure } from '../../components/Notice';
 import { ResumedDraft } from '../../components/ResumedDraft';
 import { Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
 import { Hint } from '../../components/AppText';
 import { CircleCheck, Clock } from '../../constants/icons';
-import { palette, space } from '../../constants/theme';
+import { palette } from '../../constants/theme';
 import { useCompose } from '../../hooks/useCompose';
 import { SendButton } from './SendButton';
 
@@ -20,26 +19,6 @@ const deliveryHint = (t, target) => {
   const [owner] = target.items;
   const fate = owner ? t('compose.willDeliver', { name: fullName(owner) }) : t('compose.willHold');
   return target.has_record ? fate : `${fate} ${t('compose.noRecord')}`;
-};
-
-const FromPicker = ({ vins, value, onChange }) => {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.from}>
-      <FieldLabel aria-hidden>{t('compose.from')}</FieldLabel>
-      <Picker
-        accessibilityLabel={t('compose.from')}
-        selectedValue={vins.includes(value) ? value : vins[0]}
-        onValueChange={(_, position) => onChange(vins[position])}
-        style={styles.picker}
-        itemStyle={styles.wheel}
-      >
-        {vins.map((number) => (
-          <Picker.Item key={number} value={number} label={t('common.number', { number })} />
-        ))}
-      </Picker>
-    </View>
-  );
 };
 
 const ChangedHands = ({ number, target }) => {
@@ -96,7 +75,12 @@ export const Compose = ({ route, navigation }) => {
           problem={compose.ownVin ? 'own_vin' : optional(checkNumber)(draft.to)}
         />
         {ownVins.length > 1 && (
-          <FromPicker vins={ownVins} value={draft.from} onChange={compose.setFrom} />
+          <Select
+            label={t('compose.from')}
+            options={ownVins.map((number) => [number, t('common.number', { number })])}
+            value={ownVins.includes(draft.from) ? draft.from : ownVins[0]}
+            onChange={compose.setFrom}
+          />
         )}
         <CountedField
           label={t('compose.body')}
@@ -119,10 +103,3 @@ export const Compose = ({ route, navigation }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  from: { gap: space.tiny },
-  picker: { ...fieldBox, ...fieldText, paddingHorizontal: space.small },
-  // iOS shows a wheel, which would otherwise take a third of the screen.
-  wheel: { ...fieldText, height: 100 },
-});

@@ -160,3 +160,17 @@ test('a declined applicant reads why, and applies again with proof', async ({ op
   await expect(office.getByRole('row')).toHaveCount(3);
   await inspect(office, 'office-request-proof');
 });
+
+test('a car’s page carries its number into Ask to join, and into Add a car', async ({
+  open,
+  club,
+}) => {
+  for (const [member, action] of [
+    [undefined, 'Ask to join'],
+    [club.sam, 'This is my car'],
+  ]) {
+    const page = await open(club, '/car/4300', { member });
+    await button(page, action).click();
+    await expect(field(page, 'Vehicle number or VIN')).toHaveValue('4300');
+  }
+});

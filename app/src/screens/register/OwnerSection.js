@@ -29,7 +29,7 @@ export const OwnerSection = ({ number, owner: onRecord, answered }) => {
     return (
       <Card>
         <AppText>{t('vehicle.membersCanMessage')}</AppText>
-        <Button label={t('signIn.join')} onPress={() => navigate('JoinRequest')} />
+        <Button label={t('signIn.join')} onPress={() => navigate('JoinRequest', { number })} />
         <Button kind="outline" label={t('signIn.submit')} onPress={() => navigate('SignIn')} />
       </Card>
     );
@@ -67,6 +67,13 @@ export const OwnerSection = ({ number, owner: onRecord, answered }) => {
         label={t('vehicle.correct')}
         onPress={() => navigate('SendUpdate', { number })}
       />
+      {isOwn === false && (
+        <Button
+          kind="link"
+          label={t('vehicle.mine')}
+          onPress={() => navigate('AddCar', { number })}
+        />
+      )}
     </>
   );
 };

@@ -2,7 +2,7 @@ import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 import cors from 'cors';
 import express from 'express';
 import { gates } from './middleware/access.js';
-import { answerErrors, sendDownload, sendJson } from './middleware/answer.js';
+import { answerErrors, sendDownload, sendJson, sendSnapshot } from './middleware/answer.js';
 import { readBody, readRetryKey } from './middleware/input.js';
 import { pages } from './middleware/pages.js';
 import { Refusal } from './refusal.js';
@@ -26,6 +26,7 @@ const serveRoute = (context, route) => async (request, response) => {
   }
   const answer = await route.handle(context, call);
   if (route.download) return sendDownload(response, route.download, answer);
+  if (route.snapshot) return sendSnapshot(request, response, answer);
   if (answer?.next) answer.next = writeCursor(answer.next);
   sendJson(response, route.status, answer);
 };
@@ -34,7 +35,7 @@ const createApp = (context, before) => {
   const { TRUST_PROXY, CORS_ORIGINS } = context.settings;
   const app = express().disable('x-powered-by').set('trust proxy', TRUST_PROXY);
   if (CORS_ORIGINS.length > 0)
-    app.use(cors({ origin: CORS_ORIGINS, exposedHeaders: 'Retry-After' }));
+    app.use(cors({ origin: CORS_ORIGINS, exposedHeaders: ['Retry-After', 'ETag'] }));
   if (before) app.use(before);
   for (const route of routes) app[route.method](route.path, serveRoute(context, route));
   app.use('/admin', serveRoute(context, { access: 'administrator', handle: notFound }));

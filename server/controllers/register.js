@@ -1,4 +1,4 @@
-import { PLACE_LEVELS } from '#rules';
+import { pathTo } from '#rules';
 import { Refusal } from '../refusal.js';
 
 export const showVehicle = async ({ memory, throttles }, { params: { vin_number }, session }) => {
@@ -11,4 +11,6 @@ export const showVehicle = async ({ memory, throttles }, { params: { vin_number 
 };
 
 export const listLocations = ({ memory }, { query }) =>
-  memory.register.locationsJson(PLACE_LEVELS.map((level) => query[level]).filter(Boolean));
+  memory.register.locationsJson(pathTo(query));
+
+export const showRegister = ({ memory }) => memory.register.snapshot;

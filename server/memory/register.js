@@ -1,19 +1,13 @@
-import { LIMITS, PLACE_LEVELS, UNKNOWN, VEHICLE_FIELDS } from '#rules';
-
-const collator = new Intl.Collator('en');
-
-const byCountThenName = ([aName, a], [bName, b]) =>
-  (aName === UNKNOWN) - (bName === UNKNOWN) ||
-  b.numbers.length - a.numbers.length ||
-  collator.compare(aName, bName);
-
-const newPlace = () => ({ numbers: [], within: new Map(), json: null });
+import { countLocations, LIMITS, packRegister, VEHICLE_FIELDS } from '#rules';
+import { Snapshot } from './snapshot.js';
 
 /** Every car, for lookups and location counts without a query. */
 export class Register {
   // Indexed by vehicle number, so it has gaps and is always in order.
   #cars = [];
-  #world = null;
+  // Worked out when first asked for, and kept for as long as no car changes.
+  #derived = {};
+  #listsAsJson = new WeakMap();
 
   constructor(vehicles) {
     for (const vehicle of vehicles) this.refresh(vehicle.vin_number, vehicle);
@@ -23,7 +17,7 @@ export class Register {
   refresh(number, vehicle) {
     if (vehicle) this.#cars[number] = { vehicle, text: null };
     else delete this.#cars[number];
-    this.#world = null;
+    this.#derived = {};
   }
 
   find(number) {
@@ -31,22 +25,24 @@ export class Register {
   }
 
   get size() {
-    return this.#places().numbers.length;
+    return this.#vehicles.length;
+  }
+
+  /** All cars in one answer, for devices to keep. */
+  get snapshot() {
+    return (this.#derived.snapshot ??= new Snapshot(packRegister(this.#vehicles)));
   }
 
   /** The rows one level below `path`, or the vehicle numbers when it names a city. */
   locations(path) {
-    const place = this.#placeAt(path);
-    if (path.length === PLACE_LEVELS.length) return place.numbers;
-    return [...place.within].sort(byCountThenName).map(([name, { numbers }]) => {
-      const [country, region = null, city = null] = [...path, name];
-      return { level: PLACE_LEVELS[path.length], country, region, city, count: numbers.length };
-    });
+    return (this.#derived.locations ??= countLocations(this.#vehicles))(path);
   }
 
   /** The answer for `path`, written once for as long as no car changes. */
   locationsJson(path) {
-    return (this.#placeAt(path).json ??= JSON.stringify({ items: this.locations(path) }));
+    const items = this.locations(path);
+    if (!this.#listsAsJson.has(items)) this.#listsAsJson.set(items, JSON.stringify({ items }));
+    return this.#listsAsJson.get(items);
   }
 
   /** A page of the cars that have every word of `text` somewhere in their record. */
@@ -64,23 +60,7 @@ export class Register {
     return { items, next, total: matches.length };
   }
 
-  #placeAt(path) {
-    return path.reduce((place, name) => place.within.get(name) ?? newPlace(), this.#places());
-  }
-
-  #places() {
-    if (this.#world) return this.#world;
-    const world = newPlace();
-    this.#cars.forEach(({ vehicle }, number) => {
-      let place = world;
-      place.numbers.push(number);
-      for (const level of PLACE_LEVELS) {
-        const name = vehicle[level] ?? UNKNOWN;
-        if (!place.within.has(name)) place.within.set(name, newPlace());
-        place = place.within.get(name);
-        place.numbers.push(number);
-      }
-    });
-    return (this.#world = world);
+  get #vehicles() {
+    return (this.#derived.vehicles ??= this.#cars.filter(Boolean).map(({ vehicle }) => vehicle));
   }
 }

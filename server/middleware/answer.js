@@ -8,6 +8,8 @@ const SAFE = {
   'Cache-Control': 'no-store',
 };
 
+const JSON_TYPE = 'application/json; charset=utf-8';
+
 const NOTHING_SAVED = 'The server could not finish this. Nothing was saved.';
 
 /** `answer` is a value, JSON that is already written, or nothing for a 204. */
@@ -16,12 +18,30 @@ export const sendJson = (response, status, answer, headers) => {
   const json = typeof answer === 'string' ? answer : JSON.stringify(answer);
   response.writeHead(status, {
     ...SAFE,
-    'Content-Type': 'application/json; charset=utf-8',
+    'Content-Type': JSON_TYPE,
     'Content-Length': Buffer.byteLength(json),
     Vary: 'Authorization',
     ...headers,
   });
   response.end(json);
+};
+
+/** Sends a `Snapshot` compressed, or a 304 to a caller who has it. */
+export const sendSnapshot = async (request, response, snapshot) => {
+  const headers = { ...SAFE, ETag: `W/${snapshot.tag}`, Vary: 'Accept-Encoding' };
+  // Not Express's `fresh`, which never holds for a script that sets this header itself.
+  if (request.headers['if-none-match']?.includes(snapshot.tag)) {
+    return void response.writeHead(304, headers).end();
+  }
+  const compressed = request.acceptsEncodings('gzip');
+  const bytes = compressed ? await snapshot.gzipped : snapshot.json;
+  response.writeHead(200, {
+    ...headers,
+    'Content-Type': JSON_TYPE,
+    'Content-Length': bytes.length,
+    ...(compressed && { 'Content-Encoding': 'gzip' }),
+  });
+  response.end(bytes);
 };
 
 export const sendDownload = (response, type, { name, stream }) => {

@@ -54,6 +54,9 @@ const operation = (route) => ({
     ...(route.retries
       ? [{ name: 'Idempotency-Key', in: 'header', schema: { type: 'string', maxLength: 255 } }]
       : []),
+    ...(route.snapshot
+      ? [{ name: 'If-None-Match', in: 'header', schema: { type: 'string' } }]
+      : []),
   ],
   ...(route.body && {
     requestBody: {
@@ -64,7 +67,11 @@ const operation = (route) => ({
   ...(route.upload && {
     requestBody: { required: true, content: { 'application/octet-stream': {} } },
   }),
-  responses: { [route.status]: success(route), ...Object.fromEntries(failures(route)) },
+  responses: {
+    [route.status]: success(route),
+    ...(route.snapshot && { 304: { description: 'Unchanged since the ETag that was sent' } }),
+    ...Object.fromEntries(failures(route)),
+  },
 });
 
 export const describeApi = () => {

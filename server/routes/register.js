@@ -2,6 +2,7 @@ import { z } from 'zod';
 import * as register from '../controllers/register.js';
 import * as answers from '../schemas/answers.js';
 import { blankAsAbsent, name, vinParam, withoutGaps } from '../schemas/inputs.js';
+import { packedRegister } from '../schemas/packedRegister.js';
 
 const part = blankAsAbsent(name);
 
@@ -22,5 +23,13 @@ export const registerRoutes = [
     query: z.object({ country: part, region: part, city: part }).superRefine(withoutGaps),
     answer: answers.locations,
     handle: register.listLocations,
+  },
+  {
+    call: 'GET /register',
+    summary: 'Every car’s public record, packed in columns, for a device to keep',
+    access: 'open',
+    answer: packedRegister,
+    snapshot: true,
+    handle: register.showRegister,
   },
 ];

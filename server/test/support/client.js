@@ -14,6 +14,7 @@ const routeFor = (method, path) =>
 
 /** Every answer in every test is held to the documented shape, so no stray field gets out. */
 const checkAgainstDocs = (route, { status, body }) => {
+  if (status === 304) return assert.ok(route.snapshot);
   if (status < 400) {
     assert.equal(status, route.status);
     return route.answer?.parse(body);

@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { Agent, request as send } from 'node:http';
+import { json } from 'node:stream/consumers';
 import test from 'node:test';
 import fc from 'fast-check';
 import { routes } from '../routes/index.js';
@@ -108,6 +111,28 @@ test('no malformed frame brings the server down, before or after the token', asy
     { numRuns: 60 },
   );
   assert.deepEqual([(await club.visitor.get('/health')).status, club.logged], [200, []]);
+});
+
+test('a call that offers an upgrade is answered as any other, with its body', async (t) => {
+  const club = await clubFor(t);
+  await club.addCars([{ vin_number: 525 }]);
+  const { login_id, id } = await club.addMember();
+  // One connection, which must stay usable after each offer.
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  const offering = async (Upgrade, method, path, body) => {
+    const headers = { Connection: 'Upgrade, HTTP2-Settings', Upgrade, 'HTTP2-Settings': '' };
+    const request = send(club.address + path, { method, headers, agent });
+    const [response] = await once(request.end(JSON.stringify(body)), 'response');
+    return json(response);
+  };
+  for (const protocol of ['h2c', 'websocket']) {
+    assert.equal((await offering(protocol, 'GET', '/vehicles/525')).vin_number, 525);
+    const session = await offering(protocol, 'POST', '/auth/login', {
+      login_id,
+      password: PASSWORD,
+    });
+    assert.equal(session.member_id, id);
+  }
 });
 
 test('a failure is logged with no token, password, search text or message', async (t) => {

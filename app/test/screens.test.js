@@ -1,54 +1,22 @@
 // The whole app under a phone's preset, against the demo server.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as keychain from 'expo-secure-store';
-import { AccessibilityInfo, Linking, Platform } from 'react-native';
-import { App } from '../App';
-import { client } from '../src/api/client';
-import { queryClient } from '../src/api/queryClient';
+import { AccessibilityInfo, Linking, Platform, Share } from 'react-native';
 import { SCREENS } from '../src/navigation/screenMap';
-import { setOnline } from '../src/stores/connection';
 import { useSession } from '../src/stores/session';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const see = (words) => screen.findByText(words);
-const onDevice = async () =>
-  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-
-const start = async (path) => {
-  Linking.getInitialURL.mockResolvedValue(path ? `ownersdirectory://${path}` : null);
-  render(<App />);
-  await screen.findAllByRole('heading');
-};
-
-/** Ends the app, leaving only what the device has stored. */
-const quit = async () => {
-  cleanup();
-  const stored = await keychain.getItemAsync('session');
-  useSession.setState({ session: null });
-  await keychain.setItemAsync('session', stored);
-  queryClient.clear();
-};
-
-const signIn = async (id) => {
-  await type('Member ID or e-mail', id);
-  await type('Password', 'gullwing-doors');
-  await press('Sign in');
-};
-
-const lookUp = async (typed) => {
-  await type('Vehicle number or VIN', typed);
-  await press('Search');
-};
-
-afterEach(async () => {
-  await quit();
-  await keychain.deleteItemAsync('session');
-  await AsyncStorage.clear();
-  client.defaults.adapter = 'http';
-  setOnline(true);
-});
+import {
+  goOffline,
+  goOnline,
+  lookUp,
+  onDevice,
+  press,
+  quit,
+  see,
+  signIn,
+  start,
+  type,
+} from './support/app';
 
 test('a visitor looks a car up, and sees no owner', async () => {
   await start();
@@ -58,6 +26,14 @@ test('a visitor looks a car up, and sees no owner', async () => {
   await lookUp('#00525');
   await see('March 1981');
   expect(screen.queryByText(/Harper/)).toBeNull();
+});
+
+test('Share offers a car’s address on the web', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await start('car/525');
+  await press('Share');
+  const url = `${process.env.DEMO_ADDRESS}/car/525`;
+  expect(share.mock.calls[0][0]).toMatchObject(Platform.OS === 'ios' ? { url } : { message: url });
 });
 
 test('Sign In leads on to the directory, and a profile can be called', async () => {
@@ -102,16 +78,17 @@ test('a message is counted, sent and listed', async () => {
   await screen.findByRole('button', { name: 'See profile' });
 });
 
-test('starting offline keeps the member signed in, with viewed cars and drafts', async () => {
+test('starting offline keeps the member signed in, with the register and drafts', async () => {
   await start('sign-in');
   await signIn('harper');
+  await see(/cars on this device/);
   await lookUp('4410');
   await see(/Listed owner/);
   await press('Message this VIN');
   await type('Message', 'Kept for later');
   await quit();
 
-  client.defaults.adapter = () => Promise.reject(new Error('Network Error'));
+  goOffline();
   await start();
   await see('No connection');
   await see('Signed in');
@@ -123,14 +100,14 @@ test('starting offline keeps the member signed in, with viewed cars and drafts',
   await screen.findByDisplayValue('Kept for later');
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 
-  client.defaults.adapter = 'http';
+  goOnline();
   await screen.findByRole('button', { name: 'Send', disabled: false });
 });
 
 test('drafts stored by release 1.0.0 open whole', async () => {
   await start('sign-in');
   await signIn('harper');
-  await see('Signed in');
+  await see('Alex Harper');
   const { member_id } = useSession.getState().session;
   await quit();
   const drafts = {
@@ -156,7 +133,7 @@ test('every screen opens from its link', async () => {
     Locations: 'Canada',
     Settings: 'harper',
     Rules: /club matters only/,
-    SignIn: 'Signed in',
+    SignIn: 'Alex Harper',
     JoinRequest: 'Send request',
     ForgotPassword: /one-time code/,
     ContactDetails: 'Save',
@@ -174,7 +151,7 @@ test('every screen opens from its link', async () => {
   expect(Object.keys(expected)).toEqual(Object.keys(SCREENS));
   await start('sign-in');
   await signIn('harper');
-  await see('Signed in');
+  await see('Alex Harper');
   for (const [name, { path }] of Object.entries(SCREENS)) {
     await quit();
     await start(path.replace(/:\w+/, '525'));

@@ -6,7 +6,7 @@ import { currentToken, expireSession, setStatus } from '../stores/session';
 export const TIMEOUT_MS = 10_000;
 
 /** A failed call. Screens translate its `code`; `fields` has a code for each bad field. */
-const failure = (code, details) => Object.assign(new Error(code), { code, ...details });
+export const failure = (code, details) => Object.assign(new Error(code), { code, ...details });
 
 export const client = axios.create({ baseURL: serverAddress, timeout: TIMEOUT_MS });
 
@@ -16,21 +16,24 @@ client.interceptors.request.use((config) => {
   return { ...config, token };
 });
 
-const noConnection = () => {
-  setOnline(false);
+const noConnection = (config) => {
+  if (!config?.background) setOnline(false);
   return failure('no_connection');
 };
 
+// A `background` call gives its whole response, and its failure alone does not mean that the server
+// is out of reach: a long download can break where short calls still get through.
 client.interceptors.response.use(
-  ({ status, data }) => {
+  (response) => {
+    const { status, data, config } = response;
     // Anything but JSON is a hotspot's welcome page or half an answer, not the club's server.
-    if (status !== 204 && typeof data !== 'object') throw noConnection();
+    if (![204, 304].includes(status) && typeof data !== 'object') throw noConnection(config);
     setOnline(true);
-    return data;
+    return config.background ? response : data;
   },
   (error) => {
     if (axios.isCancel(error)) throw error;
-    if (!error.response) throw noConnection();
+    if (!error.response) throw noConnection(error.config);
     setOnline(true);
     const { status, data } = error.response;
     const { code = 'server_error', fields, reason } = (status < 500 && data?.error) || {};

@@ -13,9 +13,12 @@ export const queryClient = new QueryClient({
 export const viewerOf = ({ session }) =>
   session ? `${session.member_id} ${session.status}` : 'visitor';
 
+/** In the viewer's place, for what is the same whoever looks. */
+export const EVERYONE = 'everyone';
+
 useSession.subscribe((state) => {
-  const viewer = viewerOf(state);
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.at(-1) !== viewer });
+  const kept = [viewerOf(state), EVERYONE];
+  queryClient.removeQueries({ predicate: ({ queryKey }) => !kept.includes(queryKey.at(-1)) });
 });
 
 /** One Retry mends all that failed, since a fault on the server seldom hits just one call. */

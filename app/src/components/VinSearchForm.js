@@ -1,38 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { readFullVin, readNumber } from '@owners/rules';
-import { useInView } from '../hooks/useAction';
-import { lookUpVehicle } from '../hooks/usePublicData';
+import { useLookup } from '../hooks/useLookup';
 import { Button } from './Button';
 import { Card } from './Card';
 import { NumberField } from './Field';
-import { Failure } from './Notice';
+import { Failure, LastUpdated } from './Notice';
 
 export const VinSearchForm = ({ autoFocus }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [typed, setTyped] = useState('');
   const [invalid, setInvalid] = useState(false);
-  const inView = useInView();
-  const lookup = useMutation({ mutationFn: (text) => lookUpVehicle(readNumber(text)) });
-  const error = lookup.variables === typed ? lookup.error : null;
-  const noRecord = error?.code === 'no_record';
+  const lookup = useLookup();
+  const number = readNumber(typed);
 
-  const open = (_, text) => {
-    if (!inView()) return;
-    const vin = readFullVin(text);
+  const open = () => {
+    const vin = readFullVin(typed);
     Keyboard.dismiss();
-    navigation.navigate('VehicleDetail', { number: readNumber(text), ...(vin && { vin }) });
+    navigation.navigate('VehicleDetail', { number, ...(vin && { vin }) });
   };
-  // Given to `mutate`, `onSuccess` is called for the latest search alone.
-  const search = () =>
-    readNumber(typed) ? lookup.mutate(typed, { onSuccess: open }) : setInvalid(true);
+  const search = () => (number ? lookup.search(number, open) : setInvalid(true));
   const edit = (text) => {
     setTyped(text);
     setInvalid(false);
+    lookup.forget();
   };
 
   return (
@@ -46,10 +40,11 @@ export const VinSearchForm = ({ autoFocus }) => {
         onSubmitEditing={search}
         enterKeyHint="search"
         autoFocus={autoFocus}
-        problem={(invalid && 'invalid_number') || (noRecord && 'no_record')}
-        beside={<Button label={t('search.search')} busy={lookup.isPending} onPress={search} />}
+        problem={(invalid && 'invalid_number') || (lookup.noRecord && 'no_record')}
+        beside={<Button label={t('search.search')} busy={lookup.busy} onPress={search} />}
       />
-      <Failure error={noRecord ? null : error} onRetry={search} />
+      <LastUpdated query={lookup} />
+      <Failure error={lookup.error} onRetry={search} />
     </Card>
   );
 };

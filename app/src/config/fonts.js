@@ -1,4 +1,8 @@
 import { loadAsync } from 'expo-font';
-import { fontFiles } from './fontFiles';
 
-export const loadFonts = () => loadAsync(fontFiles);
+export const loadFonts = () =>
+  loadAsync({
+    'Roboto-Regular': require('@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf'),
+    'Roboto-Medium': require('@expo-google-fonts/roboto/500Medium/Roboto_500Medium.ttf'),
+    'Roboto-Bold': require('@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf'),
+  });

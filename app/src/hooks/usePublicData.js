@@ -1,56 +1,96 @@
 import { useQuery } from '@tanstack/react-query';
-import { VEHICLE_FIELDS } from '@owners/rules';
+import { pathTo, VEHICLE_FIELDS } from '@owners/rules';
 import { fetchClub, fetchLocations, fetchVehicle } from '../api/calls';
 import { queryClient, viewerOf } from '../api/queryClient';
+import { vehicleInPage } from '../config/servedPage';
 import { useOnline } from '../stores/connection';
-import { cachePublic, isCached, useCached } from '../stores/publicCache';
+import { keepClub, useCache, viewedEarlier } from '../stores/publicCache';
+import { useCopy, useRegisterCopy } from '../stores/registerCopy';
 import { useSession } from '../stores/session';
-import { useViewerKey } from './useServerData';
+import { checkRegisterNow, useRegisterCheck } from './useRegisterCheck';
+import { useServerData, useViewerKey } from './useServerData';
 
-const caching = (key, fetch, publicPart = (answer) => answer) => ({
-  key,
+// Here, something known is `{data, at}`: what the server said, and when.
+
+const answerOf = ({ data, dataUpdatedAt }) => data !== undefined && { data, at: dataUpdatedAt };
+const newest = (...known) => known.filter(Boolean).sort((a, b) => b.at - a.at)[0];
+
+/** What is known, in a query's shape. `staleSince` is set when it cannot be refreshed. */
+const useShown = (known, error) => {
+  const online = useOnline();
+  return { data: known?.data, error, staleSince: error || !online ? known?.at : undefined };
+};
+
+const buildOf = (vehicle) => JSON.stringify(VEHICLE_FIELDS.map((field) => vehicle?.[field]));
+
+/** Its data is null for a number with no record. */
+const vehicleQuery = (number) => ({
   // Long enough that a lookup and the screen it opens are one call.
   staleTime: 2000,
   queryFn: async () => {
-    try {
-      const answer = await fetch();
-      cachePublic(key, publicPart(answer));
-      return answer;
-    } catch (error) {
-      if (error.code === 'no_record') cachePublic(key, null);
+    const vehicle = await fetchVehicle(number).catch((error) => {
+      if (error.code === 'no_record') return null;
       throw error;
-    }
+    });
+    const { copy } = useRegisterCopy.getState();
+    if (copy && buildOf(copy.find(number)) !== buildOf(vehicle)) checkRegisterNow();
+    return vehicle;
   },
 });
 
-/** Shows the device's copy at once and refreshes behind it. `staleSince` is set when it can't. */
-const usePublicData = ({ key, ...options }) => {
-  const { data, error } = useQuery({ ...options, queryKey: useViewerKey(key) });
-  const cached = useCached(key);
-  const online = useOnline();
-  return {
-    error,
-    data: error?.code === 'no_record' ? undefined : (data ?? cached?.data),
-    staleSince: error || !online ? cached?.fetchedAt : undefined,
-  };
+/** Gives a function that says what is known of a car without asking the server. */
+export const useKnownVehicles = () => {
+  const copy = useCopy();
+  const cache = useCache();
+  const viewer = useSession(viewerOf);
+  return (number) =>
+    newest(
+      answerOf(queryClient.getQueryState(['vehicle', number, viewer]) ?? {}),
+      vehicleInPage(number),
+      copy ? { data: copy.find(number), at: copy.at } : viewedEarlier(['vehicle', number])(cache),
+    );
 };
 
-// By a list of what may be kept, so that the owner card can never reach the device's storage.
-const buildFields = (vehicle) =>
-  Object.fromEntries(VEHICLE_FIELDS.map((field) => [field, vehicle[field]]));
-const vehicleQuery = (number) =>
-  caching(['vehicle', number], () => fetchVehicle(number), buildFields);
-
-export const useVehicle = (number) => usePublicData(vehicleQuery(number));
-
-/** Settles once Vehicle Detail has something to show, and fails if it would have nothing. */
-export const lookUpVehicle = async (number) => {
-  const { key, ...options } = vehicleQuery(number);
-  if (isCached(key)) return;
-  await queryClient.fetchQuery({ ...options, queryKey: [...key, viewerOf(useSession.getState())] });
+/**
+ * A car from the device at once, with `checkingSince` as its age until the server has the last
+ * word. `data` is null for a number with no record. `answer` is the server's, with the owner card.
+ */
+export const useVehicle = (number) => {
+  const query = useQuery({ ...vehicleQuery(number), queryKey: useViewerKey(['vehicle', number]) });
+  const onDevice = useKnownVehicles()(number);
+  const answered = query.isSuccess && !query.isFetching;
+  const shown = useShown(answered ? answerOf(query) : onDevice, query.error);
+  const checkingSince = answered || shown.staleSince ? undefined : onDevice?.at;
+  return { ...shown, checkingSince, answer: query.data };
 };
 
-export const useLocations = (place) =>
-  usePublicData(caching(['locations', ...Object.values(place)], () => fetchLocations(place)));
+/** The server's word on a car: its record, or null. */
+export const lookUpVehicle = (number) =>
+  queryClient.fetchQuery({
+    ...vehicleQuery(number),
+    queryKey: ['vehicle', number, viewerOf(useSession.getState())],
+  });
 
-export const useClub = () => usePublicData({ ...caching(['club'], fetchClub), staleTime: 60_000 });
+/** Every level is counted from the one copy, so they add up. Until there is one, the server counts. */
+export const useLocations = (place) => {
+  const path = pathTo(place);
+  const key = ['locations', ...path];
+  const copy = useCopy();
+  const checkError = useRegisterCheck();
+  const query = useServerData(key, () => fetchLocations(place), { enabled: !copy });
+  const viewed = useCache(viewedEarlier(key));
+  const counted = copy && { data: { items: copy.locations(path) }, at: copy.at };
+  return useShown(counted || answerOf(query) || viewed, copy ? checkError : query.error);
+};
+
+const fetchAndKeepClub = async () => {
+  const club = await fetchClub();
+  keepClub(club);
+  return club;
+};
+
+export const useClub = () => {
+  const query = useServerData(['club'], fetchAndKeepClub, { staleTime: 60_000 });
+  const kept = useCache(({ club }) => club);
+  return useShown(answerOf(query) || kept, query.error);
+};

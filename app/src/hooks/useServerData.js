@@ -4,9 +4,8 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 import { queryClient, viewerOf } from '../api/queryClient';
 import { useSession } from '../stores/session';
 
-/** The full key of a query, which is fetched again whenever its screen comes back into view. */
-export const useViewerKey = (key) => {
-  const queryKey = [...key, useSession(viewerOf)];
+/** Fetches a query again whenever the caller's screen comes back into view. */
+export const useRefetchOnReturn = (queryKey) => {
   // Missing outside a screen.
   const navigation = useContext(NavigationContext);
   const refetch = useEffectEvent(() =>
@@ -20,6 +19,12 @@ export const useViewerKey = (key) => {
     ];
     return () => stops.forEach((stop) => stop?.());
   }, [navigation]);
+};
+
+/** The full key of a query that belongs to whoever is looking at the caller's screen. */
+export const useViewerKey = (key) => {
+  const queryKey = [...key, useSession(viewerOf)];
+  useRefetchOnReturn(queryKey);
   return queryKey;
 };
 

@@ -1,19 +1,21 @@
 import { useEffect, useState } from 'react';
 import { loadFonts } from '../config/fonts';
 import { applyLanguage } from '../locales';
+import { useOnline } from '../stores/connection';
 import { useLanguage } from '../stores/language';
 import { loadStores } from '../stores/loadStores';
 
-/** True once the stored session, drafts, language and fonts are at hand. Needs no connection. */
+// A language that cannot be fetched leaves the present one, until the connection is back.
+const followLanguage = () => applyLanguage(useLanguage.getState().chosen).catch(() => {});
+
+/** True once what the device has stored, the language and the fonts are at hand. */
 export const useStartUp = () => {
   const [ready, setReady] = useState(false);
   useEffect(() => {
     // Settled, not fulfilled: the app is usable in the system's font.
-    Promise.allSettled([loadStores(), loadFonts()]).then(() => {
-      applyLanguage(useLanguage.getState().chosen);
-      setReady(true);
-    });
-    return useLanguage.subscribe(({ chosen }) => applyLanguage(chosen));
+    Promise.allSettled([loadStores().then(followLanguage), loadFonts()]).then(() => setReady(true));
+    const stops = [useLanguage.subscribe(followLanguage), useOnline.subscribe(followLanguage)];
+    return () => stops.forEach((stop) => stop());
   }, []);
   return ready;
 };

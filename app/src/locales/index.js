@@ -1,26 +1,21 @@
 import '../config/pluralRules';
 import dayjs from 'dayjs';
-import 'dayjs/locale/de';
-import 'dayjs/locale/fr';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
 import { LIMITS } from '@owners/rules';
 import { deviceLanguages } from '../config/deviceLanguages';
-import de from './de.json';
 import en from './en.json';
-import fr from './fr.json';
 
+/** English comes with the app. On the web, each other language is a file of its own. */
 export const LANGUAGES = {
-  en: { name: 'English', translation: en },
-  de: { name: 'Deutsch', translation: de },
-  fr: { name: 'Français', translation: fr },
+  en: { name: 'English', load: async () => ({ translation: en }) },
+  de: { name: 'Deutsch', load: () => import('./de') },
+  fr: { name: 'Français', load: () => import('./fr') },
 };
 
 i18next.use(initReactI18next).init({
-  resources: Object.fromEntries(
-    Object.entries(LANGUAGES).map(([code, { translation }]) => [code, { translation }]),
-  ),
+  resources: { en: { translation: en } },
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
@@ -31,9 +26,18 @@ i18next.use(initReactI18next).init({
   },
 });
 
-/** Switches words, dates and numbers to `chosen`, or to the device's language when it is null. */
-export const applyLanguage = (chosen) => {
+let wanted;
+
+/**
+ * Switches words, dates and numbers to `chosen`, or to the device's language when it is null.
+ * Fails, and changes nothing, when that language cannot be fetched.
+ */
+export const applyLanguage = async (chosen) => {
   const language = chosen ?? deviceLanguages().find((code) => LANGUAGES[code]) ?? 'en';
+  wanted = language;
+  const { translation } = await LANGUAGES[language].load();
+  if (wanted !== language) return;
+  i18next.addResourceBundle(language, 'translation', translation);
   dayjs.locale(language);
   i18next.changeLanguage(language);
   if (Platform.OS === 'web') document.documentElement.lang = language;

@@ -1,8 +1,15 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { takeOverPage } from '../config/servedPage';
 import { palette } from '../constants/theme';
+import { Background } from './Background';
 import { Guard } from './Guard';
 import { SCREENS } from './screenMap';
 
@@ -28,8 +35,14 @@ const layout = ({ route, navigation, children }) => (
 
 export const Screens = () => {
   const { t } = useTranslation();
+  const navigator = useNavigationContainerRef();
+  const [drawn, setDrawn] = useState(false);
+  const ready = () => {
+    takeOverPage();
+    requestAnimationFrame(() => setDrawn(true));
+  };
   return (
-    <NavigationContainer linking={linking} theme={theme}>
+    <NavigationContainer ref={navigator} linking={linking} theme={theme} onReady={ready}>
       <Stack.Navigator screenLayout={layout} screenOptions={{ headerShown: false }}>
         {Object.entries(SCREENS).map(([name, { getComponent }]) => (
           <Stack.Screen
@@ -40,6 +53,7 @@ export const Screens = () => {
           />
         ))}
       </Stack.Navigator>
+      {drawn && <Background navigator={navigator} />}
     </NavigationContainer>
   );
 };

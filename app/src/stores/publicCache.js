@@ -1,28 +1,28 @@
 import { persisted } from './persisted';
 
-const MOST_ENTRIES = 300;
-// Well inside Android's 2 MB for one stored value.
-const MOST_CHARACTERS = 400_000;
+// Version 1 held the club, viewed cars and location lists as `{key, data, fetchedAt}`.
+const fromEntries = ({ entries }) => {
+  const { club = null, ...viewed } = Object.fromEntries(
+    entries.map(({ key, data, fetchedAt }) => [key, { data, at: fetchedAt }]),
+  );
+  return { club, viewed };
+};
 
-/** Viewed cars and location lists as `{key, data, fetchedAt, size}`, newest first. */
-export const useCache = persisted('public-cache', { entries: [] });
+/**
+ * What the device keeps beside its copy of the register.
+ *
+ * - `club`: its name, contact and rules, as `{data, at}`
+ * - `checked`: the `etag` that the server last confirmed and `at` what time, so that an unchanged
+ *   copy need not be written again
+ * - `viewed`: what an earlier release had cached. Nothing is added, and the first copy replaces it
+ */
+export const useCache = persisted(
+  'public-cache',
+  { club: null, checked: null, viewed: {} },
+  { version: 2, migrate: fromEntries },
+);
 
-const entryFor = (key) => (state) => state.entries.find((entry) => entry.key === key.join('\n'));
+export const keepClub = (data) => useCache.setState({ club: { data, at: Date.now() } });
 
-export const useCached = (key) => useCache(entryFor(key));
-export const isCached = (key) => Boolean(entryFor(key)(useCache.getState()));
-
-/** Only for public data. With no `data`, forgets the key. */
-export const cachePublic = (parts, data) =>
-  useCache.setState(({ entries }) => {
-    const key = parts.join('\n');
-    const fresh = data
-      ? [{ key, data, fetchedAt: Date.now(), size: JSON.stringify(data).length }]
-      : [];
-    let total = 0;
-    return {
-      entries: [...fresh, ...entries.filter((entry) => entry.key !== key)]
-        .slice(0, MOST_ENTRIES)
-        .filter(({ size }) => (total += size) <= MOST_CHARACTERS),
-    };
-  });
+/** `{data, at}` for a key such as `['vehicle', 525]`, if an earlier release had cached it. */
+export const viewedEarlier = (key) => (state) => state.viewed[key.join('\n')];

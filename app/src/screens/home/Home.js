@@ -14,6 +14,7 @@ import { useMe } from '../../hooks/useMe';
 import { useMessageBox } from '../../hooks/useMessages';
 import { useClub } from '../../hooks/usePublicData';
 import { useStatus } from '../../stores/session';
+import { OnDevice } from './OnDevice';
 import { Tile } from './Tile';
 
 const CHIP_ICONS = { visitor: LogIn, pending: Clock, verified: User };
@@ -25,6 +26,7 @@ export const Home = ({ navigation }) => {
   const club = useClub();
   const me = useMe();
   const inbox = useMessageBox('inbox');
+  const name = me.data && `${me.data.first_name} ${me.data.last_name}`;
   const locked = status !== 'verified';
 
   return (
@@ -35,6 +37,7 @@ export const Home = ({ navigation }) => {
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         style={styles.page}
+        contentContainerStyle={styles.fill}
       >
         <View style={styles.header}>
           <View style={styles.masthead}>
@@ -42,7 +45,7 @@ export const Home = ({ navigation }) => {
               <Button
                 kind="outline"
                 icon={CHIP_ICONS[status]}
-                label={t(`home.chip.${status}`)}
+                label={name ?? t(`home.chip.${status}`)}
                 onPress={() => navigation.navigate(status === 'visitor' ? 'SignIn' : 'Settings')}
                 style={styles.chip}
               />
@@ -71,6 +74,7 @@ export const Home = ({ navigation }) => {
             <Tile screen="SendUpdate" icon={FilePen} locked={locked} red />
           </View>
           {club.data?.demo && <Notice text={t('home.demo')} />}
+          <OnDevice />
         </View>
       </ScrollView>
     </View>
@@ -80,10 +84,22 @@ export const Home = ({ navigation }) => {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.red },
   page: { backgroundColor: palette.page },
+  fill: { flexGrow: 1 },
   header: { backgroundColor: palette.red },
   masthead: { ...column, padding: space.medium, paddingBottom: 48 },
-  bar: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: space.medium },
+  bar: {
+    flexDirection: 'row',
+    gap: space.small,
+    justifyContent: 'space-between',
+    marginBottom: space.medium,
+  },
   chip: { flexShrink: 1, minHeight: TOUCH_TARGET, borderWidth: 0, borderRadius: corners.round },
-  body: { ...column, gap: space.medium, paddingHorizontal: space.medium, marginTop: -space.large },
+  body: {
+    ...column,
+    flexGrow: 1,
+    gap: space.medium,
+    paddingHorizontal: space.medium,
+    marginTop: -space.large,
+  },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.medium },
 });

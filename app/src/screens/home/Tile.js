@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dimensions, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Lock } from '../../constants/icons';
 import { corners, palette, softShadow, space } from '../../constants/theme';
+
+const TALL_SCREEN = 800;
 
 export const Tile = ({ screen, icon: Icon, red, locked, badge = 0 }) => {
   const { t } = useTranslation();
@@ -11,6 +13,8 @@ export const Tile = ({ screen, icon: Icon, red, locked, badge = 0 }) => {
   const { width, fontScale } = useWindowDimensions();
   // Large text on a phone, or a zoomed browser, leaves no room for two titles side by side.
   const largeText = width / fontScale < 300;
+  // By the screen, since the window shrinks when the keyboard opens.
+  const roomy = Dimensions.get('screen').height >= TALL_SCREEN;
   const [ground, pressedGround] = red
     ? [palette.red, palette.redPressed]
     : [palette.charcoal, palette.charcoalPressed];
@@ -20,7 +24,7 @@ export const Tile = ({ screen, icon: Icon, red, locked, badge = 0 }) => {
       onPress={() => navigation.navigate(screen)}
       style={({ pressed }) => [
         styles.tile,
-        largeText && styles.wholeRow,
+        largeText ? styles.wholeRow : roomy && styles.tall,
         { backgroundColor: pressed ? pressedGround : ground },
       ]}
     >
@@ -64,6 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: corners.card,
     ...softShadow,
   },
+  tall: { minHeight: 180 },
   wholeRow: { flexBasis: '100%' },
   top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   badge: {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { PLACE_LEVELS, readNumber, VEHICLE } from '@owners/rules';
+import { StyleSheet, View } from 'react-native';
+import { readNumber, recordRows } from '@owners/rules';
 import { Button, IconButton } from '../../components/Button';
 import { Card, RecordRow, RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -9,30 +9,25 @@ import { Screen } from '../../components/Screen';
 import { Empty, Loaded } from '../../components/States';
 import { AppText } from '../../components/AppText';
 import { Search, SearchX } from '../../constants/icons';
-import { palette } from '../../constants/theme';
+import { palette, space } from '../../constants/theme';
 import { useVehicle } from '../../hooks/usePublicData';
-import { formatCalendarDate } from '../../locales/formats';
+import { formatCalendarDate, formatTimeOrDate } from '../../locales/formats';
 import { OwnerSection } from './OwnerSection';
+import { ShareButton } from './ShareButton';
 
-const FORMATS = {
-  date: formatCalendarDate,
-  text: (text) => text,
-  choice: (choice, t) => t(`vehicle.${choice}`),
-  list: (entries) => entries.join(', '),
+/** The stamp while the server is being asked. It stands where its going moves nothing. */
+const Checking = ({ since }) => {
+  const { t } = useTranslation();
+  if (!since) return null;
+  return (
+    <AppText size="caption" color={palette.line} style={styles.checking}>
+      {`${t('common.lastUpdated', { time: formatTimeOrDate(since) })}\n${t('vehicle.checking')}`}
+    </AppText>
+  );
 };
 
-/** The record's rows as `[label's key, text]`. The number and VIN are on the plate above them. */
-const factsOf = (t, vehicle) =>
-  Object.entries(VEHICLE).flatMap(([field, { kind }]) => {
-    if (field === PLACE_LEVELS[0]) {
-      const parts = PLACE_LEVELS.map((level) => vehicle[level]).filter(Boolean);
-      return [['place', parts.reverse().join(', ')]];
-    }
-    const value = vehicle[field];
-    return kind in FORMATS ? [[field, value && FORMATS[kind](value, t)]] : [];
-  });
-
-const Record = ({ vehicle, typedVin }) => {
+// The server draws this too, for a car's link: see server/pages/ and public/page.css.
+const Record = ({ vehicle, typedVin, checkingSince }) => {
   const { t } = useTranslation();
   const { vin_number, full_vin } = vehicle;
   return (
@@ -41,15 +36,18 @@ const Record = ({ vehicle, typedVin }) => {
         <AppText size="caption" weight="medium" color={palette.white} style={styles.stamped}>
           {t('vehicle.number')}
         </AppText>
-        <AppText
-          role="heading"
-          aria-level={2}
-          weight="bold"
-          color={palette.white}
-          style={styles.number}
-        >
-          {vin_number}
-        </AppText>
+        <View style={styles.line}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            weight="bold"
+            color={palette.white}
+            style={styles.number}
+          >
+            {vin_number}
+          </AppText>
+          <Checking since={checkingSince} />
+        </View>
         {full_vin && (
           <AppText size="small" color={palette.white} selectable style={styles.stamped}>
             {full_vin}
@@ -60,12 +58,12 @@ const Record = ({ vehicle, typedVin }) => {
         <Notice text={t('vehicle.vinDiffers', { vin: typedVin })} />
       )}
       <RowCard>
-        {factsOf(t, vehicle).map(([fact, value]) => (
+        {recordRows(vehicle, { t, formatDate: formatCalendarDate }).map(({ name, label, text }) => (
           <RecordRow
-            key={fact}
-            label={t(`vehicle.${fact}`)}
-            value={value || t('vehicle.notRecorded')}
-            color={value ? palette.text : palette.quiet}
+            key={name}
+            label={label}
+            value={text || t('vehicle.notRecorded')}
+            color={text ? palette.text : palette.quiet}
           />
         ))}
       </RowCard>
@@ -89,17 +87,25 @@ const NothingHere = ({ problem }) => {
 
 const Vehicle = ({ number, typedVin }) => {
   const query = useVehicle(number);
-  const noRecord = query.error?.code === 'no_record';
+  const { data, answer, checkingSince } = query;
+  // That the copy lacks a car is worth saying only when the server cannot be asked.
+  const shown =
+    data === null && answer !== null && checkingSince ? { ...query, data: undefined } : query;
   return (
     <>
-      {noRecord ? (
-        <NothingHere problem="no_record" />
-      ) : (
-        <Loaded query={query}>
-          {(vehicle) => <Record vehicle={vehicle} typedVin={typedVin} />}
-        </Loaded>
+      <Loaded query={shown}>
+        {(vehicle) =>
+          vehicle ? (
+            <Record vehicle={vehicle} typedVin={typedVin} checkingSince={checkingSince} />
+          ) : (
+            <NothingHere problem="no_record" />
+          )
+        }
+      </Loaded>
+      {shown.data !== undefined && (
+        // With no record, the server says nothing of an owner either way.
+        <OwnerSection number={number} owner={answer?.owner} answered={Boolean(answer)} />
       )}
-      {(noRecord || query.data) && <OwnerSection number={number} owner={query.data?.owner} />}
     </>
   );
 };
@@ -108,8 +114,14 @@ export const VehicleDetail = ({ route: { params }, navigation }) => {
   const { t } = useTranslation();
   const number = readNumber(params.number);
   const search = () => navigation.navigate('VinSearch');
+  const actions = (
+    <>
+      {number && <ShareButton number={number} />}
+      <IconButton icon={Search} label={t('titles.VinSearch')} onPress={search} />
+    </>
+  );
   return (
-    <Screen actions={<IconButton icon={Search} label={t('titles.VinSearch')} onPress={search} />}>
+    <Screen actions={actions}>
       {number ? (
         <Vehicle number={number} typedVin={params.vin} />
       ) : (
@@ -122,5 +134,7 @@ export const VehicleDetail = ({ route: { params }, navigation }) => {
 const styles = StyleSheet.create({
   plate: { gap: 0, backgroundColor: palette.charcoal },
   stamped: { letterSpacing: 1, textTransform: 'uppercase' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  checking: { flex: 1, marginVertical: -space.small, textAlign: 'right' },
   number: { fontSize: 48, lineHeight: 56 },
 });

@@ -1,0 +1,3 @@
+// A phone's store installs releases, and they come whole.
+export const watchReleases = () => () => {};
+export const restart = () => {};

@@ -1,0 +1,57 @@
+// The service worker keeps the app's files, and fetches a new release's behind the running page.
+import { focusManager } from '@tanstack/react-query';
+import { useOnline } from '../stores/connection';
+
+const ADDRESS_LAG_MS = 200;
+
+export const restart = () => location.reload();
+
+const isTyping = () => Boolean(document.activeElement?.value);
+
+/**
+ * Starts the service worker, and restarts the page into a new release: at once if the page has not
+ * been touched, otherwise when `atRest` holds. `onChange(look)` says when that is worth asking.
+ */
+export const watchReleases = ({ atRest, onChange }) => {
+  // Missing over plain HTTP, but for localhost.
+  const workers = navigator.serviceWorker;
+  if (!workers) return () => {};
+
+  const listening = new AbortController();
+  const on = (target, type, listener) =>
+    target.addEventListener(type, listener, { capture: true, signal: listening.signal });
+  let touched = false;
+  let controlled = Boolean(workers.controller);
+  let outdated = false;
+
+  // The address follows the screen a moment late, and a restart opens what the address says.
+  const losesNothing = () => atRest() && location.pathname === '/' && !isTyping();
+  const takeOver = () => {
+    if (!outdated || (touched && !losesNothing())) return;
+    // As it was opened: a screen may have taken a code out of the address since.
+    if (!touched)
+      history.replaceState(null, '', performance.getEntriesByType('navigation')[0].name);
+    restart();
+  };
+  // Refused in some private windows, and failing with no connection. The app works without.
+  const check = async () => (await workers.register('/sw.js')).update();
+  const checkIf = (back) => back && check().catch(() => {});
+
+  for (const type of ['pointerdown', 'keydown', 'input', 'click'])
+    on(window, type, () => (touched = true));
+  on(workers, 'controllerchange', () => {
+    // The first worker brings the release that is already running.
+    outdated = controlled;
+    controlled = true;
+    takeOver();
+  });
+  on(window, 'popstate', () => setTimeout(takeOver));
+  checkIf(true);
+  const stops = [
+    () => listening.abort(),
+    onChange(() => setTimeout(takeOver, ADDRESS_LAG_MS)),
+    focusManager.subscribe(checkIf),
+    useOnline.subscribe(checkIf),
+  ];
+  return () => stops.forEach((stop) => stop());
+};

@@ -1,0 +1,3 @@
+// Only the web app starts in a page from the server.
+export const vehicleInPage = () => undefined;
+export const takeOverPage = () => {};

@@ -1,0 +1,3 @@
+import 'dayjs/locale/de';
+
+export { default as translation } from './de.json';

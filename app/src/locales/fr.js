@@ -1,0 +1,3 @@
+import 'dayjs/locale/fr';
+
+export { default as translation } from './fr.json';

@@ -22,7 +22,7 @@ const layer = (root, folders, above, ...more) => ({
   rules: forbid(upwards(above), ...more),
 });
 
-const HTTP = ['routes', 'middleware', 'controllers'];
+const HTTP = ['routes', 'middleware', 'controllers', 'pages'];
 const BELOW_HTTP = ['services', 'commands', 'import', 'storage', 'memory', 'realtime', 'demo'];
 const VIEWS = ['navigation', 'screens'];
 
@@ -68,7 +68,7 @@ export default [
   layer('back-office/src', ['components', 'api'], ['pages', 'dialogs']),
   { files: ['server/**'], ignores: ['server/test/**'], rules: forbid(SQL) },
   layer('server', ['routes'], ['services', 'models', 'memory', 'storage', 'import'], SQL),
-  layer('server', ['middleware', 'controllers'], ['routes'], SQL),
+  layer('server', ['middleware', 'controllers', 'pages'], ['routes'], SQL),
   layer('server', BELOW_HTTP, HTTP, SQL),
   layer('server', ['schemas', 'search'], [...HTTP, ...BELOW_HTTP, 'models'], SQL),
   layer('server', ['models', 'migrations'], [...HTTP, ...BELOW_HTTP]),

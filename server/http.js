@@ -7,6 +7,7 @@ import { readBody, readRetryKey } from './middleware/input.js';
 import { pages } from './middleware/pages.js';
 import { Refusal } from './refusal.js';
 import { routes } from './routes/index.js';
+import { API_ROOTS } from './routes/roots.js';
 import { writeCursor } from './schemas/inputs.js';
 import { validate } from './schemas/validate.js';
 
@@ -31,7 +32,7 @@ const serveRoute = (context, route) => async (request, response) => {
   sendJson(response, route.status, answer);
 };
 
-const createApp = (context, before) => {
+const createApp = (context, { before, appFolder }) => {
   const { TRUST_PROXY, CORS_ORIGINS } = context.settings;
   const app = express().disable('x-powered-by').set('trust proxy', TRUST_PROXY);
   if (CORS_ORIGINS.length > 0)
@@ -39,17 +40,17 @@ const createApp = (context, before) => {
   if (before) app.use(before);
   for (const route of routes) app[route.method](route.path, serveRoute(context, route));
   app.use('/admin', serveRoute(context, { access: 'administrator', handle: notFound }));
-  app.use([...new Set(routes.map(({ path }) => `/${path.split('/')[1]}`))], notFound);
-  return app.use(pages(), notFound, answerErrors(context.log));
+  app.use(API_ROOTS, notFound);
+  return app.use(pages(context, appFolder), notFound, answerErrors(context.log));
 };
 
 // Node closes a CONNECT by the same way.
 const leavesHttp = ({ method, url, headers }) =>
   method === 'CONNECT' || (/^\/ws(\?|$)/.test(url) && /^websocket$/i.test(headers.upgrade));
 
-/** `before` is middleware that sees each request first. */
-export const createHttpServer = (context, { before } = {}) => {
-  const app = createApp(context, before);
+/** Of the `options`, `before` is middleware that sees each request first, and `appFolder` a build. */
+export const createHttpServer = (context, options = {}) => {
+  const app = createApp(context, options);
   // Express swaps the prototype of each request and response, which makes V8 treat them as new
   // shapes and triples the cost of a lookup. Made with its prototypes, they need no swap.
   class Request extends IncomingMessage {

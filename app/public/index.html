@@ -8,6 +8,8 @@
     />
     <title>%WEB_TITLE%</title>
     <link rel="stylesheet" href="/page.css" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon.png" />
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>

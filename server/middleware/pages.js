@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import express from 'express';
 import serveCompressed from 'express-static-gzip';
 import helmet from 'helmet';
+import { serveVehiclePage } from '../pages/serveVehiclePage.js';
 
 // react-native-web adds one empty <style> element and fills it through the CSS object model.
 const EMPTY_STYLE = `'sha256-${createHash('sha256').digest('base64')}'`;
@@ -28,26 +29,30 @@ const securityHeaders = helmet({
   xFrameOptions: { action: 'deny' },
 });
 
-const setHeaders = (response, path) => {
-  const namedByContent = /[/\\]dist[/\\](_expo|assets)[/\\]/.test(path);
-  response.setHeader('Cache-Control', namedByContent ? 'max-age=31536000, immutable' : 'no-cache');
+const builtIn = (part) => fileURLToPath(new URL(`../../${part}/dist`, import.meta.url));
+
+const NAMED_BY_CONTENT = /^\/(_expo|assets)\//;
+
+const setHeaders = (response) => {
+  const lasting = NAMED_BY_CONTENT.test(response.req.path);
+  response.setHeader('Cache-Control', lasting ? 'max-age=31536000, immutable' : 'no-cache');
 };
 
 /** A single-page build: its files, and its index.html at every address without a file's ending. */
-const singlePage = (build) => {
-  const folder = fileURLToPath(new URL(`../../${build}/dist`, import.meta.url));
+const singlePage = (folder) => {
   const options = { enableBrotli: true, orderPreference: ['br'], serveStatic: { setHeaders } };
   const files = serveCompressed(folder, options);
   return express.Router().get('/{*path}', (request, response, next) => {
-    const isFile = /^\/(_expo|assets)\/|^\/[^/]*\.\w+$/.test(request.path);
+    const isFile = NAMED_BY_CONTENT.test(request.path) || /^\/[^/]*\.\w+$/.test(request.path);
     if (!isFile) request.url = '/index.html';
     files(request, response, next);
   });
 };
 
-export const pages = () =>
+export const pages = (context, appFolder = builtIn('app')) =>
   express
     .Router()
     .use(securityHeaders)
-    .use('/office', singlePage('back-office'))
-    .use(singlePage('app'));
+    .use('/office', singlePage(builtIn('back-office')))
+    .get('/car/:number', serveVehiclePage(context, appFolder))
+    .use(singlePage(appFolder));

@@ -60,15 +60,15 @@ const faultSwitch = () => {
   };
 };
 
-/** `file` puts the database on disk, which imports and backups need. */
-export const startStandIn = async ({ file = ':memory:', environment = {} } = {}) => {
+/** `file` puts the database on disk, which imports and backups need. `appFolder` is a build. */
+export const startStandIn = async ({ file = ':memory:', environment = {}, appFolder } = {}) => {
   const db = connect(file);
   await migrate(db);
   const logged = [];
   const log = createLog({ write: (line) => logged.push(line) });
   const context = await openContext({ db, file, settings: readSettings(environment), log });
   const { before, ...switches } = faultSwitch();
-  const server = createHttpServer(context, { before }).listen(0, '127.0.0.1');
+  const server = createHttpServer(context, { before, appFolder }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const address = `http://127.0.0.1:${server.address().port}`;
   let serial = 0;

@@ -1,0 +1,68 @@
+// What the web app needs beyond Expo's export: fonts, a manifest and the server's words.
+import { createHash } from 'node:crypto';
+import { appendFileSync, cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { basename, dirname, join } from 'node:path';
+import { ROOT } from './run.js';
+
+const APP = join(ROOT, 'app');
+const readJson = (path) => JSON.parse(readFileSync(path));
+
+const FAMILIES = { 'Roboto-Regular': 400, 'Roboto-Medium': 500, 'Roboto-Bold': 700 };
+const ALPHABETS = /roboto-(latin|latin-ext|cyrillic|greek|vietnamese)-\d+-normal\.woff2/;
+
+/** A face for each weight and alphabet. A browser fetches only those that its text needs. */
+const addFonts = (folder) => {
+  for (const [family, weight] of Object.entries(FAMILIES)) {
+    const sheet = createRequire(join(APP, 'index.js')).resolve(`@fontsource/roboto/${weight}.css`);
+    for (const face of readFileSync(sheet, 'utf8').match(/@font-face {[^}]+}/g)) {
+      const [name] = face.match(ALPHABETS) ?? [];
+      if (!name) continue;
+      const file = join(dirname(sheet), 'files', name);
+      const hash = createHash('sha256').update(readFileSync(file)).digest('hex').slice(0, 16);
+      const address = `/assets/fonts/${basename(name, '.woff2')}.${hash}.woff2`;
+      const [range] = face.match(/unicode-range:[^;]+/);
+      cpSync(file, join(folder, address));
+      appendFileSync(
+        join(folder, 'page.css'),
+        `@font-face{font-family:${family};font-display:swap;src:url(${address});${range}}\n`,
+      );
+    }
+  }
+};
+
+const addManifest = (folder) => {
+  const { name, icon, web } = readJson(join(APP, 'app.json')).expo;
+  cpSync(join(APP, icon), join(folder, 'icon.png'));
+  const manifest = {
+    name,
+    start_url: '/',
+    display: 'standalone',
+    theme_color: web.themeColor,
+    background_color: web.themeColor,
+    icons: ['any', 'maskable'].map((purpose) => ({
+      src: '/icon.png',
+      sizes: '1024x1024',
+      type: 'image/png',
+      purpose,
+    })),
+  };
+  writeFileSync(join(folder, 'manifest.json'), JSON.stringify(manifest));
+};
+
+/** For the server's page of a car. English is first, for a browser with no preference. */
+const addWords = (folder) => {
+  const locales = join(APP, 'src/locales');
+  const translations = { en: null };
+  for (const file of readdirSync(locales).filter((name) => /^\w\w\.json$/.test(name))) {
+    const { common, home, problems, titles, vehicle } = readJson(join(locales, file));
+    translations[basename(file, '.json')] = { common, home, problems, titles, vehicle };
+  }
+  writeFileSync(join(folder, 'words.json'), JSON.stringify(translations));
+};
+
+export const completeExport = (folder) => {
+  addFonts(folder);
+  addManifest(folder);
+  addWords(folder);
+};

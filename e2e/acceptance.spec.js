@@ -10,6 +10,7 @@ import {
   inDialog,
   lookUp,
   NETWORK_DOWN,
+  readyForOffline,
   signIn,
   signInToOffice,
   test,
@@ -194,7 +195,8 @@ test('12. Offline behaviour', async ({ open, demo }) => {
   const page = await signedIn(open, demo, 'harper', { expected: NETWORK_DOWN });
   await lookUp(page, '4410');
   await expect(heading(page, '4410')).toBeVisible();
-  // A fresh start, so that only the device's cache can have the car.
+  await readyForOffline(page);
+  // A fresh start, so that only the device's copy can have the car.
   await page.goto('/');
   await expect(tile(page, 'Messages', 'unread')).toBeVisible();
   await page.context().setOffline(true);

@@ -9,6 +9,7 @@ import {
   lookUp,
   NETWORK_DOWN,
   onDevice,
+  readyForOffline,
   signIn,
   test,
   text,
@@ -172,6 +173,7 @@ test('signing out and going offline leaves no owner card, message or draft', asy
   await expect(button(page, /Alex Harper/)).toBeVisible();
   await button(page, 'Message this VIN').click();
   await field(page, 'Message').fill('Unsent words');
+  await readyForOffline(page);
   expect(await onDevice(page)).not.toMatch(/Harper|Private words/);
   await button(page, 'Back').click();
   await button(page, 'Back').click();

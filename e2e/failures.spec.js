@@ -1,7 +1,17 @@
 import { PASSWORD } from '../server/test/support/standIn.js';
-import { button, expect, field, heading, NETWORK_DOWN, signIn, test, text } from './support.js';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  NETWORK_DOWN,
+  readyForOffline,
+  signIn,
+  test,
+  text,
+} from './support.js';
 
-const API = /^GET \/(club|vehicles|locations|me|members|messages|directory)\b/;
+const API = /^GET \/(club|vehicles|register|locations|me|members|messages|directory)\b/;
 
 test('a 5xx shows the retry banner on every screen that loads, and Retry recovers', async ({
   open,
@@ -33,6 +43,8 @@ test('a 5xx shows the retry banner on every screen that loads, and Retry recover
 });
 
 test('a 5xx loses nothing typed', async ({ open, club }) => {
+  // With the register on the device, a lookup would not need the server.
+  club.fail(/GET \/register/);
   const page = await open(club, '/', { member: club.sam, expected: /500/ });
   for (const [path, name, typed, submit, calls, outcome] of [
     ['/search', 'Vehicle number or VIN', '525', 'Search', /GET \/vehicles/, 'Production date'],
@@ -94,7 +106,8 @@ test('a silent server counts as no connection, and the app recovers by itself', 
 }) => {
   const page = await open(club, '/places', { expected: NETWORK_DOWN });
   await expect(text(page, '3 cars')).toBeVisible();
-  club.fail(/^GET \/(locations|health)/, { how: 'silence' });
+  await readyForOffline(page);
+  club.fail(/^GET \/(register|locations|health)/, { how: 'silence' });
   await club.addCars([{ vin_number: 9, country: 'Japan' }]);
   await page.reload();
   await expect(text(page, '3 cars')).toBeVisible();

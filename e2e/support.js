@@ -99,7 +99,7 @@ export const test = base.extend({
 });
 
 /** What Chromium prints by itself when a test takes the network away. */
-export const NETWORK_DOWN = /net::ERR_|WebSocket/;
+export const NETWORK_DOWN = /net::ERR_|WebSocket|when fetching the script/;
 
 // Screens lower in the stack stay in the page, hidden.
 export const text = (page, words) => page.getByText(words).filter({ visible: true });
@@ -146,7 +146,24 @@ export const inDialog = async (page, opener, confirm, values = {}) => {
   await expect(dialog).toBeHidden();
 };
 
-export const onDevice = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+/** All that the browser stores for the site, as one text: its storages, cookies and caches. */
+export const onDevice = async (page) => {
+  const stored = await page.context().storageState({ indexedDB: true });
+  const more = await page.evaluate(async () => {
+    const texts = Object.entries(sessionStorage).flat();
+    for (const name of await caches.keys()) {
+      const cache = await caches.open(name);
+      for (const request of await cache.keys())
+        texts.push(request.url, await (await cache.match(request)).text());
+    }
+    return texts;
+  });
+  return JSON.stringify([stored, more]);
+};
+
+/** Waits until the app would start, and know every car, with no server. */
+export const readyForOffline = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller && localStorage.register);
 
 /** Fails on anything serious from axe-core, or on text outside the window. SCREENSHOTS names a folder for pictures. */
 export const inspect = async (page, name) => {

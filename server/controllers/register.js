@@ -5,7 +5,7 @@ export const showVehicle = async ({ memory, throttles }, { params: { vin_number 
   const vehicle = memory.register.find(vin_number);
   if (!vehicle) throw new Refusal('no_record');
   const owner = session?.status === 'verified' && memory.directory.ownerOf(vin_number);
-  if (!owner) return vehicle;
+  if (!owner) return memory.register.findJson(vin_number);
   await throttles.directory(session.member_id);
   return { ...vehicle, owner };
 };

@@ -15,13 +15,19 @@ export class Register {
 
   /** Brings one car up to date; `vehicle` is missing once it is deleted. */
   refresh(number, vehicle) {
-    if (vehicle) this.#cars[number] = { vehicle, text: null };
+    if (vehicle) this.#cars[number] = { vehicle, json: null, text: null };
     else delete this.#cars[number];
     this.#derived = {};
   }
 
   find(number) {
     return this.#cars[number]?.vehicle;
+  }
+
+  /** A car's public answer, written once for as long as it does not change. */
+  findJson(number) {
+    const car = this.#cars[number];
+    return car && (car.json ??= JSON.stringify(car.vehicle));
   }
 
   get size() {

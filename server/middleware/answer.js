@@ -12,17 +12,18 @@ const JSON_TYPE = 'application/json; charset=utf-8';
 
 const NOTHING_SAVED = 'The server could not finish this. Nothing was saved.';
 
+// As a flat list, which Node writes without first walking an object made for each answer.
+const JSON_HEADERS = Object.entries({
+  ...SAFE,
+  'Content-Type': JSON_TYPE,
+  Vary: 'Authorization',
+}).flat();
+
 /** `answer` is a value, JSON that is already written, or nothing for a 204. */
-export const sendJson = (response, status, answer, headers) => {
+export const sendJson = (response, status, answer) => {
   if (status === 204) return void response.writeHead(status, SAFE).end();
   const json = typeof answer === 'string' ? answer : JSON.stringify(answer);
-  response.writeHead(status, {
-    ...SAFE,
-    'Content-Type': JSON_TYPE,
-    'Content-Length': Buffer.byteLength(json),
-    Vary: 'Authorization',
-    ...headers,
-  });
+  response.writeHead(status, [...JSON_HEADERS, 'Content-Length', Buffer.byteLength(json)]);
   response.end(json);
 };
 
@@ -67,6 +68,6 @@ export const answerErrors = (log) => (error, request, response, _next) => {
   if (response.headersSent) return void response.destroy();
   // Set by now if a compressed file failed part-way.
   response.removeHeader('Content-Encoding');
-  const headers = retryAfter && { 'Retry-After': retryAfter };
-  sendJson(response, status, { error: { code, message, fields, reason } }, headers);
+  if (retryAfter) response.setHeader('Retry-After', retryAfter);
+  sendJson(response, status, { error: { code, message, fields, reason } });
 };

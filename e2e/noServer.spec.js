@@ -165,10 +165,8 @@ test('a new release takes over an untouched page once, at the address it was ope
   club.release();
   await page.goto('/join#CODE');
   await expect(page.locator('script[src$="-next.js"][defer]')).toBeAttached();
-  await page.waitForLoadState('networkidle');
-  expect(await page.evaluate(() => performance.getEntriesByType('navigation')[0].name)).toBe(
-    `${club.address}/join#CODE`,
-  );
+  await expect(field(page, 'First name')).toBeVisible();
+  await expect(page).toHaveURL('/join#CODE');
   await button(page, 'Back').click();
   await expect(text(page, NEW)).toBeVisible();
   expect(count.loads).toBe(2);
@@ -210,5 +208,21 @@ test('a screen whose file was replaced before it could load opens after Retry', 
   club.release();
   club.recover();
   await button(page, 'Retry').click();
+  await expect(page.getByRole('radio', { name: 'Deutsch' })).toBeVisible();
+});
+
+test('a screen that could not load opens by itself when the connection is back', async ({
+  open,
+  club,
+}) => {
+  club.fail(/laterScreens/);
+  const expected = new RegExp(`500|MIME|${NETWORK_DOWN.source}`);
+  const page = await open(club, '/settings', { expected, serviceWorkers: 'block' });
+  await expect(button(page, 'Retry')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(text(page, 'No connection to the club’s server')).toBeVisible();
+  await inspect(page, 'no-server-screen');
+  club.recover();
+  await page.context().setOffline(false);
   await expect(page.getByRole('radio', { name: 'Deutsch' })).toBeVisible();
 });

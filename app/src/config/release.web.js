@@ -37,7 +37,7 @@ export const watchReleases = ({ atRest, onChange }) => {
   const check = async () => (await workers.register('/sw.js')).update();
   const checkIf = (back) => back && check().catch(() => {});
 
-  for (const type of ['pointerdown', 'keydown', 'input', 'click'])
+  for (const type of ['pointerdown', 'keydown', 'input', 'click', 'popstate'])
     on(window, type, () => (touched = true));
   on(workers, 'controllerchange', () => {
     // The first worker brings the release that is already running.

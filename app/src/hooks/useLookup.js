@@ -38,6 +38,6 @@ export const useLookup = () => {
     noRecord,
     // With the copy's word to go by, the strip says enough about the connection.
     error: noRecord && noConnection ? null : error,
-    staleSince: noRecord && error ? known.at : undefined,
+    staleSince: noRecord && (error || !online) ? known.at : undefined,
   };
 };

@@ -6,12 +6,13 @@ import { Screen } from '../components/Screen';
 import { Loading } from '../components/States';
 import { restart } from '../config/release';
 import { LANGUAGES } from '../locales';
+import { useOnline } from '../stores/connection';
 
 // Kept for good once loaded. Until then, reconnecting tries again as for any query.
 const loadOnce = (name, load) => ({
   queryKey: [name, EVERYONE],
   queryFn: load,
-  staleTime: 'static',
+  staleTime: Infinity,
   gcTime: Infinity,
   structuralSharing: false,
 });
@@ -33,6 +34,7 @@ export const useRestOfApp = () => {
 /** Stands for each screen in `laterScreens.js`, by its route's name. */
 export const LaterScreen = (props) => {
   const { data, error, refetch } = useQuery(screens);
+  const code = useOnline() ? 'server_error' : 'no_connection';
   const Loaded = data?.[props.route.name];
   if (Loaded) return <Loaded {...props} />;
 
@@ -40,9 +42,5 @@ export const LaterScreen = (props) => {
     // A file that is missing from a server that answers was replaced by a new release.
     if ((await refetch()).isError) checkHealth().then(restart, () => {});
   };
-  return (
-    <Screen>
-      {error ? <Failure error={{ code: 'no_connection' }} onRetry={retry} /> : <Loading />}
-    </Screen>
-  );
+  return <Screen>{error ? <Failure error={{ code }} onRetry={retry} /> : <Loading />}</Screen>;
 };

@@ -3,8 +3,13 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { filesIn, ROOT } from '../scripts/run.js';
-import { startServer, temporaryFolder } from '../server/test/support/command.js';
-import { PASSWORD, startStandIn } from '../server/test/support/standIn.js';
+import {
+  joinRequest,
+  PASSWORD,
+  startServer,
+  startStandIn,
+  temporaryFolder,
+} from '../server/test/support/index.js';
 import {
   button,
   expect,
@@ -155,7 +160,7 @@ test('the app can be put on a home screen', async ({ open, club }) => {
   expect((await page.request.get(icons[0].src)).headers()['content-type']).toBe('image/png');
 });
 
-test('a new release takes over an untouched page once, at the address it was opened with', async ({
+test('a new release takes over an untouched page once, and an invitation’s link survives it', async ({
   open,
   club,
 }) => {
@@ -163,12 +168,12 @@ test('a new release takes over an untouched page once, at the address it was ope
   const count = countLoads(page);
   await readyForOffline(page);
   club.release();
-  await page.goto('/join#CODE');
+  const { password, ...invitee } = joinRequest();
+  const { body } = await (await club.addAdministrator()).post('/admin/invitations', invitee);
+  await page.goto(`/join#${body.code}`);
   await expect(page.locator('script[src$="-next.js"][defer]')).toBeAttached();
-  await expect(field(page, 'First name')).toBeVisible();
-  await expect(page).toHaveURL('/join#CODE');
-  await button(page, 'Back').click();
-  await expect(text(page, NEW)).toBeVisible();
+  await expect(field(page, 'Last name')).toHaveValue(invitee.last_name);
+  await expect(page.getByText(NEW)).toBeAttached();
   expect(count.loads).toBe(2);
 });
 

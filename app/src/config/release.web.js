@@ -28,7 +28,7 @@ export const watchReleases = ({ atRest, onChange }) => {
   const losesNothing = () => atRest() && location.pathname === '/' && !isTyping();
   const takeOver = () => {
     if (!outdated || (touched && !losesNothing())) return;
-    // As it was opened: a screen may have taken a code out of the address since.
+    // As it was opened, since the app may have moved on by itself, such as to Sign In.
     if (!touched)
       history.replaceState(null, '', performance.getEntriesByType('navigation')[0].name);
     restart();

@@ -11,7 +11,9 @@ import {
   temporaryFolder,
 } from '../server/test/support/index.js';
 import {
+  APP_FILE,
   button,
+  cachedBy,
   expect,
   field,
   heading,
@@ -137,13 +139,11 @@ test('the browser stores nothing of an owner, the API or the back office', async
   await expect(text(page, 'Harper')).toBeVisible();
 
   const owners = `Harper|Waco|Private words|${club.alex.id}|${club.alex.email}|${club.sam.email}`;
-  expect(await onDevice(page)).not.toMatch(new RegExp(owners));
-  const cached = await page.evaluate(async () => {
-    const lists = (await caches.keys()).map(async (name) => (await caches.open(name)).keys());
-    return (await Promise.all(lists)).flat().map(({ url }) => new URL(url).pathname);
-  });
-  expect(cached).toContain('/index.html');
-  expect(cached.filter((path) => !/^\/(_expo\/|assets\/fonts\/|\w+\.\w+$)/.test(path))).toEqual([]);
+  const cached = await cachedBy(page);
+  expect((await onDevice(page)) + cached).not.toMatch(new RegExp(owners));
+  const paths = cached.map(([path]) => path);
+  expect(paths).toContain('/index.html');
+  expect(paths.filter((path) => !APP_FILE.test(path))).toEqual([]);
 
   await page.goto('/settings');
   await button(page, 'Sign out').click();

@@ -146,19 +146,30 @@ export const inDialog = async (page, opener, confirm, values = {}) => {
   await expect(dialog).toBeHidden();
 };
 
-/** All that the browser stores for the site, as one text: its storages, cookies and caches. */
-export const onDevice = async (page) => {
-  const stored = await page.context().storageState({ indexedDB: true });
-  const more = await page.evaluate(async () => {
-    const texts = Object.entries(sessionStorage).flat();
+/** The paths of the app's own files, which are the same for everyone. */
+export const APP_FILE = /^\/(_expo\/|assets\/fonts\/|\w+\.\w+$)/;
+
+/** Each entry of the browser's caches as `[path, content]`. */
+export const cachedBy = (page) =>
+  page.evaluate(async () => {
+    const entries = [];
     for (const name of await caches.keys()) {
       const cache = await caches.open(name);
       for (const request of await cache.keys())
-        texts.push(request.url, await (await cache.match(request)).text());
+        entries.push([new URL(request.url).pathname, await (await cache.match(request)).text()]);
     }
-    return texts;
+    return entries;
   });
-  return JSON.stringify([stored, more]);
+
+/** All that the browser stores for the site but the app's own files, as one text. */
+export const onDevice = async (page) => {
+  const { cookies, origins } = await page.context().storageState({ indexedDB: true });
+  return JSON.stringify([
+    cookies,
+    origins.map(({ origin, ...stores }) => stores),
+    await page.evaluate(() => ({ ...sessionStorage })),
+    (await cachedBy(page)).filter(([path]) => !APP_FILE.test(path)),
+  ]);
 };
 
 /** Waits until the app would start, and know every car, with no server. */

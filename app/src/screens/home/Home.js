@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fullName } from '@owners/rules';
 import { AwaitingVerification } from '../../components/AwaitingVerification';
 import { Button, IconButton } from '../../components/Button';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
@@ -26,7 +27,7 @@ export const Home = ({ navigation }) => {
   const club = useClub();
   const me = useMe();
   const inbox = useMessageBox('inbox');
-  const name = me.data && `${me.data.first_name} ${me.data.last_name}`;
+  const name = me.data && fullName(me.data);
   const locked = status !== 'verified';
 
   return (

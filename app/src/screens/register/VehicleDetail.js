@@ -103,8 +103,7 @@ const Vehicle = ({ number, typedVin }) => {
         }
       </Loaded>
       {shown.data !== undefined && (
-        // With no record, the server says nothing of an owner either way.
-        <OwnerSection number={number} owner={answer?.owner} answered={Boolean(answer)} />
+        <OwnerSection number={number} owner={answer?.owner} answered={answer !== undefined} />
       )}
     </>
   );

@@ -66,8 +66,15 @@ for (const [name, options] of [
     const served = await layoutOf(page.locator('#served'));
     expect(served.length).toBeGreaterThan(15);
 
+    await page.evaluate(() => {
+      window.records = new Set();
+      const count = () => window.records.add(document.querySelectorAll('h2').length);
+      new MutationObserver(count).observe(document.body, { childList: true, subtree: true });
+    });
     await (await script).continue();
     await expect(page.locator('#served')).toHaveCount(0);
+    // Never both at once, and never neither.
+    expect(await page.evaluate(() => [...window.records])).toEqual([1]);
     const drawn = await layoutOf(page.locator('#root'));
     expect(served.filter((one) => !drawn.includes(one))).toEqual([]);
     await inspect(page, `link-${name}`);

@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { takeOverPage } from '../config/servedPage';
@@ -33,14 +33,17 @@ const layout = ({ route, navigation, children }) => (
   </ErrorBoundary>
 );
 
+/** Comes with the first screen, so that the server's page goes in the very same frame. */
+const TakeOver = () => {
+  useLayoutEffect(() => void takeOverPage(), []);
+  return null;
+};
+
 export const Screens = () => {
   const { t } = useTranslation();
   const navigator = useNavigationContainerRef();
   const [drawn, setDrawn] = useState(false);
-  const ready = () => {
-    takeOverPage();
-    requestAnimationFrame(() => setDrawn(true));
-  };
+  const ready = () => requestAnimationFrame(() => setDrawn(true));
   return (
     <NavigationContainer ref={navigator} linking={linking} theme={theme} onReady={ready}>
       <Stack.Navigator screenLayout={layout} screenOptions={{ headerShown: false }}>
@@ -53,6 +56,7 @@ export const Screens = () => {
           />
         ))}
       </Stack.Navigator>
+      <TakeOver />
       {drawn && <Background navigator={navigator} />}
     </NavigationContainer>
   );

@@ -60,6 +60,8 @@ test('a reply to someone suspended meanwhile is refused, and its text kept', asy
   const { body: first } = await club.sam.send(525);
   const page = await open(club, `/inbox/${first.id}`, { member: club.alex, expected: /409/ });
   await field(page, 'Reply').fill('Too late');
+  // Or the fetch that follows marking it read would bring the news first.
+  await page.waitForLoadState('networkidle');
   await club.office.post(`/admin/members/${club.sam.id}/suspend`);
   await button(page, 'Send').click();
   await expect(button(page, 'Send')).toBeDisabled();

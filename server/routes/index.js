@@ -25,6 +25,7 @@ import { updateRoutes } from './updates.js';
  * - `params`, `query`, `body`: schemas; `upload` for a file as the body; `retries` to take an
  *   Idempotency-Key
  * - `answer`, `status`, `refusals`: the shape of success (none means 204) and the call's own errors
+ * - `snapshot`: the answer is a Snapshot, sent gzipped with an ETag
  * - `handle(context, call)`: gives the answer. It is in the controller named like the routes file
  */
 export const routes = [

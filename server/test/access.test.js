@@ -15,7 +15,8 @@ const ROLES = ['visitor', 'pending', 'verified', 'suspended', 'expired', 'admini
 const TABLE = [
   [
     [IN, IN, IN, IN, IN, IN],
-    `GET /health, GET /club, POST /members/join-requests, POST /auth/login, POST /auth/reset,
+    `GET /health, GET /club, GET /register,
+     POST /members/join-requests, POST /auth/login, POST /auth/reset,
      POST /invitations/lookup, POST /admin/login, POST /admin/setup`,
   ],
   [[IN, IN, IN, ENDED, ENDED, ENDED], 'GET /vehicles/:vin_number, GET /locations'],

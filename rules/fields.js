@@ -26,7 +26,7 @@ export const VEHICLE = {
   interior: TEXT,
   transmission: { kind: 'choice', choices: TRANSMISSIONS },
   options: { ...TEXT, kind: 'list', most: LIMITS.options },
-  original_market: TEXT,
+  original_market: { ...TEXT, namesCountry: true },
   country: PLACE,
   region: PLACE,
   city: PLACE,

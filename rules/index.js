@@ -1,4 +1,5 @@
 export * from './checks.js';
+export * from './club.js';
 export * from './fields.js';
 export * from './limits.js';
 export * from './locations.js';

@@ -55,8 +55,10 @@ const addWords = (folder) => {
   const locales = join(APP, 'src/locales');
   const translations = { en: null };
   for (const file of readdirSync(locales).filter((name) => /^\w\w\.json$/.test(name))) {
-    const { common, home, problems, titles, vehicle } = readJson(join(locales, file));
-    translations[basename(file, '.json')] = { common, home, problems, titles, vehicle };
+    const language = basename(file, '.json');
+    const { club, common, home, problems, titles, vehicle } = readJson(join(locales, file));
+    const countries = language === 'en' ? {} : readJson(join(locales, 'countries', file));
+    translations[language] = { club, common, countries, home, problems, titles, vehicle };
   }
   writeFileSync(join(folder, 'words.json'), JSON.stringify(translations));
 };

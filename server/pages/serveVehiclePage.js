@@ -21,5 +21,5 @@ export const serveVehiclePage =
     const words = translations[language];
     return response
       .set({ 'Cache-Control': 'no-cache', Vary: 'Accept-Language' })
-      .send(vehiclePage({ shell, language, words, clubName: club.name, number, vehicle }));
+      .send(vehiclePage({ shell, language, words, club, number, vehicle }));
   };

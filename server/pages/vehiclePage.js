@@ -1,7 +1,7 @@
 // The page for a car's link: the app's own, with the public record already in it. It is drawn like
 // Vehicle Detail, which takes its place, and it is what a link's preview is made from.
 import escape from 'escape-html';
-import { recordRows, VEHICLE_FIELDS } from '#rules';
+import { recordRows, translateClub, translateCountry, VEHICLE_FIELDS } from '#rules';
 
 class Markup extends String {}
 
@@ -56,11 +56,15 @@ ${iconLink('/search', t('titles.VinSearch'), SEARCH)}
 };
 
 /** `shell` is the app's index.html, and `words` its translation. `vehicle` may be missing. */
-export const vehiclePage = ({ shell, language, words, clubName, number, vehicle }) => {
+export const vehiclePage = ({ shell, language, words, club, number, vehicle }) => {
   const t = (key) => key.split('.').reduce((within, part) => within[part], words);
-  const formats = { t, formatDate: (date) => formatDate(date, language) };
+  const formats = {
+    t,
+    formatDate: (date) => formatDate(date, language),
+    countryName: (stored) => translateCountry(words.countries, stored),
+  };
   const rows = vehicle ? recordRows(vehicle, formats) : [];
-  const title = `${t('common.number').replace('{{number}}', number)} · ${clubName}`;
+  const title = `${t('common.number').replace('{{number}}', number)} · ${translateClub(club, t).name}`;
   const facts = rows.filter(({ text }) => text).map(({ label, text }) => `${label}: ${text}`);
   const description = vehicle ? facts.join(' · ') || t('home.tagline') : t('problems.no_record');
   // Through functions, since a "$" in a replacing string has a meaning.

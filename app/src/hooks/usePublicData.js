@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { pathTo, VEHICLE_FIELDS } from '@owners/rules';
+import { useTranslation } from 'react-i18next';
+import { pathTo, translateClub, VEHICLE_FIELDS } from '@owners/rules';
 import { fetchClub, fetchLocations, fetchVehicle } from '../api/calls';
 import { queryClient, viewerOf } from '../api/queryClient';
 import { vehicleInPage } from '../config/servedPage';
@@ -92,5 +93,7 @@ const fetchAndKeepClub = async () => {
 export const useClub = () => {
   const query = useServerData(['club'], fetchAndKeepClub, { staleTime: 60_000 });
   const kept = useCache(({ club }) => club);
-  return useShown(answerOf(query) || kept, query.error);
+  const { t } = useTranslation();
+  const shown = useShown(answerOf(query) || kept, query.error);
+  return { ...shown, data: shown.data && translateClub(shown.data, t) };
 };

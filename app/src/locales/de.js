@@ -1,3 +1,4 @@
 import 'dayjs/locale/de';
 
+export { default as countries } from './countries/de.json';
 export { default as translation } from './de.json';

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
-import { LIMITS } from '@owners/rules';
+import { LIMITS, translateCountry } from '@owners/rules';
 import { deviceLanguages } from '../config/deviceLanguages';
 import en from './en.json';
 
@@ -27,6 +27,10 @@ i18next.use(initReactI18next).init({
 });
 
 let wanted;
+let countryNames = {};
+
+/** A stored country in the present language. One that the club named itself stays as it is. */
+export const countryName = (stored) => translateCountry(countryNames, stored);
 
 /**
  * Switches words, dates and numbers to `chosen`, or to the device's language when it is null.
@@ -35,9 +39,10 @@ let wanted;
 export const applyLanguage = async (chosen) => {
   const language = chosen ?? deviceLanguages().find((code) => LANGUAGES[code]) ?? 'en';
   wanted = language;
-  const { translation } = await LANGUAGES[language].load();
+  const { translation, countries = {} } = await LANGUAGES[language].load();
   if (wanted !== language) return;
   i18next.addResourceBundle(language, 'translation', translation);
+  countryNames = countries;
   dayjs.locale(language);
   i18next.changeLanguage(language);
   if (Platform.OS === 'web') document.documentElement.lang = language;

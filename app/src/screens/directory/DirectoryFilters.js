@@ -24,7 +24,7 @@ export const useFilters = () => {
     setLivesIn('');
     setPreference('');
   };
-  const place = path.map((name) => shownName(t, name)).reverse();
+  const place = path.map((name, depth) => shownName(t, name, depth)).reverse();
   /** In words, one for each filter that is set. */
   const summary = [
     tidy(livesIn) && t('directory.livesInCity', { city: tidy(livesIn) }),
@@ -40,7 +40,7 @@ const PlaceSelect = ({ above, value, onChange }) => {
   const known = useLocations(placeAt(above)).data?.items.map((row) => row[level]) ?? [];
   // The chosen one is offered even while the list is on its way.
   const options = [...new Set([...known, value].filter(Boolean))]
-    .map((name) => [name, shownName(t, name)])
+    .map((name) => [name, shownName(t, name, above.length)])
     .sort(([, a], [, b]) => a.localeCompare(b));
   return (
     <Select

@@ -14,11 +14,11 @@ import { corners, palette, space } from '../../constants/theme';
 import { useOwnersAt } from '../../hooks/useOwners';
 import { useLocations } from '../../hooks/usePublicData';
 import { useStatus } from '../../stores/session';
-import { pathOf, shownName } from './placePath';
+import { pathOf, shownName, sortedCountries } from './placePath';
 
 const Breadcrumb = ({ path, navigation }) => {
   const { t } = useTranslation();
-  const names = [t('locations.world'), ...path.map((name) => shownName(t, name))];
+  const names = [t('locations.world'), ...path.map((name, depth) => shownName(t, name, depth))];
   const goUp = (depth) => {
     const steps = path.length - depth;
     const earlier = navigation.getState().routes.at(-1 - steps);
@@ -84,10 +84,14 @@ const CarRow = ({ number, owner, onPress }) => {
 };
 
 export const Locations = ({ route, navigation }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const path = pathOf(route.params);
   const level = PLACE_LEVELS[path.length];
-  const query = useLocations(placeAt(path));
+  const places = useLocations(placeAt(path));
+  const countries = path.length === 0 && places.data?.items;
+  const query = countries
+    ? { ...places, data: { items: sortedCountries(countries, i18n.language) } }
+    : places;
   const { owners, error } = useOwnersAt(placeAt(path), !level);
   const isVerified = useStatus() === 'verified';
   const counts = query.data?.items.map((item) => item.count ?? 1) ?? [];
@@ -95,7 +99,7 @@ export const Locations = ({ route, navigation }) => {
 
   const renderPlace = ({ [level]: name, count }) => (
     <PlaceRow
-      name={shownName(t, name)}
+      name={shownName(t, name, path.length)}
       count={count}
       most={most}
       onPress={() => navigation.push('Locations', placeAt([...path, name]))}

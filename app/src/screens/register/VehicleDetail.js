@@ -11,6 +11,7 @@ import { AppText } from '../../components/AppText';
 import { Search, SearchX } from '../../constants/icons';
 import { palette, space } from '../../constants/theme';
 import { useVehicle } from '../../hooks/usePublicData';
+import { countryName } from '../../locales';
 import { formatCalendarDate, formatTimeOrDate } from '../../locales/formats';
 import { OwnerSection } from './OwnerSection';
 import { ShareButton } from './ShareButton';
@@ -58,14 +59,16 @@ const Record = ({ vehicle, typedVin, checkingSince }) => {
         <Notice text={t('vehicle.vinDiffers', { vin: typedVin })} />
       )}
       <RowCard>
-        {recordRows(vehicle, { t, formatDate: formatCalendarDate }).map(({ name, label, text }) => (
-          <RecordRow
-            key={name}
-            label={label}
-            value={text || t('vehicle.notRecorded')}
-            color={text ? palette.text : palette.quiet}
-          />
-        ))}
+        {recordRows(vehicle, { t, formatDate: formatCalendarDate, countryName }).map(
+          ({ name, label, text }) => (
+            <RecordRow
+              key={name}
+              label={label}
+              value={text || t('vehicle.notRecorded')}
+              color={text ? palette.text : palette.quiet}
+            />
+          ),
+        )}
       </RowCard>
     </>
   );

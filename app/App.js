@@ -1,14 +1,19 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './src/api/queryClient';
 import { Toasts } from './src/components/Toasts';
+import { hideSplash, keepSplash } from './src/config/splash';
 import { useConnectionWatch } from './src/hooks/useConnectionWatch';
 import { useLiveUpdates } from './src/hooks/useLiveUpdates';
 import { useStartUp } from './src/hooks/useStartUp';
 import { Screens } from './src/navigation/Screens';
 
+keepSplash();
+
 const Started = () => {
+  useEffect(() => void hideSplash(), []);
   useConnectionWatch();
   useLiveUpdates();
   return <Screens />;

@@ -20,7 +20,7 @@ run(
   `npx expo export --platform ios --platform android --output-dir .expo/phone-bundles ${bytecode}`,
   {
     folder: 'app',
-    environment: QUIET_EXPO,
+    environment: { ...QUIET_EXPO, EXPO_PUBLIC_SERVER_URL: 'https://owners.example.org' },
   },
 );
 

@@ -1,0 +1,3 @@
+// A browser has no splash screen.
+export const keepSplash = () => {};
+export const hideSplash = () => {};

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import './install.js';
-import { QUIET_EXPO, ROOT } from './run.js';
+import { ROOT } from './run.js';
 
 const { PORT = '3000', HOST = '0.0.0.0' } = process.env;
 const start = (words, { folder, input }, environment) =>
@@ -19,7 +19,9 @@ const children = [
   start(
     [expo, 'start', ...process.argv.slice(2)],
     { folder: 'app', input: 'inherit' },
-    { ...QUIET_EXPO, EXPO_PUBLIC_SERVER_PORT: PORT },
+    // Not offline, which would rule out signing in for Expo Go. The club's own address, in .env, is
+    // for releases.
+    { EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_PORT: PORT },
   ),
 ];
 

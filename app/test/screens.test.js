@@ -1,6 +1,6 @@
 // The whole app under a phone's preset, against the demo server.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as keychain from 'expo-secure-store';
 import { AccessibilityInfo, Linking, Platform, Share } from 'react-native';
 import { SCREENS } from '../src/navigation/screenMap';
@@ -42,7 +42,11 @@ test('Sign In leads on to the directory, and a profile can be called', async () 
   await signIn('harper');
   await type('Last name or vehicle number', 'harding');
   await see('1 member');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1 member');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('1 member', {
+      queue: true,
+    }),
+  );
   await press(/Sam Harding/);
   Linking.openURL.mockResolvedValue(true);
   fireEvent.press(await screen.findByRole('link', { name: /Phone/ }));
@@ -50,7 +54,7 @@ test('Sign In leads on to the directory, and a profile can be called', async () 
   expect(screen.queryByText('E-mail')).toBeNull();
 
   const { access_token } = useSession.getState().session;
-  expect(await keychain.getItemAsync('session')).toContain(access_token);
+  expect(await keychain.getItemAsync('session.device')).toContain(access_token);
   expect(await onDevice()).not.toMatch(new RegExp(`${access_token}|Harding`));
 });
 

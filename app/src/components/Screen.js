@@ -1,12 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ArrowLeft } from '../constants/icons';
 import { column, palette, space } from '../constants/theme';
 import { IconButton } from './Button';
 import { ConnectionStrip } from './ConnectionStrip';
 import { FailedChanges } from './FailedChanges';
+import { KeyboardRoom } from './KeyboardRoom';
 import { AppText } from './AppText';
 
 /** What a scroll view or list needs to be a screen's column, clear of keyboard and home bar. */
@@ -35,13 +36,7 @@ export const Screen = ({ title, actions, keepsDraft, scrolls = true, scrollRef, 
   const { top, left, right } = useSafeAreaInsets();
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Home'));
   return (
-    // iOS makes room for the keyboard inside the scroll view; Android needs it made here.
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
-      enabled={Platform.OS === 'android'}
-      style={styles.screen}
-    >
+    <KeyboardRoom style={styles.screen}>
       <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         <View style={styles.bar}>
           <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
@@ -60,7 +55,7 @@ export const Screen = ({ title, actions, keepsDraft, scrolls = true, scrollRef, 
       <ConnectionStrip keepsDraft={keepsDraft} />
       <FailedChanges />
       {scrolls ? <Body scrollRef={scrollRef}>{children}</Body> : children}
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 };
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { corners, palette, space } from '../constants/theme';
@@ -17,12 +18,28 @@ const config = {
 
 export const showToast = (text1) => Toast.show({ text1 });
 
+// The library follows the keyboard on iOS alone.
+const useAndroidKeyboardHeight = () => {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) =>
+        setHeight(endCoordinates.height),
+      ),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return height;
+};
+
 /** At the foot of the screen: the library's usual place would cover the header. */
 export const Toasts = () => (
   <Toast
     config={config}
     position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + space.large}
+    bottomOffset={useSafeAreaInsets().bottom + useAndroidKeyboardHeight() + space.large}
   />
 );
 

@@ -1,7 +1,7 @@
 // Starts, uses and quits the whole app. Each test begins on an empty device.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
-import * as keychain from 'expo-secure-store';
+import { device as keychain } from 'expo-secure-store';
 import { Linking } from 'react-native';
 import { App } from '../../App';
 import { client } from '../../src/api/client';
@@ -28,12 +28,11 @@ export const start = async (path) => {
 export const quit = async () => {
   cleanup();
   queryClient.clear();
-  const stored = await keychain.getItemAsync('session');
-  useSession.setState({ session: null });
-  await keychain.setItemAsync('session', stored);
+  const secrets = new Map(keychain.entries);
   const kept = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  for (const store of [useCache, useRegisterCopy, useRefused])
+  for (const store of [useSession, useCache, useRegisterCopy, useRefused])
     await store.setState(store.getInitialState(), true);
+  keychain.entries = secrets;
   await AsyncStorage.clear();
   if (kept.length > 0) await AsyncStorage.multiSet(kept);
 };
@@ -55,7 +54,7 @@ export const goOnline = () => (client.defaults.adapter = 'http');
 
 afterEach(async () => {
   await quit();
-  await keychain.deleteItemAsync('session');
+  Object.assign(keychain, { entries: new Map(), broken: false });
   await AsyncStorage.clear();
   goOnline();
   setOnline(true);

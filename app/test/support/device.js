@@ -31,11 +31,26 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: jest.fn(async () => true),
+  hide: jest.fn(),
+}));
+// As in its Swift source, writing over an entry changes the value and not who may read it.
 jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
+  const device = { entries: new Map(), broken: false };
+  const working =
+    (act) =>
+    async (...input) => {
+      if (device.broken) throw new Error('The keychain failed');
+      return act(...input);
+    };
   return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-    deleteItemAsync: async (key) => void keychain.delete(key),
+    device,
+    WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'this device',
+    getItemAsync: working((key) => device.entries.get(key)?.value ?? null),
+    setItemAsync: working((key, value, { keychainAccessible = 'any device' } = {}) => {
+      device.entries.set(key, { keychainAccessible, ...device.entries.get(key), value });
+    }),
+    deleteItemAsync: working((key) => void device.entries.delete(key)),
   };
 });

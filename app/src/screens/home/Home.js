@@ -6,6 +6,7 @@ import { AwaitingVerification } from '../../components/AwaitingVerification';
 import { Button, IconButton } from '../../components/Button';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { FailedChanges } from '../../components/FailedChanges';
+import { KeyboardRoom } from '../../components/KeyboardRoom';
 import { Notice, RefreshFailure } from '../../components/Notice';
 import { AppText } from '../../components/AppText';
 import { VinSearchForm } from '../../components/VinSearchForm';
@@ -31,7 +32,7 @@ export const Home = ({ navigation }) => {
   const locked = status !== 'verified';
 
   return (
-    <View role="main" style={[styles.screen, { paddingTop: top }]}>
+    <KeyboardRoom style={[styles.screen, { paddingTop: top }]}>
       <ConnectionStrip />
       <FailedChanges />
       <ScrollView
@@ -78,7 +79,7 @@ export const Home = ({ navigation }) => {
           <OnDevice />
         </View>
       </ScrollView>
-    </View>
+    </KeyboardRoom>
   );
 };
 

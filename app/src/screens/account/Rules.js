@@ -22,7 +22,7 @@ export const Rules = () => {
       </Loaded>
       <Card>
         <Heading>{t('rules.privacy')}</Heading>
-        {['public', 'members', 'administrator', 'deletion'].map((topic) => (
+        {['public', 'members', 'administrator', 'joining', 'device', 'deletion'].map((topic) => (
           <AppText key={topic}>{t(`rules.${topic}`)}</AppText>
         ))}
       </Card>

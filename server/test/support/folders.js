@@ -9,9 +9,9 @@ import { casePath, clientFor, PASSWORD, startServer, temporaryFolder } from './i
 export const FIXTURE = casePath('release-1.0.0.sqlite');
 export const ADMINISTRATOR = { login_id: 'registrar', password: PASSWORD };
 
-export const fixtureFolder = (sql = '') => {
+export const fixtureFolder = (sql = '', fixture = FIXTURE) => {
   const folder = temporaryFolder();
-  copyFileSync(FIXTURE, databaseIn(folder));
+  copyFileSync(fixture, databaseIn(folder));
   new Database(databaseIn(folder)).exec(sql).close();
   return folder;
 };

@@ -1,0 +1,92 @@
+// Each release's database, as that release wrote it, under today's code.
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import Database from 'better-sqlite3';
+import { databaseIn, openDatabase } from '../storage/dataFolder.js';
+import { fixtureFolder, openOffice } from './support/folders.js';
+import { casePath, clientFor, PASSWORD } from './support/index.js';
+
+const folderOf = (release) => fixtureFolder('', casePath(`release-${release}.sqlite`));
+
+for (const release of ['1.0.0', '1.1.0']) {
+  test(`migrating release ${release} keeps every value`, async () => {
+    const file = databaseIn(folderOf(release));
+    const before = new Database(file);
+    const tables = before
+      .prepare(
+        "select name from sqlite_master where type = 'table' and name not like 'knex%' and name not like 'sqlite%'",
+      )
+      .pluck()
+      .all()
+      .map((table) => [table, before.prepare(`select * from ${table} order by rowid`).all()]);
+    before.close();
+    assert.ok(tables.length > 12);
+
+    const db = await openDatabase(file);
+    for (const [table, rows] of tables) {
+      // The search text is derived from the other columns.
+      const stored = rows.map(({ search_text, ...row }) => row);
+      assert.deepEqual(
+        await db(table)
+          .select(Object.keys(stored[0] ?? {}))
+          .orderBy('rowid'),
+        stored,
+        table,
+      );
+    }
+    assert.deepEqual(await db.raw('pragma foreign_key_check'), []);
+    await db.destroy();
+  });
+}
+
+test('a database of release 1.0.0 opens whole', async (t) => {
+  const { address, office } = await openOffice(t, fixtureFolder());
+  const { body } = await clientFor(address).post('/auth/login', {
+    login_id: 'harper',
+    password: PASSWORD,
+  });
+  const harper = clientFor(address, body.access_token);
+  const { cars, members, waiting_requests, open_updates, held_messages } =
+    await office.read('/admin/overview');
+  assert.deepEqual([cars, members, waiting_requests, open_updates, held_messages], [4, 3, 1, 2, 1]);
+  const { city, options, owner } = await harper.read('/vehicles/525');
+  assert.deepEqual(
+    [city, options, owner.city],
+    ['Köln', ['Luggage rack', 'Side stripes'], 'Austin'],
+  );
+  const { items, unread } = await harper.read('/messages');
+  assert.deepEqual(
+    [items[0].body, items[0].other_party.name, unread],
+    ['Grüße 🚗', 'Kim Härtel', 1],
+  );
+  assert.deepEqual((await harper.read(`/messages/${items[0].id}/thread`)).items.at(-1), items[0]);
+  assert.equal((await harper.read('/me/blocks')).items.length, 1);
+  assert.equal(
+    (await office.read('/admin/history?vin_number=10234')).items[0].note,
+    'Saw the title',
+  );
+});
+
+test('a database of release 1.1.0 opens whole', async (t) => {
+  const { address, office } = await openOffice(t, folderOf('1.1.0'));
+  const signIn = (login_id) =>
+    clientFor(address).post('/auth/login', { login_id, password: PASSWORD });
+  const harper = clientFor(address, (await signIn('harper')).body.access_token);
+  const [reply] = (await harper.read('/messages')).items;
+  const thread = await harper.read(`/messages/${reply.id}/thread`);
+  assert.deepEqual(
+    thread.items.map(({ body }) => body),
+    ['A reply', 'Waited'],
+  );
+  assert.equal((await office.read(`/admin/members/${reply.sender_member_id}`)).proof, 'The title');
+  const { items } = await office.read('/admin/invitations');
+  assert.deepEqual(
+    items.map(({ status, vins }) => [status, vins]),
+    [
+      ['open', [78]],
+      ['used', [77]],
+    ],
+  );
+  assert.equal((await signIn('declined@example.org')).body.error.reason, 'No proof');
+  assert.equal((await office.read('/admin/places/merges')).items[0].city, 'Cologne');
+});

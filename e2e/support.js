@@ -188,7 +188,7 @@ export const inspect = async (page, name) => {
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
   const clipped = await page.evaluate(() =>
-    [...document.querySelectorAll('[dir="auto"]')]
+    [...document.querySelectorAll('[dir="auto"], [role="button"]')]
       .filter(
         (one) =>
           one.getBoundingClientRect().right > innerWidth || one.scrollWidth > one.clientWidth + 1,

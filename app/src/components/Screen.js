@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.tiny,
   },
-  title: { flex: 1, padding: space.small },
+  title: { flex: 1, minWidth: 0, padding: space.small },
   column: { ...column, padding: space.medium },
   stack: { gap: space.medium },
   pinned: { gap: space.small, paddingBottom: 0 },

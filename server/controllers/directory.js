@@ -2,7 +2,13 @@ import { PLACE_LEVELS, releasedView } from '#rules';
 import * as blocks from '../models/blocks.js';
 import * as members from '../models/members.js';
 import { orNotFound, Refusal } from '../refusal.js';
+import { writeCursor } from '../schemas/inputs.js';
 import { phoneLink } from '../services/phoneLinks.js';
+
+const pageJson = ({ itemsJson, total, next, suggestions }) => {
+  const rest = JSON.stringify({ total, next: next && writeCursor(next), suggestions });
+  return `{"items":${itemsJson},${rest.slice(1)}`;
+};
 
 export const search = async ({ memory, throttles }, { query, session }) => {
   const { last_name: name, lives_in: city, preference, vin, cursor } = query;
@@ -12,7 +18,7 @@ export const search = async ({ memory, throttles }, { query, session }) => {
     throw new Refusal('invalid_input', { message });
   }
   await throttles.directory(session.member_id);
-  if (!vin) return memory.directory.search({ name, place, city, preference, cursor });
+  if (!vin) return pageJson(memory.directory.search({ name, place, city, preference, cursor }));
   const items = [memory.directory.ownerOf(vin)].filter(Boolean);
   const has_record = Boolean(memory.register.find(vin));
   return { items, total: items.length, next: null, suggestions: [], has_record };

@@ -5,31 +5,30 @@ import { Suggestions } from '../search/suggestions.js';
 import { Filters } from './filters.js';
 import { sizeOf } from './groups.js';
 
+const sliceJson = (key, slice) => (slice ? `,"${key}":[${slice[0]},${slice[1]}]` : '');
+
 /** Made from the released view alone, so that an unreleased field cannot affect a search. */
 export class ListedOwner extends Listing {
   // The groups that `Filters` has them in.
   inPlaces;
   inCity;
   inPreferences;
+  #rowJson;
 
   constructor(member) {
     const { id, first_name, last_name, vins, city, preferences = [] } = releasedView(member);
     super({ id, first_name, last_name, vins, city });
     this.preferences = preferences;
   }
+
+  /** Their row with the slices that matched. Writing each row anew would cost more than the search. */
+  resultJson({ last, first }) {
+    this.#rowJson ??= JSON.stringify(this.row).slice(1, -1);
+    return `{${this.#rowJson}${sliceJson('matched', last)}${sliceJson('matched_first', first)}}`;
+  }
 }
 
 const passingAll = (filters) => (owner) => filters.every(({ passes }) => passes(owner));
-
-const itemFor = ({ listing: { row }, last, first }) => ({
-  id: row.id,
-  first_name: row.first_name,
-  last_name: row.last_name,
-  vins: row.vins,
-  city: row.city,
-  matched: last,
-  matched_first: first,
-});
 
 /** The verified members, by VIN, by name and by filters. */
 export class Directory {
@@ -86,7 +85,8 @@ export class Directory {
       ? this.#byName(name, filters)
       : this.#byFilters(filters, after);
     const { page, next } = pageOf(matches, after);
-    return { items: page.map(itemFor), total, next, suggestions };
+    const itemsJson = `[${page.map((match) => match.listing.resultJson(match))}]`;
+    return { itemsJson, total, next, suggestions };
   }
 
   #byName(name, filters) {

@@ -221,3 +221,12 @@ test('suggestions cover slips, sounds, Mc and Mac, and full names', async (t) =>
   for (const query of ['Hart', 'qqqqqq', '--'])
     assert.deepEqual((await search(query)).suggestions, []);
 });
+
+test('a name with the punctuation of JSON comes back as it is, with each search’s own highlight', async (t) => {
+  const name = 'Hart "}], \\ {';
+  const { viewer } = await directoryOf(t, [name]);
+  for (const typed of ['hart', 'ha']) {
+    const { items } = await viewer.read(path(typed));
+    assert.deepEqual(items.find(({ last_name }) => last_name === name).matched, [0, typed.length]);
+  }
+});

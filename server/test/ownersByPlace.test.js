@@ -167,9 +167,10 @@ test('after any edits, each filter gives what going through everyone would', () 
           .filter((one) => !preference || one.preferences.includes(preference))
           .sort((a, b) => a.last_name.localeCompare(b.last_name));
         const first = directory.search(search);
-        const rest = first.next ? directory.search({ ...search, cursor: first.next }).items : [];
+        const rest = first.next ? [directory.search({ ...search, cursor: first.next })] : [];
+        const items = [first, ...rest].flatMap(({ itemsJson }) => JSON.parse(itemsJson));
         assert.deepEqual(
-          [first.total, [...first.items, ...rest].map(({ id }) => id)],
+          [first.total, items.map(({ id }) => id)],
           [expected.length, expected.map(({ id }) => id)],
         );
       }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import test from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
+import { runInChildProcess } from '../childProcess.js';
 import { scrubFile, scrubIsDue } from '../models/scrubbing.js';
 import { eraseMember } from '../services/erasure.js';
 import { openDatabase } from '../storage/dataFolder.js';
@@ -62,9 +63,28 @@ test('so do the copies that SQLite left behind when it rearranged its pages', as
   );
 });
 
+test('a scrub succeeds beside a server that is busy with checkpoints of its own', async () => {
+  const file = join(temporaryFolder(), 'club.sqlite');
+  await (await openDatabase(file)).destroy();
+  const server = new Database(file);
+  server.exec('create table ballast as select randomblob(8000000)');
+  const scrubbing = new URL('../models/scrubbing.js', import.meta.url);
+  for (let round = 0; round < 3; round++) {
+    server.exec('update club set unscrubbed = 1');
+    let finished = false;
+    const scrub = runInChildProcess(scrubbing, 'scrubFile', file).finally(() => (finished = true));
+    const work = async () => {
+      for (; !finished; await sleep(0)) server.pragma('wal_checkpoint(PASSIVE)');
+    };
+    await Promise.all([scrub, work()]);
+    assert.equal(server.prepare('select unscrubbed from club').pluck().get(), 0);
+  }
+  server.close();
+});
+
 test('a damaged file is not written anew, which would hide the damage', async () => {
   const file = join(temporaryFolder(), 'club.sqlite');
   await (await openDatabase(file)).destroy();
   new Database(file).exec('pragma ignore_check_constraints = on; update club set id = 2').close();
-  assert.throws(() => scrubFile(file), /damaged/);
+  await assert.rejects(scrubFile(file), /damaged/);
 });

@@ -46,7 +46,8 @@ const rebuildMessages = async (knex) => {
     table.index(['recipient_member_id', 'arrival']);
     table.index(['recipient_member_id', 'read_at', 'sender_member_id']);
     table.index(['target_vin', 'state', 'recipient_member_id']);
-    table.index(['state']);
+    // Of held ones only, or SQLite would also take it to look through all that were delivered.
+    table.index(['state'], 'messages_held', { predicate: knex.whereRaw("state = 'held'") });
   });
 };
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { on, once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -18,6 +18,24 @@ test('a signal to `npm start` alone stops the server cleanly', { timeout: 60_000
   npm.kill('SIGTERM');
   // The server shares npm's output, which closes only when both have ended.
   assert.deepEqual(await once(npm, 'close'), [0, null]);
+});
+
+test('what follows `npm run phone --` reaches its script', () => {
+  // Ends the script before it can install, build or serve.
+  const showWords = join(temporaryFolder(), 'showWords.cjs');
+  writeFileSync(
+    showWords,
+    `if (process.argv[1].endsWith('phone.js')) {
+      console.log(process.argv.slice(2).join());
+      process.exit();
+    }`,
+  );
+  const printed = execFileSync('npm', ['run', '--silent', 'phone', '--', '--offline'], {
+    cwd: new URL('../..', import.meta.url),
+    env: { ...process.env, NODE_OPTIONS: `--require "${showWords}"` },
+    timeout: 60_000,
+  });
+  assert.equal(String(printed), '--offline\n');
 });
 
 test('without its SQLite driver, the program says what to run', async () => {

@@ -1,5 +1,5 @@
 /** What a new club starts with, as the first migration wrote it. */
-export const DEFAULT_CLUB = {
+const DEFAULT_CLUB = {
   name: 'Owners Directory',
   contact: 'The club’s registrar',
   rules: [

@@ -10,7 +10,7 @@ import {
 } from './checks.js';
 import { LIMITS } from './limits.js';
 
-export const TRANSMISSIONS = ['manual', 'automatic'];
+const TRANSMISSIONS = ['manual', 'automatic'];
 export const PREFERENCES = ['open_to_visits', 'parts_swap', 'technical_help', 'events'];
 
 const TEXT = { kind: 'text', check: checkName, limit: LIMITS.name };

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { dismissFailure, reportFailure } from '../stores/changes';
 
 /** Gives a function that says whether this component is in view at the moment it is asked. */
-export const useInView = () => {
+const useInView = () => {
   const navigation = useNavigation();
   const mounted = useRef(false);
   useEffect(() => {

@@ -43,6 +43,21 @@ test('a search survives Back, and a member’s page shows all that they entered'
   await expect(page.getByRole('row')).toHaveCount(2);
 });
 
+test('a search follows the address, through the menu and Back', async ({ open, club }) => {
+  const page = await openOffice(open, club, 'members');
+  const search = page.getByRole('searchbox');
+  await search.pressSequentially('hr');
+  await search.press('ArrowLeft');
+  await page.keyboard.type('arpe');
+  await expect(page).toHaveURL('/office/members?search=harper');
+  await page.getByRole('link', { name: 'Members' }).click();
+  await expect(search).toHaveValue('');
+  await expect(row(page, 'Sam Harding')).toBeVisible();
+  await page.goBack();
+  await expect(search).toHaveValue('harper');
+  await expect(row(page, 'Sam Harding')).toBeHidden();
+});
+
 test('on a phone, a request is found and verified, and an update resolved', async ({
   open,
   club,

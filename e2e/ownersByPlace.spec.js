@@ -92,7 +92,16 @@ test('Locations names the owners, and leads to those of a region', async ({ open
   expect(await onDevice(page)).not.toMatch(/Okafor|Brandt|Harper/);
 });
 
-test('every owner of a large city is named, without asking again on the way back', async ({
+test('a city that comes back into view no longer names a seller', async ({ open, club }) => {
+  const page = await open(club, IN_AUSTIN, { member: club.sam });
+  await button(page, 'No. 525 Alex Harper').click();
+  await expect(text(page, 'Last known place')).toBeVisible();
+  await club.alex.delete('/me/vins/525');
+  await button(page, 'Back').click();
+  await expect(button(page, 'No. 525')).toBeVisible();
+});
+
+test('every owner of a large city is named, without asking again on a quick way back', async ({
   open,
   club,
 }) => {
@@ -101,11 +110,20 @@ test('every owner of a large city is named, without asking again on the way back
   await club.addMembers(
     numbers.map((number) => ({ last_name: `Z${200 - number}`, vins: [number] })),
   );
+  const opened = Date.now();
   const page = await open(club, IN_AUSTIN, { member: club.sam });
-  await button(page, 'No. 1 Test Z199').click();
-  await button(page, 'Back').click();
-  await expect(button(page, 'No. 1 Test Z199')).toBeVisible();
-  expect(club.answered(/GET \/directory\?country/)).toBe(4);
+  const comeBackAt = async (time) => {
+    await button(page, 'No. 1 Test Z199').click();
+    await page.clock.setFixedTime(time);
+    await button(page, 'Back').click();
+    await expect(button(page, 'No. 1 Test Z199')).toBeVisible();
+  };
+  const searches = () => club.answered(/GET \/directory\?country/);
+  await comeBackAt(opened);
+  await comeBackAt(opened);
+  expect(searches()).toBe(4);
+  await comeBackAt(Date.now() + 60_000);
+  await expect.poll(searches).toBe(8);
 });
 
 test('a visitor and a pending member see bare numbers, and ask for nothing more', async ({

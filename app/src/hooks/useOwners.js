@@ -5,7 +5,7 @@ import { searchDirectory } from '../api/calls';
 import { viewerOf } from '../api/queryClient';
 import { useOnline } from '../stores/connection';
 import { useSession, useStatus } from '../stores/session';
-import { useServerData } from './useServerData';
+import { useRefetchOnReturn, useServerData } from './useServerData';
 
 const useMayAsk = () => {
   const online = useOnline();
@@ -17,14 +17,18 @@ const byNumber = ({ pages }) =>
     pages.flatMap(({ items }) => items.flatMap((owner) => owner.vins.map((one) => [one, owner]))),
   );
 
-/**
- * The owners of a place's cars, by number. They come in order of name, so every page is needed. A
- * return to the screen does not fetch them all again, which would soon use up the directory's limit.
- */
+// Fetching a long list again at every return would soon use up the directory's limit.
+const FRESH_MS_PER_EXTRA_PAGE = 2000;
+const isStale = (query) =>
+  query.isStaleByTime(((query.state.data?.pages.length ?? 1) - 1) * FRESH_MS_PER_EXTRA_PAGE);
+
+/** The owners of a place's cars, by number. They come in order of name, so every page is needed. */
 export const useOwnersAt = (place, wanted) => {
   const enabled = useMayAsk() && wanted;
+  const queryKey = ['directory', 'owners', place, useSession(viewerOf)];
+  useRefetchOnReturn(queryKey, isStale);
   const { data, error, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['directory', 'owners', place, useSession(viewerOf)],
+    queryKey,
     queryFn: ({ pageParam, signal }) => searchDirectory({ ...place, cursor: pageParam }, signal),
     initialPageParam: null,
     getNextPageParam: ({ next }) => next,

@@ -4,12 +4,12 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 import { queryClient, viewerOf } from '../api/queryClient';
 import { useSession } from '../stores/session';
 
-/** Fetches a query again whenever the caller's screen comes back into view. */
-export const useRefetchOnReturn = (queryKey) => {
+/** Fetches a query again whenever the caller's screen comes back into view, if `predicate` allows. */
+export const useRefetchOnReturn = (queryKey, predicate) => {
   // Missing outside a screen.
   const navigation = useContext(NavigationContext);
   const refetch = useEffectEvent(() =>
-    queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false }),
+    queryClient.invalidateQueries({ queryKey, exact: true, predicate }, { cancelRefetch: false }),
   );
   useEffect(() => {
     let covered = navigation?.isFocused() === false;

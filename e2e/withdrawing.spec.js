@@ -1,5 +1,16 @@
 // A withdrawn detail stays withdrawn: with slow and lost answers, and on a second device.
-import { button, expect, field, inspect, NETWORK_DOWN, openOffice, test, text } from './support.js';
+import { PASSWORD } from '../server/test/support/index.js';
+import {
+  button,
+  expect,
+  field,
+  inspect,
+  NETWORK_DOWN,
+  openOffice,
+  signIn,
+  test,
+  text,
+} from './support.js';
 
 const ALL = { released: ['email', 'phone', 'city'] };
 const toggle = (page, name) => page.getByRole('switch', { name: `Show my ${name}` });
@@ -75,6 +86,25 @@ test('a form that fails after the member has left is reported too', async ({ ope
   await button(page, 'Back').click();
   await button(page, 'Leave').click();
   await expect(text(page, 'did not confirm this: Contact details')).toBeVisible();
+});
+
+test('a failed change names nobody after sign-out, and is not the next member’s', async ({
+  open,
+  club,
+}) => {
+  await club.alex.put(`/me/blocks/${club.sam.id}`);
+  const page = await open(club, '/settings', { member: club.alex, expected: /500/ });
+  club.fail(/DELETE \/me\/blocks/);
+  await button(page, 'Blocked members').click();
+  await button(page, 'Unblock: Sam Harding').click();
+  await button(page, 'Back').click();
+  await button(page, 'Sign out').click();
+  await expect(text(page, 'did not confirm')).toBeVisible();
+  await expect(page.getByText('Harding')).toHaveCount(0);
+  await button(page, 'Sign in').click();
+  await signIn(page, club.sam.login_id, PASSWORD);
+  await expect(text(page, 'Sam Harding')).toBeVisible();
+  await expect(text(page, 'did not confirm')).toBeHidden();
 });
 
 test('a form left open stores only what was edited in it', async ({ open, club }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { column, palette, space } from '../constants/theme';
-import { dismissFailure, useChanges } from '../stores/changes';
+import { dismissFailure, useFailures } from '../stores/changes';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Wrap } from './Pill';
@@ -9,7 +9,7 @@ import { Wrap } from './Pill';
 /** Under every screen's header, so that a member hears of a failed save wherever they are by then. */
 export const FailedChanges = () => {
   const { t } = useTranslation();
-  const failed = useChanges((changes) => changes.failed);
+  const failed = useFailures();
   if (failed.length === 0) return null;
   return (
     <ScrollView style={styles.area} contentContainerStyle={styles.notices}>

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dismissFailure, reportFailure } from '../stores/changes';
+import { currentMemberId } from '../stores/session';
 
 /** Gives a function that says whether this component is in view at the moment it is asked. */
 const useInView = () => {
@@ -27,12 +28,13 @@ export const useAction = (perform, onSuccess) => {
   const running = useRef(false);
   const { mutate, isPending, error, data, variables } = useMutation({
     mutationFn: perform,
+    onMutate: currentMemberId,
     onSuccess: (result, input) => {
       dismissFailure(screen);
       return onSuccess?.(result, input, inView());
     },
-    onError: () => {
-      if (!inView()) reportFailure({ subject: screen, label: t(`titles.${screen}`) });
+    onError: (_error, _input, memberId) => {
+      if (!inView()) reportFailure({ subject: screen, label: t(`titles.${screen}`), memberId });
     },
     onSettled: () => {
       running.current = false;

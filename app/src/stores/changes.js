@@ -1,9 +1,10 @@
 import { create } from 'zustand';
-import { useSession } from './session';
+import { currentMemberId, useSession } from './session';
 
 /**
  * Changes that outlive the screen they were made on: those `waiting` to be saved, and those that
- * `failed`. Each has a `subject`, which a newer change to the same thing shares, and a `label`.
+ * `failed`. Each has a `subject`, which a newer change to the same thing shares, and a `label`. That
+ * names nobody, since a member who has signed out is still told.
  */
 export const useChanges = create(() => ({ waiting: [], failed: [] }));
 
@@ -12,13 +13,19 @@ const { setState } = useChanges;
 export const dismissFailure = (subject) =>
   setState(({ failed }) => ({ failed: failed.filter((change) => change.subject !== subject) }));
 
-/** Shows on every screen until it is dismissed. `retry` is optional. */
+/** Shows on every screen until it is dismissed. `memberId` made it, and `retry` is optional. */
 export const reportFailure = (change) => {
   dismissFailure(change.subject);
   setState(({ failed }) => ({ failed: [...failed, change] }));
 };
 
-const currentMemberId = () => useSession.getState().session?.member_id;
+/** The failures to show: another member who signs in is not told of them. */
+export const useFailures = () => {
+  const viewer = useSession(({ session }) => session?.member_id);
+  return useChanges(({ failed }) => failed).filter(
+    ({ memberId }) => !viewer || memberId === viewer,
+  );
+};
 
 let queue = Promise.resolve();
 
@@ -36,7 +43,7 @@ export const saveInOrder = (change, memberId = currentMemberId()) => {
       await change.save();
       dismissFailure(change.subject);
     } catch {
-      reportFailure({ ...change, retry: () => saveInOrder(change, memberId) });
+      reportFailure({ ...change, memberId, retry: () => saveInOrder(change, memberId) });
     }
     setState(({ waiting }) => ({ waiting: waiting.filter((other) => other !== change) }));
   });

@@ -1,12 +1,10 @@
 import { randomKey } from '../api/randomKey';
 import { persisted } from './persisted';
-import { useSession } from './session';
+import { currentMemberId, useSession } from './session';
 
 // By member, so that they outlast an expired session and nobody else who signs in sees them.
 export const useAllDrafts = persisted('drafts', { byMember: {} });
 const NONE = {};
-
-const memberId = () => useSession.getState().session?.member_id;
 
 /** The signed-in member's drafts, by slot. */
 export const useDrafts = () => {
@@ -14,7 +12,7 @@ export const useDrafts = () => {
   return useAllDrafts(({ byMember }) => byMember[id] ?? NONE);
 };
 
-const change = (edit, id = memberId()) =>
+const change = (edit, id = currentMemberId()) =>
   useAllDrafts.setState(({ byMember: { [id]: own = NONE, ...others } }) => {
     const drafts = edit(own);
     return { byMember: Object.keys(drafts).length ? { ...others, [id]: drafts } : others };

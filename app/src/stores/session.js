@@ -14,6 +14,7 @@ export const useSession = persisted(
 const { getState, setState } = useSession;
 
 export const currentToken = () => getState().session?.access_token;
+export const currentMemberId = () => getState().session?.member_id;
 
 export const startSession = (session, loginId) => setState({ session, loginId, expired: false });
 export const endSession = () => setState({ session: null, loginId: '', expired: false });

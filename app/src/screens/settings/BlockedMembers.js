@@ -13,7 +13,7 @@ import { saveInOrder, useChanges } from '../../stores/changes';
 export const BlockedMembers = () => {
   const { t } = useTranslation();
   const waiting = useChanges((changes) => changes.waiting);
-  const labelFor = (name) => `${t('block.unblock')}: ${name}`;
+  const label = t('block.unblock');
   const save = (id) => unblock(id).then(() => refresh('blocks', 'messages'));
   const row = ({ id, name }) => (
     <Row key={id}>
@@ -22,10 +22,10 @@ export const BlockedMembers = () => {
       </Grow>
       <Button
         kind="link"
-        label={t('block.unblock')}
-        aria-label={labelFor(name)}
+        label={label}
+        aria-label={`${label}: ${name}`}
         busy={waiting.some(({ subject }) => subject === id)}
-        onPress={() => saveInOrder({ subject: id, label: labelFor(name), save: () => save(id) })}
+        onPress={() => saveInOrder({ subject: id, label, save: () => save(id) })}
       />
     </Row>
   );

@@ -58,6 +58,19 @@ test('a search follows the address, through the menu and Back', async ({ open, c
   await expect(row(page, 'Sam Harding')).toBeHidden();
 });
 
+test('a search of the vehicles or the history survives Back too', async ({ open, club }) => {
+  const page = await openOffice(open, club, 'vehicles');
+  const search = page.getByRole('searchbox');
+  await search.fill('canada');
+  await row(page, '4410').getByRole('link', { name: 'History' }).click();
+  await expect(search).toHaveValue('4410');
+  await search.fill('525');
+  await page.goBack();
+  await expect(search).toHaveValue('canada');
+  await page.goForward();
+  await expect(search).toHaveValue('525');
+});
+
 test('on a phone, a request is found and verified, and an update resolved', async ({
   open,
   club,

@@ -1,12 +1,11 @@
-import { useState } from 'react';
-import { Link, useSearchParams } from 'react-router';
+import { Link } from 'react-router';
 import { readNumber } from '@owners/rules';
 import { HistoryTable } from '../components/HistoryTable.jsx';
 import { Notice, Page, SearchBox } from '../components/Page.jsx';
+import { useAddressState } from '../useAddressState.js';
 
 export const History = () => {
-  const [params] = useSearchParams();
-  const [typed, setTyped] = useState(params.get('car') ?? '');
+  const [typed, setTyped] = useAddressState('car');
   const number = readNumber(typed);
   return (
     <Page title="History">

@@ -7,6 +7,7 @@ import { Notice, Page, SearchBox } from '../components/Page.jsx';
 import { ListTable } from '../components/Table.jsx';
 import { AddVehicle, EditVehicle } from '../dialogs/VehicleDialog.jsx';
 import { pluralize, formatPlace, formatValue } from '../format.js';
+import { useAddressState } from '../useAddressState.js';
 
 const DeleteVehicle = ({ number, ...dialog }) => (
   <FormDialog
@@ -29,7 +30,7 @@ const describeSave = ({ saved, typed }) => {
 };
 
 export const Vehicles = () => {
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useAddressState('search');
   const [done, setDone] = useState(null);
   const list = useList('/admin/vehicles', { search: search.trim() });
   const onSaved = (result) => setDone(describeSave(result));

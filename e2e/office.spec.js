@@ -51,6 +51,8 @@ test('from the set-up link, through an import and an edit, to the app', async ({
     ]);
     expect(readFileSync(await download.path(), 'utf8')).toContain('Nordrhein-Westfalen,Köln');
     await choose('refused-ambiguous-dates');
+    await button(office, /Month first/).click();
+    await expect(row(office, '525')).toContainText('1981-03-17 → 1981-03-04');
     await button(office, /Day first/).click();
     await expect(row(office, '525')).toContainText('1981-03-17 → 1981-04-03');
     await inspect(office, 'office-import-changes');

@@ -7,8 +7,8 @@ import { queryClient } from './data.js';
 export const MOST_MB = LIMITS.importBytes / 1024 / 1024;
 
 /**
- * One file on its way through the import at `path`. `open(file)` and `choose(changes)` preview it,
- * and `save()` saves what was previewed, then calls `onSaved(report)`.
+ * One file on its way through the import at `path`. `open(file)`, `choose(changes)` and
+ * `reread(changes)` preview it, and `save()` saves what was previewed, then calls `onSaved(report)`.
  * The `choices` are the call's query.
  *
  * `report` is of the current choices, and `lastReport` stays while the next is fetched or fails.
@@ -55,6 +55,9 @@ export const useImport = (path, onSaved) => {
       send({ file: { name: chosen.name, bytes }, choices: {} });
     },
     choose: (changes) => send({ choices: { ...choices, ...changes } }),
+    // What was agreed for one reading of the file does not hold for another.
+    reread: (changes) =>
+      send({ choices: { ...choices, skip_bad: undefined, keep: undefined, ...changes } }),
     save() {
       // No choice may follow now: its preview would hide that the file was saved.
       setLastReport(null);

@@ -15,6 +15,10 @@ const COLUMN_LABELS = {
   ...mapFields(VEHICLE, (_, field) => FIELD_LABELS[field]),
   row_version: 'Version of an exported row',
 };
+const DATE_ORDERS = [
+  ['dmy', 'Day first (31/12)'],
+  ['mdy', 'Month first (12/31)'],
+];
 const SIDES = [
   ['register', 'Keep the register’s'],
   ['file', 'Take the file’s'],
@@ -53,14 +57,6 @@ const ADDED = {
   Place: (car) => formatValue(formatPlace(car)),
 };
 
-const DateQuestion = ({ question, onAnswer }) => (
-  <Notice tone="waiting">
-    {question} Which comes first in this file?{' '}
-    <button onClick={() => onAnswer('dmy')}>Day first (31/12)</button>{' '}
-    <button onClick={() => onAnswer('mdy')}>Month first (12/31)</button>
-  </Notice>
-);
-
 const Summary = ({ importing: { report, lastReport, choices, save } }) => {
   const { counts, conflicts, ignored_columns, ignored_sheets, stays_deleted } = lastReport;
   const isSettled = (!counts.bad || choices.skip_bad) && (!conflicts.total || choices.keep);
@@ -93,13 +89,21 @@ const Summary = ({ importing: { report, lastReport, choices, save } }) => {
 
 /** What a file would do to the register, and the ways to go on. */
 export const ImportPreview = ({ importing }) => {
-  const { lastReport, choices, choose, error } = importing;
+  const { lastReport, choices, choose, reread, error } = importing;
   const { counts, conflicts, spellings, column_question, date_question } = lastReport;
   const isRead = !error && !column_question && !date_question;
   return (
     <>
       {date_question && (
-        <DateQuestion question={date_question} onAnswer={(date_order) => choose({ date_order })} />
+        <Notice tone="waiting">{date_question} Which comes first in this file?</Notice>
+      )}
+      {(date_question || choices.date_order) && (
+        <Filter
+          label="Order of dates"
+          options={DATE_ORDERS}
+          value={choices.date_order}
+          onChange={(date_order) => reread({ date_order })}
+        />
       )}
       {isRead && (
         <>

@@ -42,13 +42,11 @@ export const FileChooser = ({ importing: { file, open, choose, isPending, upload
 };
 
 /** The sheet, and what each column is taken for. `labels` names each field that one can be. */
-export const ReadingChoices = ({ importing: { lastReport, choices, choose }, labels }) => {
+export const ReadingChoices = ({ importing: { lastReport, choices, reread }, labels }) => {
   if (!lastReport || lastReport.saved) return null;
   const { sheets, columns, column_question } = lastReport;
   const sheet = choices.sheet ?? lastReport.sheet;
   const chosen = Object.fromEntries((choices.column ?? []).map((one) => one.split('=')));
-  // What was agreed for one reading of the file does not hold for another.
-  const reread = (changes) => choose({ skip_bad: undefined, keep: undefined, ...changes });
   const take = (number, field) => {
     const others = Object.entries(chosen).filter(([, one]) => one === IGNORE || one !== field);
     const all = { ...Object.fromEntries(others), [number]: field };

@@ -5,6 +5,7 @@ import {
   field,
   heading,
   NETWORK_DOWN,
+  openOffice,
   readyForOffline,
   signIn,
   test,
@@ -161,4 +162,12 @@ test('pages come compressed, cacheable and under a strict content policy', async
     });
   }
   expect((await request.get(`${club.address}/_expo/missing.js`)).status()).toBe(404);
+});
+
+test('the office stays usable when its chart cannot be loaded', async ({ open, club }) => {
+  const page = await openOffice(open, club, 'members', NETWORK_DOWN);
+  await page.route(/CountryChart/, (route) => route.abort());
+  await page.getByRole('link', { name: 'Overview' }).click();
+  await expect(text(page, 'The chart could not be loaded')).toBeVisible();
+  await expect(page.getByRole('link', { name: '3 Cars' })).toBeVisible();
 });

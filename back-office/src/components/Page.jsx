@@ -22,11 +22,13 @@ export const Failure = ({ error, onRetry }) =>
     </Notice>
   );
 
+export const Loading = () => <p className="quiet">Loading…</p>;
+
 /** Calls `children` with the query's data, and stands in for it while it loads or when it fails. */
 export const Loaded = ({ query: { data, error, refetch }, children }) => (
   <>
     <Failure error={error} onRetry={refetch} />
-    {data ? children(data) : !error && <p className="quiet">Loading…</p>}
+    {data ? children(data) : !error && <Loading />}
   </>
 );
 

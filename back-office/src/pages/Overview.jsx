@@ -1,11 +1,15 @@
 import { lazy, Suspense } from 'react';
 import { Link } from 'react-router';
 import { useData } from '../api/data.js';
-import { Loaded, Notice, Page } from '../components/Page.jsx';
+import { Loaded, Loading, Notice, Page } from '../components/Page.jsx';
 import { formatCount, formatDateTime } from '../format.js';
 
+const NoChart = () => <Notice tone="bad">The chart could not be loaded. Reload the page.</Notice>;
+
 // The chart library is most of the office's weight, and only this page needs it.
-const CountryChart = lazy(() => import('../components/CountryChart.jsx'));
+const CountryChart = lazy(() =>
+  import('../components/CountryChart.jsx').catch(() => ({ default: NoChart })),
+);
 
 const COUNTS = [
   ['cars', 'Cars', '/vehicles'],
@@ -56,7 +60,7 @@ export const Overview = () => (
           ) : (
             <section className="card">
               <h2>Cars by country</h2>
-              <Suspense>
+              <Suspense fallback={<Loading />}>
                 <CountryChart countries={overview.countries} />
               </Suspense>
             </section>

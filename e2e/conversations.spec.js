@@ -158,6 +158,25 @@ test('a held message can be withdrawn until it is delivered, and then says when 
   await inspect(inbox, 'inbox-released');
 });
 
+test('the longest name leaves room for its conversation, and is readable once blocked', async ({
+  open,
+  club,
+}) => {
+  const name = { first_name: 'Maximiliane '.repeat(8), last_name: 'Hartmann '.repeat(11) };
+  const writer = await club.addMember({ ...name, vins: [7] });
+  const { body: message } = await writer.send(525);
+  const page = await open(club, `/inbox/${message.id}`, {
+    member: club.alex,
+    locale: 'de-DE',
+    viewport: { width: 320, height: 640 },
+  });
+  const title = page.getByRole('heading', { name: /Maximiliane/ });
+  expect.soft((await title.boundingBox()).height).toBeLessThan(80);
+  await club.alex.put(`/me/blocks/${writer.id}`);
+  await page.goto('/blocked');
+  expect((await text(page, /Maximiliane/).boundingBox()).width).toBeGreaterThan(200);
+});
+
 test('reading on one device clears the badge on another', async ({ open, club }) => {
   const { body: message } = await club.sam.send(525);
   const other = await open(club, '/', { member: club.alex });

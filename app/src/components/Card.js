@@ -44,6 +44,16 @@ export const LinkRow = ({ label, onPress }) => (
   </Row>
 );
 
+/** Label left, button right. The button drops to its own line when both don't fit. */
+export const ActionRow = ({ label, children }) => (
+  <Row style={styles.action}>
+    <AppText weight="medium" style={styles.label}>
+      {label}
+    </AppText>
+    {children}
+  </Row>
+);
+
 /** Label left, value right. The value drops to its own line when both don't fit. */
 export const RecordRow = ({ label, value, color, onPress }) => (
   <Row onPress={onPress} {...(onPress && { role: 'link' })}>
@@ -77,6 +87,8 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: palette.page },
   fixed: { flexShrink: 0 },
   grow: { flex: 1, minWidth: 0 },
+  action: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingVertical: space.tiny },
+  label: { flexGrow: 1, maxWidth: '100%', paddingVertical: space.small },
   record: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.medium },
   value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
 });

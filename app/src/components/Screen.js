@@ -45,6 +45,7 @@ export const Screen = ({ title, actions, keepsDraft, scrolls = true, scrollRef, 
             size="title"
             weight="bold"
             color={palette.white}
+            numberOfLines={2}
             style={styles.title}
           >
             {title ?? t(`titles.${name}`)}
@@ -74,7 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.tiny,
   },
-  title: { flex: 1, minWidth: 0, padding: space.small },
+  title: { flex: 1, minWidth: 0, margin: space.small },
   column: { ...column, padding: space.medium },
   stack: { gap: space.medium },
   pinned: { gap: space.small, paddingBottom: 0 },

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { unblock } from '../../api/calls';
 import { refresh } from '../../api/queryClient';
 import { Button } from '../../components/Button';
-import { Grow, Row, RowCard } from '../../components/Card';
+import { ActionRow, RowCard } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Empty, Loaded } from '../../components/States';
-import { AppText } from '../../components/AppText';
 import { Ban } from '../../constants/icons';
 import { useBlocks } from '../../hooks/useMessages';
 import { saveInOrder, useChanges } from '../../stores/changes';
@@ -16,10 +15,7 @@ export const BlockedMembers = () => {
   const label = t('block.unblock');
   const save = (id) => unblock(id).then(() => refresh('blocks', 'messages'));
   const row = ({ id, name }) => (
-    <Row key={id}>
-      <Grow>
-        <AppText weight="medium">{name}</AppText>
-      </Grow>
+    <ActionRow key={id} label={name}>
       <Button
         kind="link"
         label={label}
@@ -27,7 +23,7 @@ export const BlockedMembers = () => {
         busy={waiting.some(({ subject }) => subject === id)}
         onPress={() => saveInOrder({ subject: id, label, save: () => save(id) })}
       />
-    </Row>
+    </ActionRow>
   );
   return (
     <Screen>

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { giveUpCar } from '../../api/calls';
 import { Button } from '../../components/Button';
-import { LinkRow, Row, RowCard } from '../../components/Card';
+import { ActionRow, LinkRow, Row, RowCard } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
-import { Heading, Hint, AppText } from '../../components/AppText';
-import { space } from '../../constants/theme';
+import { Heading, Hint } from '../../components/AppText';
 import { useAction } from '../../hooks/useAction';
 import { showSavedMe } from '../../hooks/useMe';
 
@@ -38,16 +36,14 @@ export const YourCars = ({ me }) => {
       <Heading>{t('cars.title')}</Heading>
       <RowCard>
         {me.vins.map((number) => (
-          <Row key={number} style={styles.car}>
-            <AppText weight="medium">{t('common.number', { number })}</AppText>
+          <ActionRow key={number} label={t('common.number', { number })}>
             <Button
               kind="link"
               label={t('cars.sold')}
               aria-label={`${t('cars.sold')}: ${number}`}
               onPress={() => setSold(number)}
-              style={styles.sold}
             />
-          </Row>
+          </ActionRow>
         ))}
         {me.vins.length === 0 && (
           <Row>
@@ -62,8 +58,3 @@ export const YourCars = ({ me }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  car: { justifyContent: 'space-between', paddingVertical: space.tiny },
-  sold: { flexShrink: 1 },
-});

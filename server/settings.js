@@ -1,13 +1,14 @@
 import { resolve } from 'node:path';
-import express from 'express';
+import proxyAddr from 'proxy-addr';
 import { z } from 'zod';
 
 const whole = (least, most) => z.coerce.number().int().min(least).max(most);
 const list = z.string().transform((text) => text.split(',').map((part) => part.trim()));
 
+// Express's own reader of these, which spares every command the loading of Express.
 const proxies = list.refine((addresses) => {
   try {
-    return express().set('trust proxy', addresses);
+    return proxyAddr.compile(addresses);
   } catch {
     return false;
   }

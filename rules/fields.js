@@ -47,8 +47,11 @@ export const fieldsOfKind = (table, ...kinds) =>
   Object.keys(table).filter((field) => kinds.includes(table[field].kind));
 
 /** `{[field]: make(description, field)}` for each field of a table. */
-export const mapFields = (table, make) =>
-  Object.fromEntries(Object.entries(table).map(([field, rule]) => [field, make(rule, field)]));
+export const mapFields = (table, make) => {
+  const made = {};
+  for (const field of Object.keys(table)) made[field] = make(table[field], field);
+  return made;
+};
 
 /** A record with none of a table's fields filled in. */
 export const blankRecord = (table) =>

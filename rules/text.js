@@ -3,7 +3,7 @@
 const PILED_MARKS = /[\uff9e\uff9f\p{M}]{31}/u;
 const INVISIBLE = /^[\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cf}]*$/u;
 
-export const hasPiledMarks = (text) => PILED_MARKS.test(text);
+export const hasPiledMarks = (text) => text.length > 30 && PILED_MARKS.test(text);
 
 /** Quick for any input: text with piled marks is left as it is, for the checks to refuse. */
 export const normalize = (text, form = 'NFC') =>

@@ -82,7 +82,7 @@ const readList = (text, rule) => {
 const READERS = {
   number: readVinNumber,
   vin: readVin,
-  date: (text, { dateOrder }) => readDate(text, dateOrder),
+  date: (text, _rule, dateOrder) => readDate(text, dateOrder),
   text: readText,
   choice: readChoice,
   list: readList,
@@ -91,7 +91,4 @@ const READERS = {
 };
 
 export const cellReaders = (dateOrder) =>
-  rules.mapFields(
-    rules.VEHICLE,
-    (rule) => (text) => READERS[rule.kind](text, { ...rule, dateOrder }),
-  );
+  rules.mapFields(rules.VEHICLE, (rule) => (text) => READERS[rule.kind](text, rule, dateOrder));

@@ -13,9 +13,13 @@ export const isSame = (a, b) => a === b || (typeof a === 'object' && isDeepStric
 
 /** The fields of `after` that differ from `before`, as `{before, after}`. */
 export const difference = (before, after, fields = Object.keys(after)) => {
-  const changed = fields.filter((field) => !isSame(before[field], after[field]));
-  const pick = (record) => Object.fromEntries(changed.map((field) => [field, record[field]]));
-  return { before: pick(before), after: pick(after) };
+  const changed = { before: {}, after: {} };
+  for (const field of fields) {
+    if (isSame(before[field], after[field])) continue;
+    changed.before[field] = before[field];
+    changed.after[field] = after[field];
+  }
+  return changed;
 };
 
 /** An entry is `{action, member_id?, vins?, before?, after?, note?}`. */

@@ -54,6 +54,7 @@ export const lettersOf = (parts) => (parts.length === 1 ? parts[0] : parts.flat(
 /** Every spelling of `letters`, as one string for each letter. The plain one comes first. */
 export const spell = (letters) => {
   const choices = Math.min(letters.filter(({ spelled }) => spelled).length, FREE_CHOICES);
+  if (choices === 0) return [letters.map(({ plain }) => plain)];
   return Array.from({ length: 2 ** choices }, (_, chosen) => {
     let seen = 0;
     return letters.map(({ plain, spelled }) =>

@@ -15,6 +15,16 @@ export const eraseRows = async (db, query) => {
 
 export const scrubIsDue = async (db) => (await db('club').first('unscrubbed')).unscrubbed > 0;
 
+/**
+ * A scrub puts the whole file in the log. A write on `db` during `work` must not be the one to copy
+ * that back, since lookups would wait for it.
+ */
+export const withoutCheckpoints = async (db, work) => {
+  const [{ wal_autocheckpoint: pages }] = await db.raw('pragma wal_autocheckpoint');
+  await db.raw('pragma wal_autocheckpoint = 0');
+  await work().finally(() => db.raw(`pragma wal_autocheckpoint = ${pages}`));
+};
+
 /** SQLite waits for readers and writers, but gives up at once while the server has a checkpoint. */
 const emptyLog = async (database) => {
   const deadline = Date.now() + LOG_WAIT_MS;

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { scrubIsDue } from '../models/scrubbing.js';
+import { scrubIsDue, withoutCheckpoints } from '../models/scrubbing.js';
 import { runInChildProcess } from '../childProcess.js';
 
 const LOOK_EVERY_MS = 250;
@@ -10,11 +10,12 @@ const SCRUBBING = new URL('../models/scrubbing.js', import.meta.url);
 export const startScrubber = ({ db, file, log }) => {
   const stopping = new AbortController();
   const { signal } = stopping;
+  const scrub = () => runInChildProcess(SCRUBBING, 'scrubFile', file);
   const run = async () => {
     let pause = LOOK_EVERY_MS;
     while (!signal.aborted) {
       try {
-        if (await scrubIsDue(db)) await runInChildProcess(SCRUBBING, 'scrubFile', file);
+        if (await scrubIsDue(db)) await withoutCheckpoints(db, scrub);
         pause = LOOK_EVERY_MS;
       } catch (error) {
         log.error(error, 'Erased details could not be scrubbed from the file');

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import test from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { runInChildProcess } from '../childProcess.js';
-import { scrubFile, scrubIsDue } from '../models/scrubbing.js';
+import { requestScrub, scrubFile, scrubIsDue, withoutCheckpoints } from '../models/scrubbing.js';
 import { eraseMember } from '../services/erasure.js';
 import { openDatabase } from '../storage/dataFolder.js';
 import { digest } from '../tokens.js';
@@ -80,6 +81,21 @@ test('a scrub succeeds beside a server that is busy with checkpoints of its own'
     assert.equal(server.prepare('select unscrubbed from club').pluck().get(), 0);
   }
   server.close();
+});
+
+test('the server leaves checkpoints to a scrub, and takes them up again even if it fails', async () => {
+  const file = join(temporaryFolder(), 'club.sqlite');
+  const db = await openDatabase(file);
+  const BALLAST = 8_000_000;
+  const failing = async () => {
+    await db.raw(`create table ballast as select randomblob(${BALLAST})`);
+    throw new Error('Cut short');
+  };
+  await assert.rejects(withoutCheckpoints(db, failing), /Cut short/);
+  assert.ok(statSync(file).size < BALLAST);
+  await requestScrub(db);
+  assert.ok(statSync(file).size > BALLAST);
+  await db.destroy();
 });
 
 test('a damaged file is not written anew, which would hide the damage', async () => {

@@ -2,6 +2,7 @@ import {
   button,
   expect,
   field,
+  fill,
   inDialog,
   inspect,
   openOffice,
@@ -104,4 +105,19 @@ test('a deleted member’s messages are offered for the next owner, unticked', a
   await inspect(page, 'office-hand-on');
   await save(page);
   expect(await inbox(owner)).toEqual(['Stranded']);
+});
+
+test('a double click acts once, and not on what has come under the pointer', async ({
+  open,
+  club,
+}) => {
+  const page = await openOffice(open, club, 'invitations');
+  await button(page, 'Invite an owner').click();
+  await fill(page, { 'First name': 'Pat', 'Last name': 'Novak', 'Numbers or VINs': '77' });
+  await button(page, 'Invite').dblclick();
+  await button(page, 'Done').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await expect.soft(text(page, 'is not shown again')).toBeVisible();
+  expect((await club.office.read('/admin/invitations')).items).toHaveLength(1);
 });

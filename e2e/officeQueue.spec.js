@@ -17,7 +17,8 @@ test('a double click resolves one update, and Reopen undoes it', async ({ open, 
   await times(3, () => club.alex.post('/updates', { type: 'comment', text: 'A comment' }));
   const page = await openOffice(open, club, 'updates');
   const { x, y } = await button(row(page, 'UPD-0001'), 'Resolve').boundingBox();
-  await page.mouse.dblclick(x + 10, y + 10, { delay: 200 });
+  await page.mouse.dblclick(x + 10, y + 10);
+  await page.mouse.click(x + 10, y + 10, { delay: 100 });
   await expect(text(page, 'UPD-0001 is resolved')).toBeVisible();
   expect(await openUpdates(club)).toBe(2);
   await inspect(page, 'office-resolved');

@@ -5,11 +5,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
 import { BrowserRouter } from 'react-router';
 import { queryClient } from './api/data.js';
+import { ignoreDoubleClicks } from './doubleClicks.js';
 import { Office } from './Office.jsx';
 import './styles/base.css';
 import './styles/layout.css';
 import './styles/phone.css';
 
+ignoreDoubleClicks();
 createRoot(document.getElementById('root')).render(
   <QueryClientProvider client={queryClient}>
     <BrowserRouter basename="/office">

@@ -19,8 +19,8 @@ const TYPES = {
   [REPORT]: 'Reported message',
 };
 
-// A row stays for this long after a click, or a double click's second half would hit the next.
-const DOUBLE_CLICK_MS = 500;
+// A row stays for this long, or a second tap that is not reported as double would hit the next.
+const SECOND_TAP_MS = 500;
 const pause = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 const Person = ({ member }) => (member ? <MemberLink member={member} /> : 'a former member');
@@ -79,7 +79,7 @@ export const Updates = () => {
   const [moved, setMoved] = useState(null);
   const moving = useChange(
     ({ id, action }) =>
-      Promise.all([client.post(`/admin/updates/${id}/${action}`), pause(DOUBLE_CLICK_MS)]),
+      Promise.all([client.post(`/admin/updates/${id}/${action}`), pause(SECOND_TAP_MS)]),
     ([update]) => setMoved(update),
   );
   const moveButton = ({ id, status: from }, main) => (

@@ -184,3 +184,15 @@ test('reading on one device clears the badge on another', async ({ open, club })
   await open(club, `/inbox/${message.id}`, { member: club.alex });
   await expect(tile(other, 'Messages')).not.toHaveAccessibleName(/unread/);
 });
+
+test('a second tap on Unblock does not unblock the next member', async ({ open, club }) => {
+  for (const { id } of [club.sam, await club.addMember()]) await club.alex.put(`/me/blocks/${id}`);
+  const page = await open(club, '/blocked', { member: club.alex });
+  const unblock = button(page, /^Unblock:/);
+  const { x, y } = await unblock.first().boundingBox();
+  await page.touchscreen.tap(x + 20, y + 20);
+  await expect(unblock).toHaveCount(1);
+  await page.touchscreen.tap(x + 20, y + 20);
+  await inspect(page, 'unblocked');
+  expect((await club.alex.read('/me/blocks')).items).toHaveLength(1);
+});

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { unblock } from '../../api/calls';
 import { refresh } from '../../api/queryClient';
@@ -9,33 +10,42 @@ import { Ban } from '../../constants/icons';
 import { useBlocks } from '../../hooks/useMessages';
 import { saveInOrder, useChanges } from '../../stores/changes';
 
-export const BlockedMembers = () => {
+const has = (members, id) => members.some((member) => member.id === id);
+
+const BlockedList = ({ blocked }) => {
   const { t } = useTranslation();
   const waiting = useChanges((changes) => changes.waiting);
+  // A row stays once it is unblocked, or the next would slide under a second tap.
+  const [kept, setKept] = useState([]);
+  const rows = [...kept, ...blocked.filter(({ id }) => !has(kept, id))];
   const label = t('block.unblock');
-  const save = (id) => unblock(id).then(() => refresh('blocks', 'messages'));
-  const row = ({ id, name }) => (
-    <ActionRow key={id} label={name}>
-      <Button
-        kind="link"
-        label={label}
-        aria-label={`${label}: ${name}`}
-        busy={waiting.some(({ subject }) => subject === id)}
-        onPress={() => saveInOrder({ subject: id, label, save: () => save(id) })}
-      />
-    </ActionRow>
-  );
+  const press = (id) => {
+    setKept(rows);
+    const save = () => unblock(id).then(() => refresh('blocks', 'messages'));
+    saveInOrder({ subject: id, label, save });
+  };
+  if (blocked.length === 0)
+    return <Empty icon={Ban} title={t('block.emptyTitle')} text={t('block.emptyText')} />;
   return (
-    <Screen>
-      <Loaded query={useBlocks()}>
-        {({ items }) =>
-          items.length > 0 ? (
-            <RowCard>{items.map(row)}</RowCard>
-          ) : (
-            <Empty icon={Ban} title={t('block.emptyTitle')} text={t('block.emptyText')} />
-          )
-        }
-      </Loaded>
-    </Screen>
+    <RowCard>
+      {rows.map(({ id, name }) => (
+        <ActionRow key={id} label={name}>
+          <Button
+            kind="link"
+            label={has(blocked, id) ? label : t('block.unblocked')}
+            aria-label={has(blocked, id) ? `${label}: ${name}` : undefined}
+            disabled={!has(blocked, id)}
+            busy={waiting.some(({ subject }) => subject === id)}
+            onPress={() => press(id)}
+          />
+        </ActionRow>
+      ))}
+    </RowCard>
   );
 };
+
+export const BlockedMembers = () => (
+  <Screen>
+    <Loaded query={useBlocks()}>{({ items }) => <BlockedList blocked={items} />}</Loaded>
+  </Screen>
+);

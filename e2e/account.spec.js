@@ -6,6 +6,7 @@ import {
   fill,
   heading,
   inDialog,
+  inspect,
   lookUp,
   NETWORK_DOWN,
   onDevice,
@@ -102,6 +103,18 @@ test('contact details, release switches and the preview', async ({ open, club })
   await page.getByRole('switch', { name: 'Show my city' }).click();
   await expect(text(page, 'Leeds')).toHaveCount(2);
   expect((await club.alex.read(`/members/${club.sam.id}`)).city).toBe('Leeds');
+});
+
+test('a double tap does not answer the question that it opens', async ({ open, club }) => {
+  const page = await open(club, '/settings', { member: club.sam });
+  const opener = button(page, 'I sold this car: 4410');
+  await opener.waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await opener.tap();
+  await button(page, 'I sold this car').tap({ force: true });
+  await page.clock.resume();
+  await inspect(page, 'sold-question');
+  expect((await club.sam.read('/me')).vins).toEqual([4410]);
 });
 
 test('selling a car, and asking to add one', async ({ open, club }) => {

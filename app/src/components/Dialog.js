@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { palette, space } from '../constants/theme';
@@ -26,13 +26,25 @@ export const Sheet = ({ title, cancelLabel, onCancel, children }) => {
   );
 };
 
+// The question may open under the finger, where a double tap would answer it unread.
+const DOUBLE_TAP_MS = 400;
+
+const Confirm = (button) => {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Button {...button} style={!ready && styles.untouchable} />;
+};
+
 /** Asks before something that is hard to undo. Alert.alert does nothing on the web. */
 export const Dialog = ({ text, confirmLabel, onConfirm, action, children, ...sheet }) => (
   <Sheet {...sheet}>
     <AppText>{text}</AppText>
     {children}
     <Failure error={action?.error} onRetry={onConfirm} />
-    <Button label={confirmLabel} busy={action?.busy} onPress={onConfirm} />
+    <Confirm label={confirmLabel} busy={action?.busy} onPress={onConfirm} />
   </Sheet>
 );
 
@@ -58,4 +70,5 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: palette.scrim },
   centre: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.medium },
   card: { width: '100%', maxWidth: 420, padding: space.large },
+  untouchable: { pointerEvents: 'none' },
 });

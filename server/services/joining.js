@@ -38,29 +38,44 @@ export const newMember = (details) => ({
   ...details,
 });
 
-/**
- * The same person's earlier request, told by its password: one that is pending with the same name,
- * address and cars, or a declined one. A miss counts as a wrong password for that e-mail address.
- */
-export const findEarlierRequest = async ({ db, throttles }, details, { password, address }) => {
-  const email_key = details.email.toLowerCase();
+const withPassword = async (requests, password) => {
+  for (const one of requests) if (await passwordMatches(one, password)) return one;
+  return undefined;
+};
+
+/** The answer tells whether the password fitted, so a miss counts as a wrong one. */
+const findPending = async ({ db, throttles }, details, { password, address }) => {
   const pending = await credentials.pendingAs(db, details);
   const records = await members.findAll(
     db,
     pending.map(({ id }) => id),
   );
-  const candidates = [
-    ...pending.filter(({ id }) =>
-      records.some((one) => one.id === id && String(one.vins) === String(details.vins)),
-    ),
-    ...(await declinedRequests.matching(db, { email_key }, credentials.ACCOUNTS_PER_EMAIL)),
-  ];
-  if (candidates.length === 0) return undefined;
-  return throttles.passwords.attempt(email_key, address, async () => {
-    for (const one of candidates) if (await passwordMatches(one, password)) return one;
-    return undefined;
-  });
+  const same = pending.filter(({ id }) =>
+    records.some((one) => one.id === id && String(one.vins) === String(details.vins)),
+  );
+  if (same.length === 0) return undefined;
+  return throttles.passwords.attempt(details.email.toLowerCase(), address, () =>
+    withPassword(same, password),
+  );
 };
+
+/** No answer tells of this one. Nor may a limit or the time taken, so there is always a check. */
+const findDeclined = async ({ db }, { email }, { password }) => {
+  const match = { email_key: email.toLowerCase() };
+  const [latest, ...older] = await declinedRequests.matching(
+    db,
+    match,
+    credentials.ACCOUNTS_PER_EMAIL,
+  );
+  return withPassword([latest, ...older], password);
+};
+
+/**
+ * The same person's earlier request, told by its password: one that is pending with the same name,
+ * address and cars, or a declined one.
+ */
+export const findEarlierRequest = async (context, details, caller) =>
+  (await findPending(context, details, caller)) ?? findDeclined(context, details, caller);
 
 const saveApplicant = async (trx, details, earlier) => {
   if (earlier?.reason) await declinedRequests.remove(trx, earlier.id);

@@ -72,6 +72,21 @@ test('with no reason nothing is kept, and applying again replaces a declined req
     assert.equal((await signIn(login_id)).code, 'wrong_credentials');
 });
 
+test('no run of join requests tells that an address was declined', async (t) => {
+  const { decide, join, signIn } = await clubWithApplicant(t);
+  await decide('reject', { reason: 'No proof' });
+  for (const email of ['unknown@example.org', 'robin@example.org']) {
+    const answers = await times(11, (at) =>
+      join({ email, vins: [at + 1], password: 'a stranger’s password' }),
+    );
+    assert.ok(
+      answers.every(({ status }) => status === 'pending'),
+      email,
+    );
+    assert.equal((await signIn(email, 'wrong')).code, 'wrong_credentials');
+  }
+});
+
 test('giving a car up is in History, for the car and the member', async (t) => {
   const { addMember, office } = await clubFor(t);
   const seller = await addMember({ vins: [1, 2] });

@@ -2,7 +2,7 @@ import * as credentials from '../models/credentials.js';
 import * as members from '../models/members.js';
 import * as sessions from '../models/sessions.js';
 import { Refusal } from '../refusal.js';
-import { hashChosenPassword, passwordMatches } from '../services/passwords.js';
+import { findByPassword, hashChosenPassword } from '../services/passwords.js';
 import * as resetCodes from '../services/resetCodes.js';
 import { setPassword, startSession } from '../services/sessions.js';
 
@@ -10,10 +10,7 @@ const findAccount = async (db, login, password) => {
   const accounts = await credentials.candidates(db, login);
   // A failure always costs the same, however many accounts share the address.
   const tries = login.includes('@') ? credentials.ACCOUNTS_PER_EMAIL : 1;
-  for (let at = 0; at < tries; at++) {
-    if (await passwordMatches(accounts[at], password)) return accounts[at];
-  }
-  return undefined;
+  return findByPassword(accounts, password, tries);
 };
 
 export const signIn = async (context, { body: { login_id, password }, address }) => {

@@ -10,7 +10,7 @@ import { Refusal } from '../refusal.js';
 import { fold } from '../search/fold.js';
 import { randomId } from '../tokens.js';
 import { findByCode } from './invitations.js';
-import { passwordMatches } from './passwords.js';
+import { findByPassword } from './passwords.js';
 import { submitUpdate } from './updates.js';
 import { verify } from './vetting.js';
 
@@ -38,11 +38,6 @@ export const newMember = (details) => ({
   ...details,
 });
 
-const withPassword = async (requests, password) => {
-  for (const one of requests) if (await passwordMatches(one, password)) return one;
-  return undefined;
-};
-
 /** The answer tells whether the password fitted, so a miss counts as a wrong one. */
 const findPending = async ({ db, throttles }, details, { password, address }) => {
   const pending = await credentials.pendingAs(db, details);
@@ -55,19 +50,15 @@ const findPending = async ({ db, throttles }, details, { password, address }) =>
   );
   if (same.length === 0) return undefined;
   return throttles.passwords.attempt(details.email.toLowerCase(), address, () =>
-    withPassword(same, password),
+    findByPassword(same, password),
   );
 };
 
 /** No answer tells of this one. Nor may a limit or the time taken, so there is always a check. */
 const findDeclined = async ({ db }, { email }, { password }) => {
   const match = { email_key: email.toLowerCase() };
-  const [latest, ...older] = await declinedRequests.matching(
-    db,
-    match,
-    credentials.ACCOUNTS_PER_EMAIL,
-  );
-  return withPassword([latest, ...older], password);
+  const declined = await declinedRequests.matching(db, match, credentials.ACCOUNTS_PER_EMAIL);
+  return findByPassword(declined, password);
 };
 
 /**

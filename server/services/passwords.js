@@ -25,3 +25,11 @@ export const passwordMatches = async (account, password) => {
   const stored = account?.password_hash ?? (await (decoy ??= hashPassword(randomToken())));
   return inTurn(() => verify(stored, password.normalize('NFC')));
 };
+
+/** The first of `accounts` with this password. A miss takes at least `leastChecks` checks' time. */
+export const findByPassword = async (accounts, password, leastChecks = 1) => {
+  for (let at = 0; at < Math.max(accounts.length, leastChecks); at++) {
+    if (await passwordMatches(accounts[at], password)) return accounts[at];
+  }
+  return undefined;
+};

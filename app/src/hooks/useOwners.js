@@ -2,10 +2,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { searchDirectory } from '../api/calls';
-import { viewerOf } from '../api/queryClient';
 import { useOnline } from '../stores/connection';
-import { useSession, useStatus } from '../stores/session';
-import { useRefetchOnReturn, useServerData } from './useServerData';
+import { useStatus } from '../stores/session';
+import { useServerData, useViewerKey } from './useServerData';
 
 const useMayAsk = () => {
   const online = useOnline();
@@ -25,10 +24,8 @@ const isStale = (query) =>
 /** The owners of a place's cars, by number. They come in order of name, so every page is needed. */
 export const useOwnersAt = (place, wanted) => {
   const enabled = useMayAsk() && wanted;
-  const queryKey = ['directory', 'owners', place, useSession(viewerOf)];
-  useRefetchOnReturn(queryKey, isStale);
   const { data, error, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
-    queryKey,
+    queryKey: useViewerKey(['directory', 'owners', place], isStale),
     queryFn: ({ pageParam, signal }) => searchDirectory({ ...place, cursor: pageParam }, signal),
     initialPageParam: null,
     getNextPageParam: ({ next }) => next,

@@ -22,9 +22,9 @@ export const useRefetchOnReturn = (queryKey, predicate) => {
 };
 
 /** The full key of a query that belongs to whoever is looking at the caller's screen. */
-export const useViewerKey = (key) => {
+export const useViewerKey = (key, refetchIf) => {
   const queryKey = [...key, useSession(viewerOf)];
-  useRefetchOnReturn(queryKey);
+  useRefetchOnReturn(queryKey, refetchIf);
   return queryKey;
 };
 

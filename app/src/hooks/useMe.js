@@ -1,7 +1,7 @@
 import { fetchMe, signOut } from '../api/calls';
 import { queryClient, refresh } from '../api/queryClient';
 import { discardAllDrafts } from '../stores/drafts';
-import { currentToken, endSession, setStatus, useSession } from '../stores/session';
+import { currentToken, endSession, setStatus, useMemberId, useSession } from '../stores/session';
 import { useServerData } from './useServerData';
 
 const fetchWithStatus = async (signal) => {
@@ -13,7 +13,7 @@ const fetchWithStatus = async (signal) => {
 
 /** The signed-in member's own record. */
 export const useMe = () => {
-  const id = useSession(({ session }) => session?.member_id);
+  const id = useMemberId();
   return useServerData(['me'], fetchWithStatus, {
     enabled: Boolean(id),
     // Being verified fetches it anew, which must not take away a half-filled form.

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { currentMemberId, useSession } from './session';
+import { currentMemberId, useMemberId } from './session';
 
 /**
  * Changes that outlive the screen they were made on: those `waiting` to be saved, and those that
@@ -21,7 +21,7 @@ export const reportFailure = (change) => {
 
 /** The failures to show: another member who signs in is not told of them. */
 export const useFailures = () => {
-  const viewer = useSession(({ session }) => session?.member_id);
+  const viewer = useMemberId();
   return useChanges(({ failed }) => failed).filter(
     ({ memberId }) => !viewer || memberId === viewer,
   );

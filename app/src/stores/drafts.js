@@ -1,6 +1,6 @@
 import { randomKey } from '../api/randomKey';
 import { persisted } from './persisted';
-import { currentMemberId, useSession } from './session';
+import { currentMemberId, useMemberId } from './session';
 
 // By member, so that they outlast an expired session and nobody else who signs in sees them.
 export const useAllDrafts = persisted('drafts', { byMember: {} });
@@ -8,7 +8,7 @@ const NONE = {};
 
 /** The signed-in member's drafts, by slot. */
 export const useDrafts = () => {
-  const id = useSession(({ session }) => session?.member_id);
+  const id = useMemberId();
   return useAllDrafts(({ byMember }) => byMember[id] ?? NONE);
 };
 

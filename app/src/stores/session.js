@@ -34,5 +34,7 @@ export const setStatus = (token, status) => {
   }
 };
 
+export const useMemberId = () => useSession(({ session }) => session?.member_id);
+
 /** "visitor", "pending" or "verified". */
 export const useStatus = () => useSession(({ session }) => session?.status ?? 'visitor');

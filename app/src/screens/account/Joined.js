@@ -11,7 +11,7 @@ import { Loaded } from '../../components/States';
 import { Mail } from '../../constants/icons';
 import { useMe } from '../../hooks/useMe';
 import { useMessageBox } from '../../hooks/useMessages';
-import { useSession } from '../../stores/session';
+import { useMemberId } from '../../stores/session';
 import { ReleaseSwitches } from '../settings/ReleaseSwitches';
 
 const FirstSteps = () => {
@@ -41,7 +41,7 @@ const FirstSteps = () => {
 export const Joined = ({ joined: { member_id, login_id, status } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const signedIn = useSession(({ session }) => session?.member_id === member_id);
+  const signedIn = useMemberId() === member_id;
   const verified = status === 'verified';
   return (
     <Screen>

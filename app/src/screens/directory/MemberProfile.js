@@ -8,13 +8,13 @@ import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Send } from '../../constants/icons';
 import { useServerData } from '../../hooks/useServerData';
-import { useSession } from '../../stores/session';
+import { useMemberId } from '../../stores/session';
 import { BlockedNotice, MemberMenu } from '../messages/MemberMenu';
 
 export const MemberProfile = ({ route: { params }, navigation: { navigate } }) => {
   const { t } = useTranslation();
   const query = useServerData(['profile', params.id], () => fetchProfile(params.id), { gcTime: 0 });
-  const isOwn = useSession(({ session }) => session?.member_id === params.id);
+  const isOwn = useMemberId() === params.id;
   const other = !isOwn &&
     !query.error &&
     query.data && { id: params.id, name: fullName(query.data) };

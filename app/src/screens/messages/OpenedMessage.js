@@ -8,7 +8,7 @@ import { Loaded } from '../../components/States';
 import { Send, User } from '../../constants/icons';
 import { useIsBlocked } from '../../hooks/useMessages';
 import { useMessage, useThread } from '../../hooks/useThread';
-import { useSession } from '../../stores/session';
+import { useMemberId } from '../../stores/session';
 import { Bubble } from './Bubble';
 import { BlockedNotice, MemberMenu } from './MemberMenu';
 import { partyName } from './MessageRow';
@@ -100,7 +100,7 @@ export const OpenedMessage = ({ route: { params } }) => {
   const scroller = useRef();
   const message = useMessage(params.id);
   const thread = useThread(params.id);
-  const ownId = useSession(({ session }) => session?.member_id);
+  const ownId = useMemberId();
 
   const opened = message.error?.code === 'not_found' ? undefined : message.data;
   // A message held for a car comes back to its sender if they go on to own it.

@@ -40,6 +40,7 @@ export const useImport = (path, onSaved) => {
       { file, choices, step: { dry_run: true }, ...changes },
       { onSuccess: setLastReport },
     );
+  const choose = (changes) => send({ choices: { ...choices, ...changes } });
   return {
     file,
     choices,
@@ -54,10 +55,9 @@ export const useImport = (path, onSaved) => {
       const bytes = chosen.size <= LIMITS.importBytes && chosen.arrayBuffer();
       send({ file: { name: chosen.name, bytes }, choices: {} });
     },
-    choose: (changes) => send({ choices: { ...choices, ...changes } }),
+    choose,
     // What was agreed for one reading of the file does not hold for another.
-    reread: (changes) =>
-      send({ choices: { ...choices, skip_bad: undefined, keep: undefined, ...changes } }),
+    reread: (changes) => choose({ skip_bad: undefined, keep: undefined, ...changes }),
     save() {
       // No choice may follow now: its preview would hide that the file was saved.
       setLastReport(null);

@@ -1,5 +1,6 @@
 import { fullName, numberSearchedFor } from '#rules';
 import * as heldMessages from '../models/heldMessages.js';
+import * as holdings from '../models/holdings.js';
 import * as invitations from '../models/invitations.js';
 import * as members from '../models/members.js';
 import { orNotFound } from '../refusal.js';
@@ -9,17 +10,21 @@ import * as vetting from '../services/vetting.js';
 /** Gives a function from one of `numbers`, and the member it is about, to what a decision needs. */
 const describeCars = async ({ db, memory }, numbers) => {
   const people = await members.withNumbers(db, numbers);
-  const held = await heldMessages.countHeldByVin(db, numbers);
-  const stranded = await heldMessages.countStrandedByVin(db, numbers);
+  const held = await heldMessages.countByVin(db, numbers);
+  const allHoldings = await holdings.ofCars(db, numbers);
   return (vin_number, memberId) => {
     const others = people
       .filter((other) => other.vin_number === vin_number && other.id !== memberId)
       .map((other) => ({ id: other.id, name: fullName(other), status: other.status }));
+    const ofCar = allHoldings.filter((holding) => holding.vin_number === vin_number);
+    const stranded = ofCar.find(holdings.isStranded) ?? null;
     return {
       vin_number,
       vehicle: memory.register.find(vin_number) ?? null,
       held_messages: held.get(vin_number) ?? 0,
-      stranded_messages: stranded.get(vin_number) ?? 0,
+      stranded_messages: stranded?.messages ?? 0,
+      stranded_holding: stranded,
+      holdings: ofCar,
       holder: others.find(({ status }) => status !== 'pending') ?? null,
       claimants: others.filter(({ status }) => status === 'pending'),
     };
@@ -51,16 +56,17 @@ export const list = async (context, { query: { search: text = '', ...query } }) 
 
 export const show = async (context, { params: { id } }) => {
   const [member] = await withCars(context, [orNotFound(await members.find(context.db, id))]);
-  const counts = await heldMessages.countReceivedByVin(context.db, id);
-  return {
-    ...member,
-    received: [...counts].map(([vin_number, messages]) => ({ vin_number, messages })),
-  };
+  const own = await holdings.ofMember(context.db, id);
+  const latestByCar = new Map(own.toReversed().map((one) => [one.vin_number, one.messages]));
+  const received = [...latestByCar]
+    .map(([vin_number, messages]) => ({ vin_number, messages }))
+    .filter(({ messages }) => messages > 0);
+  return { ...member, holdings: own, received };
 };
 
 export const listCars = async (context, { params, query: { vins } }) => {
   const describe = await describeCars(context, vins);
-  return { items: vins.map((number) => describe(number, params.id)) };
+  return { items: vins.map((number) => describe(number, params?.id)) };
 };
 
 /** A call that has `decide(scope, member, body)` act on the member in its path. */

@@ -4,6 +4,7 @@ import * as places from './003-places.js';
 import * as conversations from './004-conversations.js';
 import * as joining from './005-joining.js';
 import * as memberSearch from './006-member-search.js';
+import * as holdings from './007-holdings.js';
 
 // Knex insists on a way down, and the first migration's refuses.
 const { down } = firstRelease;
@@ -16,4 +17,5 @@ export const MIGRATIONS = Object.entries({
   '004-conversations.js': conversations,
   '005-joining.js': joining,
   '006-member-search.js': memberSearch,
+  '007-holdings.js': holdings,
 }).map(([name, { up }]) => ({ name, up, down }));

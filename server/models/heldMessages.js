@@ -7,21 +7,13 @@ import { countRows } from './queries.js';
 const HELD = {
   state: 'held',
   recipient_member_id: null,
+  holding_id: null,
   delivered_at: null,
   arrival: null,
   read_at: null,
 };
 
 const held = (db) => db('messages').where({ state: 'held' });
-
-/** What a member got as a car's owner. With null for the member, what erased ones got. */
-const receivedBy = (db, recipient_member_id) =>
-  db('messages').where({ recipient_member_id, state: 'delivered', reply_to: null });
-
-const countByVin = async (query) => {
-  const rows = await query.groupBy('target_vin').select('target_vin').count({ count: '*' });
-  return new Map(rows.map(({ target_vin, count }) => [target_vin, Number(count)]));
-};
 
 /** They go to the top of the inbox, in the order they were written. */
 export const deliver = async (db, numbers, recipient_member_id) =>
@@ -30,22 +22,37 @@ export const deliver = async (db, numbers, recipient_member_id) =>
     .update({
       state: 'delivered',
       recipient_member_id,
+      holding_id: db('holdings')
+        .select('id')
+        .where({ vin_number: db.ref('target_vin'), end_reason: null }),
       delivered_at: now(),
       arrival: db.raw('? + seq', [await lastArrival(db, recipient_member_id)]),
     });
 
-/** Holds again, unread, what `recipientId` received for `numbers`. Gives how many. */
-export const holdAgain = (db, recipientId, numbers) =>
-  receivedBy(db, recipientId).whereIn('target_vin', numbers).update(HELD);
+/**
+ * Holds again, unread, the messages of a holding, and gives how many there were. Those from a
+ * sender who was verified in error are withdrawn, as that sender's other held messages were.
+ */
+export const holdAgain = async (db, holding_id) => {
+  const arrived = () => db('messages').where({ holding_id });
+  const unvetted = db('members').where({ id: db.ref('sender_member_id'), status: 'pending' });
+  const withdrawn = await arrived().whereExists(unvetted).delete();
+  return withdrawn + (await arrived().update(HELD));
+};
+
+export const sendersTo = (db, numbers) =>
+  held(db).whereIn('target_vin', numbers).distinct().pluck('sender_member_id');
 
 /** Deletes the held messages that fit `match`. Gives how many. */
 export const withdraw = (db, match) => held(db).where(match).delete();
 
 export const count = (db) => countRows(held(db));
 
-export const countHeldByVin = (db, numbers) => countByVin(held(db).whereIn('target_vin', numbers));
-
-export const countStrandedByVin = (db, numbers) =>
-  countByVin(receivedBy(db, null).whereIn('target_vin', numbers));
-
-export const countReceivedByVin = (db, memberId) => countByVin(receivedBy(db, memberId));
+export const countByVin = async (db, numbers) => {
+  const rows = await held(db)
+    .whereIn('target_vin', numbers)
+    .groupBy('target_vin')
+    .select('target_vin')
+    .count({ count: '*' });
+  return new Map(rows.map(({ target_vin, count }) => [target_vin, Number(count)]));
+};

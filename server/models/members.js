@@ -1,6 +1,7 @@
 import { RELEASABLE_FIELDS } from '#rules';
 import { sortKey } from '../search/fold.js';
 import { noteChange } from './changes.js';
+import * as holdings from './holdings.js';
 import { countRows, insertAll, readPage } from './queries.js';
 
 const OWN_COLUMNS = [
@@ -61,16 +62,46 @@ export const roll = async (db) => {
 
 export const verifiedIds = (db) => db('members').where({ status: 'verified' }).pluck('id');
 
+/** A pending member's cars are mere claims. */
+export const ownedCars = ({ status, vins }) => (status === 'pending' ? [] : vins);
+
 export const addAll = async (db, members) => {
   await insertAll(db, 'members', members.map(toRow));
   const vinRows = members.flatMap(({ id, vins, status }) =>
     vins.map((vin_number) => ({ member_id: id, vin_number, listed: status !== 'pending' })),
   );
   await insertAll(db, 'member_vins', vinRows);
+  await holdings.startAll(
+    db,
+    members.flatMap((member) =>
+      ownedCars(member).map((vin_number) => ({
+        member_id: member.id,
+        vin_number,
+        started_at: member.created_at,
+      })),
+    ),
+  );
   await insertAll(
     db,
     'changes',
     members.map(({ id }) => ({ kind: 'member', key: id })),
+  );
+};
+
+const saveCars = async (db, before, after) => {
+  const { id: member_id, status, vins } = after;
+  const listed = status !== 'pending';
+  await db('member_vins').where({ member_id }).delete();
+  await insertAll(
+    db,
+    'member_vins',
+    vins.map((vin_number) => ({ member_id, vin_number, listed })),
+  );
+  await holdings.endAllBut(db, member_id, ownedCars(after), listed ? 'sold' : 'mistake');
+  const gained = ownedCars(after).filter((number) => !ownedCars(before).includes(number));
+  await holdings.startAll(
+    db,
+    gained.map((vin_number) => ({ member_id, vin_number })),
   );
 };
 
@@ -79,17 +110,13 @@ export const update = async (db, member, changes) => {
   const changed = { ...member, ...changes };
   const { id, ...row } = toRow(changed);
   await db('members').where({ id }).update(row);
-  if (changes.vins || changes.status) {
-    const listed = changed.status !== 'pending';
-    await db('member_vins').where({ member_id: id }).delete();
-    const vinRows = changed.vins.map((vin_number) => ({ member_id: id, vin_number, listed }));
-    await insertAll(db, 'member_vins', vinRows);
-  }
+  if (changes.vins || changes.status) await saveCars(db, member, changed);
   await noteChange(db, 'member', id);
   return changed;
 };
 
 export const remove = async (db, id) => {
+  await holdings.endAllBut(db, id, [], 'deleted');
   await db('members').where({ id }).delete();
   await noteChange(db, 'member', id);
 };

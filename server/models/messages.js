@@ -1,6 +1,7 @@
 // Messages as their senders and recipients read them. heldMessages.js moves them between owners.
 import { fullName, LIMITS } from '#rules';
 import { DAY } from '../clock.js';
+import * as holdings from './holdings.js';
 import { countRows, insertAll, readAllowance, readPage } from './queries.js';
 
 const withParties = (db) =>
@@ -98,6 +99,9 @@ export const lastArrival = async (db, recipient_member_id) =>
 
 /** Each is delivered if it has a `recipient_member_id`, and held otherwise. */
 export const addAll = async (db, messages) => {
+  const cars = new Set(messages.flatMap(({ sender_vin, target_vin }) => [sender_vin, target_vin]));
+  const present = await holdings.present(db, [...cars].filter(Boolean));
+  const holdingOf = new Map(present.map(({ vin_number, id }) => [vin_number, id]));
   const arrivals = new Map();
   const rows = [];
   for (const message of messages) {
@@ -108,6 +112,9 @@ export const addAll = async (db, messages) => {
       state: to ? 'delivered' : 'held',
       delivered_at: to && message.created_at,
       arrival: arrivals.get(to),
+      // A reply is to a person, so it belongs to no holding.
+      holding_id: to && !message.reply_to ? holdingOf.get(message.target_vin) : null,
+      sender_holding_id: holdingOf.get(message.sender_vin),
     });
   }
   await insertAll(db, 'messages', rows);
@@ -119,3 +126,18 @@ export const markRead = (db, recipient_member_id, id, read_at) =>
 
 export const hasWrittenTo = async (db, sender_member_id, recipient_member_id) =>
   Boolean(await db('messages').where({ sender_member_id, recipient_member_id }).first('id'));
+
+/** What was sent during a holding no longer says that it is from that car. */
+export const dropSenderCar = (db, sender_holding_id) =>
+  db('messages').where({ sender_holding_id }).update({ sender_vin: null, sender_holding_id: null });
+
+/** The ids of those who have written to a member, or been written to by them. */
+export const correspondentsOf = async (db, id) => {
+  const others = (own, other) => db('messages').where(own, id).distinct().pluck(other);
+  const senders = await others('recipient_member_id', 'sender_member_id');
+  const recipients = await others('sender_member_id', 'recipient_member_id');
+  return [...new Set([...senders, ...recipients])].filter((other) => other && other !== id);
+};
+
+export const sendersDuring = (db, holding_id) =>
+  db('messages').where({ holding_id }).distinct().pluck('sender_member_id');

@@ -4,14 +4,29 @@ import * as members from '../controllers/officeMembers.js';
 import * as answers from '../schemas/answers.js';
 import { blankAsAbsent, cursor, idParam, name, note, vinNumbers } from '../schemas/inputs.js';
 
-const transfer = z.boolean().optional();
-
 const cars = (description) => vinNumbers(0).optional().meta({ description });
-const take_back = cars('Cars whose messages are held again, unread, for the true owner');
-const hand_on = cars('Cars whose messages to a since deleted member go to this one');
-const expected_vins = cars(
-  'The member’s cars as last seen. If they differ by now, nothing is done',
-);
+
+const givingCars = {
+  transfer: z.boolean().optional(),
+  transfer_reason: z
+    .enum(['sold', 'mistake'])
+    .optional()
+    .meta({ description: '`sold` by default. `mistake` also moves that holding’s messages' }),
+  hand_on: cars('Cars whose latest deleted holding’s messages go to this member'),
+};
+const takingCars = {
+  take_back: cars('Cars whose last holding by this member was a mistake. Its messages move'),
+  give_back: cars('Those of take_back that return to the member they were transferred from'),
+};
+const asLastSeen = {
+  expected_vins: cars('The member’s cars as last seen. If they differ by now, nothing is done'),
+  expected_holdings: z
+    .array(z.int())
+    .optional()
+    .meta({
+      description: 'The ids of the holdings seen. If another would change, nothing is done',
+    }),
+};
 
 const decision = (route) => ({
   params: idParam,
@@ -19,10 +34,21 @@ const decision = (route) => ({
   refusals: [
     'not_found',
     'wrong_status',
-    ...(route.body?.shape.transfer ? ['vin_taken', 'edit_conflict'] : []),
+    ...(route.body?.shape.expected_vins ? ['vin_taken', 'edit_conflict'] : []),
   ],
   ...route,
 });
+
+const carsInQuestion = {
+  query: z.object({
+    vins: z
+      .string()
+      .transform((list) => [list])
+      .pipe(vinNumbers(1)),
+  }),
+  answer: answers.list(answers.carInQuestion),
+  handle: members.listCars,
+};
 
 export const officeMemberRoutes = [
   {
@@ -39,7 +65,7 @@ export const officeMemberRoutes = [
   },
   {
     call: 'GET /admin/members/:id',
-    summary: 'One member, with their cars and how many messages they received for each car',
+    summary: 'One member, with their cars and their holdings',
     params: idParam,
     answer: answers.memberInFull,
     refusals: ['not_found'],
@@ -49,25 +75,23 @@ export const officeMemberRoutes = [
     call: 'GET /admin/members/:id/cars',
     summary: 'What giving these cars to the member would involve',
     params: idParam,
-    query: z.object({
-      vins: z
-        .string()
-        .transform((list) => [list])
-        .pipe(vinNumbers(1)),
-    }),
-    answer: answers.list(answers.carInQuestion),
-    handle: members.listCars,
+    ...carsInQuestion,
+  },
+  {
+    call: 'GET /admin/cars',
+    summary: 'Who holds, held, claims or is invited for each of these cars',
+    ...carsInQuestion,
   },
   decision({
     call: 'POST /admin/members/:id/verify',
     summary: 'Verifies a pending member, and releases the messages held for their cars',
-    body: z.strictObject({ transfer, note, hand_on, expected_vins }),
+    body: z.strictObject({ note, ...givingCars, ...asLastSeen }),
     handle: members.verify,
   }),
   decision({
     call: 'POST /admin/members/:id/unverify',
     summary: '"Verified in error": makes them pending. take_back defaults to the cars they hold',
-    body: z.strictObject({ note, take_back }),
+    body: z.strictObject({ note, ...takingCars, ...asLastSeen }),
     handle: members.unverify,
   }),
   decision({
@@ -85,7 +109,7 @@ export const officeMemberRoutes = [
   decision({
     call: 'PUT /admin/members/:id/vins',
     summary: 'Replaces a member’s cars, or a pending member’s claims',
-    body: z.strictObject({ vins: vinNumbers(0), transfer, take_back, hand_on, expected_vins }),
+    body: z.strictObject({ vins: vinNumbers(0), ...givingCars, ...takingCars, ...asLastSeen }),
     handle: members.assignVins,
   }),
   decision({

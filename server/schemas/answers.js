@@ -103,11 +103,25 @@ export const messageBox = page(message, {
 
 const personWithStatus = person.extend({ status });
 
+const holding = shape({
+  id: count,
+  vin_number: count,
+  member_id: maybe,
+  member: personWithStatus.nullable().meta({ description: 'Null once they are deleted' }),
+  taken_from: personWithStatus.nullable(),
+  started_at: time.nullable(),
+  ended_at: time.nullable(),
+  end_reason: z.enum(['sold', 'mistake', 'deleted']).nullable(),
+  messages: count,
+});
+
 export const carInQuestion = shape({
   vin_number: count,
   vehicle: vehicle.nullable(),
   held_messages: count,
-  stranded_messages: count,
+  stranded_messages: count.meta({ description: 'How many hand_on would move' }),
+  stranded_holding: holding.nullable().meta({ description: 'The one that hand_on acts on' }),
+  holdings: z.array(holding).meta({ description: 'Newest first' }),
   holder: personWithStatus.nullable(),
   claimants: z.array(personWithStatus),
 });
@@ -118,7 +132,10 @@ export const memberWithCars = member.extend({
 });
 
 export const memberInFull = memberWithCars.extend({
-  received: z.array(shape({ vin_number: count, messages: count })),
+  holdings: z.array(holding).meta({ description: 'Newest first' }),
+  received: z
+    .array(shape({ vin_number: count, messages: count }))
+    .meta({ description: 'How many messages take_back would move for each car' }),
 });
 
 export const invitee = shape({

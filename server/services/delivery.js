@@ -10,9 +10,12 @@ import { randomId } from '../tokens.js';
 import { runIdempotently } from './idempotency.js';
 import { requireWithinLimit } from './membership.js';
 
-/** Has a member's devices fetch their messages again. */
-export const announceChange = async (trx, notify, memberId) =>
-  notify(memberId, { type: 'message.changed', unread: await messages.countUnread(trx, memberId) });
+/** Has these members' devices fetch their messages again. */
+export const announceChange = async (trx, notify, ...memberIds) => {
+  for (const id of new Set(memberIds)) {
+    notify(id, { type: 'message.changed', unread: await messages.countUnread(trx, id) });
+  }
+};
 
 const addressToCar = async (trx, sender, { target_vin, expected_recipient }) => {
   if (sender.vins.includes(target_vin)) throw new Refusal('own_vin');
@@ -77,6 +80,10 @@ export const sendMessage = async (trx, notify, sender, request, key) => {
 /** Delivers what is held for those of `numbers` that now have a verified owner. */
 export const releaseHeld = async (trx, notify, numbers) => {
   const owned = await members.verifiedOwnersOf(trx, numbers);
+  const senders = await heldMessages.sendersTo(
+    trx,
+    owned.map(({ vin_number }) => vin_number),
+  );
   for (const ownerId of new Set(owned.map(({ id }) => id))) {
     const theirs = owned.filter(({ id }) => id === ownerId).map(({ vin_number }) => vin_number);
     const before = await messages.countUnread(trx, ownerId);
@@ -86,4 +93,5 @@ export const releaseHeld = async (trx, notify, numbers) => {
     if (unread > before)
       notify(ownerId, { type: 'message.released', count: unread - before, unread });
   }
+  await announceChange(trx, notify, ...senders);
 };

@@ -5,11 +5,13 @@ import { DAY, fromNow } from '../clock.js';
 import * as declinedRequests from '../models/declinedRequests.js';
 import * as heldMessages from '../models/heldMessages.js';
 import * as history from '../models/history.js';
+import * as holdings from '../models/holdings.js';
 import * as members from '../models/members.js';
 import * as sessions from '../models/sessions.js';
 import { Refusal, refuseFields } from '../refusal.js';
-import { announceChange, releaseHeld } from './delivery.js';
+import { releaseHeld } from './delivery.js';
 import { eraseMember } from './erasure.js';
+import { handOn, requireSeen, takeBack } from './holdings.js';
 
 const change = async ({ trx, notify, actor }, member, changes, { action, note }) => {
   const changed = await members.update(trx, member, changes);
@@ -26,19 +28,6 @@ const change = async ({ trx, notify, actor }, member, changes, { action, note })
   return changed;
 };
 
-/** Frees `numbers` for `member`. Taking one from its holder needs an explicit transfer. */
-const takeOver = async (scope, member, numbers, transfer) => {
-  const held = (await members.holdersOf(scope.trx, numbers)).filter(({ id }) => id !== member.id);
-  if (held.length > 0 && !transfer) {
-    const taken = held.map(({ vin_number }) => vin_number).join(', ');
-    throw new Refusal('vin_taken', { message: `Another member holds No. ${taken}.` });
-  }
-  for (const holder of await members.findAll(scope.trx, [...new Set(held.map(({ id }) => id))])) {
-    const vins = holder.vins.filter((number) => !numbers.includes(number));
-    await change(scope, holder, { vins }, { action: 'transfer' });
-  }
-};
-
 const requireStatus = (member, ...statuses) => {
   if (!statuses.includes(member.status)) throw new Refusal('wrong_status');
 };
@@ -47,45 +36,85 @@ const requireSameCars = (member, expected = member.vins) => {
   if (String(expected) !== String(member.vins)) throw new Refusal('edit_conflict');
 };
 
-/** Holds again what `recipientId` got for `numbers`, and records it against `member`. */
-const holdAgain = async ({ trx, actor }, member, recipientId, numbers, action) => {
-  const count = await heldMessages.holdAgain(trx, recipientId, numbers);
-  const note = count === 1 ? '1 message' : `${count} messages`;
-  if (count > 0)
-    await history.record(trx, actor, { action, note, member_id: member.id, vins: numbers });
-  return count;
+const requireAmong = (field, numbers, allowed) => {
+  if (numbers.some((number) => !allowed.includes(number)))
+    throw refuseFields({ [field]: 'invalid' });
 };
 
-/** For cars that were never theirs. Their true owners get the messages once those are released. */
-const takeBack = async (scope, member, numbers) => {
-  if (await holdAgain(scope, member, member.id, numbers, 'take_back')) {
-    await announceChange(scope.trx, scope.notify, member.id);
+/** Takes `numbers` from their other holders, which needs a `transfer`. Gives the ended holdings. */
+const takeOver = async (scope, member, numbers, request) => {
+  const { transfer, transfer_reason, expected_holdings } = request;
+  const present = await holdings.present(scope.trx, numbers);
+  const taken = present.filter(({ member_id }) => member_id !== member.id);
+  if (taken.length > 0 && !transfer) {
+    const cars = taken.map(({ vin_number }) => vin_number).join(', ');
+    throw new Refusal('vin_taken', { message: `Another member holds No. ${cars}.` });
   }
+  for (const holding of taken) requireSeen(holding, expected_holdings);
+  const holderIds = [...new Set(taken.map(({ member_id }) => member_id))];
+  for (const holder of await members.findAll(scope.trx, holderIds)) {
+    const lost = holder.vins.filter((number) => numbers.includes(number));
+    const vins = holder.vins.filter((number) => !lost.includes(number));
+    await change(scope, holder, { vins }, { action: 'transfer' });
+    if (transfer_reason === 'mistake') await takeBack(scope, holder, lost);
+  }
+  return taken;
 };
 
-/** Messages to an erased member wait again, for the member who is about to hold `vins`. */
-const handOn = (scope, member, vins, numbers = []) => {
-  if (numbers.some((number) => !vins.includes(number))) throw refuseFields({ hand_on: 'invalid' });
-  return holdAgain(scope, member, null, numbers, 'hand_on');
+/** A `change` that may give the member cars, with the transfers and handing on that it asks for. */
+const giveCars = async (scope, member, changes, request, entry) => {
+  const { hand_on = [], expected_holdings } = request;
+  const owned = members.ownedCars({ ...member, ...changes });
+  requireAmong('hand_on', hand_on, owned);
+  const taken = await takeOver(scope, member, owned, request);
+  await handOn(scope, member, hand_on, expected_holdings);
+  const changed = await change(scope, member, changes, entry);
+  for (const { vin_number, member_id } of taken) {
+    await holdings.noteTransfer(scope.trx, vin_number, member_id);
+  }
+  return changed;
 };
 
-export const verify = async (scope, member, { transfer, note, hand_on, expected_vins }) => {
+/** Returns a car to the member from whom it was wrongly transferred. */
+const giveBack = async (scope, holding) => {
+  const owner = holding?.taken_from && (await members.find(scope.trx, holding.taken_from));
+  if (!owner || owner.status === 'pending') throw new Refusal('edit_conflict');
+  const vins = [...new Set([...owner.vins, holding.vin_number])].sort((a, b) => a - b);
+  await giveCars(scope, owner, { vins }, {}, { action: 'give_back' });
+};
+
+/** Takes back the messages for cars that were never the member's, and passes them to the owners. */
+const undoMistakes = async (
+  scope,
+  member,
+  { take_back = [], give_back = [], expected_holdings },
+) => {
+  requireAmong('give_back', give_back, take_back);
+  const undone = await takeBack(scope, member, take_back, expected_holdings);
+  for (const number of give_back) {
+    await giveBack(
+      scope,
+      undone.find(({ vin_number }) => vin_number === number),
+    );
+  }
+  // A car that they parted with earlier may have its true owner by now.
+  await releaseHeld(scope.trx, scope.notify, take_back);
+};
+
+export const verify = (scope, member, { note, expected_vins, ...request }) => {
   requireStatus(member, 'pending');
   requireSameCars(member, expected_vins);
-  await takeOver(scope, member, member.vins, transfer);
-  await handOn(scope, member, member.vins, hand_on);
-  return change(scope, member, { status: 'verified' }, { action: 'verify', note });
+  return giveCars(scope, member, { status: 'verified' }, request, { action: 'verify', note });
 };
 
-export const unverify = async (scope, member, { note, take_back = member.vins }) => {
+export const unverify = async (scope, member, { note, expected_vins, ...request }) => {
   // Allowed while suspended too: reinstating an impostor first would hand them the held messages.
   requireStatus(member, 'verified', 'suspended');
-  await takeBack(scope, member, take_back);
+  requireSameCars(member, expected_vins);
   // They were never vetted to send these.
   await heldMessages.withdraw(scope.trx, { sender_member_id: member.id });
   const pending = await change(scope, member, { status: 'pending' }, { action: 'unverify', note });
-  // A car they have since parted with may have its true owner by now.
-  await releaseHeld(scope.trx, scope.notify, take_back);
+  await undoMistakes(scope, member, { take_back: member.vins, ...request });
   return pending;
 };
 
@@ -105,18 +134,14 @@ export const reinstate = (scope, member, { note }) => {
 export const rename = (scope, member, names) =>
   change(scope, member, names, { action: 'rename_member' });
 
-export const assignVins = async (scope, member, request) => {
-  const { vins, transfer, take_back = [], hand_on, expected_vins } = request;
+export const assignVins = async (scope, member, { vins, expected_vins, ...request }) => {
   requireSameCars(member, expected_vins);
-  // A pending member's cars are mere claims.
-  const held = member.status === 'pending' ? [] : vins;
-  if (take_back.some((number) => held.includes(number)))
+  const owned = members.ownedCars({ ...member, vins });
+  if (request.take_back?.some((number) => owned.includes(number))) {
     throw refuseFields({ take_back: 'invalid' });
-  await takeOver(scope, member, held, transfer);
-  await takeBack(scope, member, take_back);
-  await handOn(scope, member, held, hand_on);
-  const changed = await change(scope, member, { vins }, { action: 'assign_vins' });
-  await releaseHeld(scope.trx, scope.notify, take_back);
+  }
+  const changed = await giveCars(scope, member, { vins }, request, { action: 'assign_vins' });
+  await undoMistakes(scope, member, request);
   return changed;
 };
 

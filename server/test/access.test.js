@@ -36,7 +36,7 @@ const TABLE = [
     [NO_TOKEN, ENDED, ENDED, ENDED, ENDED, IN],
     `GET /admin/members, GET /admin/members/:id, PATCH /admin/members/:id, DELETE /admin/members/:id,
      POST /admin/members/:id/verify, POST /admin/members/:id/unverify, PUT /admin/members/:id/vins,
-     GET /admin/members/:id/cars,
+     GET /admin/members/:id/cars, GET /admin/cars,
      POST /admin/members/:id/suspend, POST /admin/members/:id/reinstate,
      POST /admin/members/:id/reject, POST /admin/members/:id/reset-code, GET /admin/updates,
      POST /admin/updates/:id/resolve, GET /admin/history, GET /admin/overview, GET /admin/vehicles,

@@ -47,14 +47,35 @@ const checkPerson = async (model, person) => {
   }
 };
 
+/**
+ * Nobody can ever read a message that arrived during another person's true holding. This follows
+ * where the server put each message, and takes from the model only what the office has declared.
+ */
+const checkPrivacy = async ({ db }, model, arrivedIn) => {
+  for (const row of await db('messages').whereNotNull('recipient_member_id')) {
+    const last = arrivedIn.get(row.id);
+    const moved = last && last.recipientId !== row.recipient_member_id;
+    assert.ok(!moved || last.holding?.untrue, 'a message left a true holding');
+    if (last && !moved && !last.holding?.untrue) continue;
+    const holding = row.reply_to ? null : model.holdingOf(row.target_vin);
+    arrivedIn.set(row.id, { recipientId: row.recipient_member_id, holding });
+  }
+};
+
 const checkAll = async (standIn, model) => {
+  const byCar = (a, b) => a.vin_number - b.vin_number;
+  assert.deepEqual(
+    await standIn.db('holdings').select('vin_number', 'end_reason').orderBy(['vin_number', 'id']),
+    model.holdings.map(({ vin, end = null }) => ({ vin_number: vin, end_reason: end })).sort(byCar),
+  );
   assert.deepEqual(
     await standIn
       .db('messages')
       .orderBy('seq', 'desc')
-      .select('id', 'state', 'recipient_member_id'),
-    model.messages.map(({ id, to }) => ({
+      .select('id', 'sender_vin', 'state', 'recipient_member_id'),
+    model.messages.map(({ id, fromVin, to }) => ({
       id,
+      sender_vin: fromVin,
       state: to ? 'delivered' : 'held',
       recipient_member_id: to && to.status !== 'deleted' ? to.id : null,
     })),
@@ -76,14 +97,15 @@ const WEIGHTS = {
   suspend: 1,
   reinstate: 3,
   unverify: 1,
-  transfer: 2,
+  transfer: 3,
+  buyBack: 2,
   sell: 2,
   block: 2,
   send: 10,
   reply: 6,
   withdraw: 2,
-  takeBack: 2,
-  remove: 1,
+  takeBack: 3,
+  remove: 2,
   handOn: 2,
   read: 2,
 };
@@ -95,6 +117,7 @@ const step = fc.tuple(
   fc.nat(20),
   fc.constantFrom(...VINS),
   fc.boolean(),
+  fc.constantFrom(undefined, 'sold', 'mistake'),
 );
 const OPENING = [0, 1, 2].flatMap((at) => [
   ['join', 0, 0, at + 1],
@@ -107,13 +130,16 @@ test('nothing is lost, left held, shown to a third party or miscounted', () =>
       const standIn = await startStandIn();
       try {
         const model = createModel(standIn, await standIn.addAdministrator());
+        const arrivedIn = new Map();
         for (const one of [...OPENING, ...history]) {
           await model.run(one);
+          await checkPrivacy(standIn, model, arrivedIn);
           await checkAll(standIn, model);
         }
       } finally {
         await standIn.stop();
       }
     }),
-    { numRuns: 15 },
+    // Shrinking a history of this length would take many minutes.
+    { numRuns: 15, endOnFailure: true },
   ));

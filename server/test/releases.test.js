@@ -90,3 +90,44 @@ test('a database of release 1.1.0 opens whole', async (t) => {
   assert.equal((await signIn('declined@example.org')).body.error.reason, 'No proof');
   assert.equal((await office.read('/admin/places/merges')).items[0].city, 'Cologne');
 });
+
+const SALES = '1.1.0-sales';
+
+/** The club in that file, and a way to reach each of its members by last name. */
+const clubWithSales = async (t) => {
+  const { address, office } = await openOffice(t, folderOf(SALES));
+  const { items } = await office.read('/admin/members');
+  const visitor = clientFor(address);
+  const idOf = (name) => items.find(({ last_name }) => last_name === name).id;
+  return {
+    office,
+    visitor,
+    assign: (name, body) => office.put(`/admin/members/${idOf(name)}/vins`, body),
+    async messagesOf(name, box = 'inbox') {
+      const login = { login_id: `${name}@example.org`, password: PASSWORD };
+      const { access_token } = (await visitor.post('/auth/login', login)).body;
+      return (await clientFor(address, access_token).read(`/messages?box=${box}`)).items;
+    },
+  };
+};
+
+test('the holdings of release 1.1.0 are worked out from its history', async (t) => {
+  const { office, assign, messagesOf } = await clubWithSales(t);
+  const { items } = await office.read('/admin/cars?vins=41;525;600');
+  const brief = (one) =>
+    [one.member?.name, one.end_reason, one.messages, one.taken_from?.name].join();
+  assert.deepEqual(
+    items.map(({ holdings }) => holdings.map(brief)),
+    [
+      ['Pat Buyer,mistake,0,'],
+      ['Pat Seller,,1,Pat Buyer', 'Pat Buyer,sold,0,Pat Seller', 'Pat Seller,sold,2,'],
+      [',deleted,1,', ',deleted,1,'],
+    ],
+  );
+  await assign('Seller', { vins: [], take_back: [525] });
+  await assign('Buyer', { vins: [525, 600], hand_on: [600] });
+  const bodies = async (name) => (await messagesOf(name)).map(({ body }) => body);
+  assert.deepEqual(await bodies('Seller'), ['For the seller', 'Waited for the seller']);
+  assert.deepEqual(await bodies('Buyer'), ['For the true owner', 'During the mistake']);
+  assert.equal((await messagesOf('Buyer', 'sent'))[0].sender_vin, null);
+});

@@ -4,8 +4,8 @@ import assert from 'node:assert/strict';
 import { joinRequest } from './index.js';
 
 export const createModel = (standIn, office) => {
-  const model = { people: [], messages: [] };
-  const { people } = model;
+  const model = { people: [], messages: [], holdings: [] };
+  const { people, holdings } = model;
   let arrivals = 0;
   let invited = 0;
 
@@ -13,31 +13,42 @@ export const createModel = (standIn, office) => {
     people.find((one) => one.status === 'verified' && one.vins.includes(vin));
   const isHeld = ({ to }) => to === null;
   const drop = (unwanted) => (model.messages = model.messages.filter((one) => !unwanted(one)));
-  const holdAgain = (wasWith, vins) => {
-    for (const message of model.messages) {
-      if (!message.isReply && message.to && wasWith(message.to) && vins.includes(message.vin)) {
-        Object.assign(message, { to: null, read: false });
-      }
+  const holdingOf = (vin) => holdings.find((one) => one.vin === vin && !one.end);
+  const latestOf = (person, vin) =>
+    holdings.findLast((one) => one.person === person && one.vin === vin);
+  /** Ends and starts holdings to fit the cars that each person has by now. */
+  const followCars = (end = 'sold') => {
+    const owned = ({ status, vins }) => (['verified', 'suspended'].includes(status) ? vins : []);
+    for (const one of holdings) if (!owned(one.person).includes(one.vin)) one.end ??= end;
+    for (const person of people) {
+      for (const vin of owned(person)) if (!holdingOf(vin)) holdings.push({ person, vin });
     }
   };
-
-  const take = (person, vins, transfer) => {
-    const holders = people.filter(
-      (other) =>
-        other !== person &&
-        other.status !== 'pending' &&
-        other.vins.some((vin) => vins.includes(vin)),
-    );
-    if (holders.length > 0 && !transfer) return false;
-    for (const holder of holders) holder.vins = holder.vins.filter((vin) => !vins.includes(vin));
+  const markMistake = (holding) => {
+    if (!holding) return;
+    Object.assign(holding, { end: 'mistake', untrue: true });
+    drop((message) => message.holding === holding && message.from.status === 'pending');
+    for (const message of model.messages) {
+      if (message.fromHolding === holding) message.fromVin = null;
+      if (message.holding === holding)
+        Object.assign(message, { to: null, holding: null, read: false });
+    }
+  };
+  const take = (person, vins, { transfer, transfer_reason } = {}) => {
+    const taken = vins.map(holdingOf).filter((one) => one && one.person !== person);
+    if (taken.length > 0 && !transfer) return false;
+    for (const holding of taken) {
+      holding.person.vins = holding.person.vins.filter((vin) => vin !== holding.vin);
+      holding.end = 'sold';
+      if (transfer_reason === 'mistake') markMistake(holding);
+      holdings.push({ person, vin: holding.vin, takenFrom: holding.person });
+    }
     return true;
   };
-
   const decide = async (person, action, from, to, body) => {
     const { status } = await office.post(`/admin/members/${person.id}/${action}`, body);
     const allowed =
-      from.includes(person.status) &&
-      (action !== 'verify' || take(person, person.vins, body.transfer));
+      from.includes(person.status) && (action !== 'verify' || take(person, person.vins, body));
     assert.equal(status, allowed ? 200 : 409, action);
     if (allowed) person.status = to;
     return allowed;
@@ -46,7 +57,7 @@ export const createModel = (standIn, office) => {
   const assign = async (person, vins, more) => {
     const body = { vins, expected_vins: person.vins, ...more };
     const { status } = await office.put(`/admin/members/${person.id}/vins`, body);
-    const allowed = person.status === 'pending' || take(person, vins, more.transfer);
+    const allowed = person.status === 'pending' || take(person, vins, more);
     assert.equal(status, allowed ? 200 : 409);
     if (allowed) person.vins = vins;
   };
@@ -63,7 +74,10 @@ export const createModel = (standIn, office) => {
     if (code) return;
     assert.equal(body.target_vin, message.vin);
     const fromVin = body.sender_vin;
-    model.messages.unshift({ ...message, id: body.id, from: person, fromVin, arrival: ++arrivals });
+    const fromHolding = holdingOf(fromVin);
+    const holding = message.to && !message.isReply ? holdingOf(message.vin) : null;
+    const sent = { id: body.id, from: person, fromVin, fromHolding, holding, arrival: ++arrivals };
+    model.messages.unshift({ ...message, ...sent });
   };
 
   const steps = {
@@ -80,12 +94,12 @@ export const createModel = (standIn, office) => {
       const request = { ...invitee, password, invitation: code };
       const { body } = await standIn.visitor.post('/members/join-requests', request);
       const person = { id: body.member_id, vins: [vin], blocks: new Set() };
-      person.status = take(person, [vin], false) ? 'verified' : 'pending';
+      person.status = take(person, [vin]) ? 'verified' : 'pending';
       assert.equal(body.status, person.status);
       people.push(person);
     },
-    verify: ({ person, flag }) =>
-      decide(person, 'verify', ['pending'], 'verified', { transfer: flag }),
+    verify: ({ person, flag, why }) =>
+      decide(person, 'verify', ['pending'], 'verified', { transfer: flag, transfer_reason: why }),
     async suspend({ person, flag }) {
       if (!(await decide(person, 'suspend', ['verified'], 'suspended', { withdraw_held: flag })))
         return;
@@ -97,29 +111,39 @@ export const createModel = (standIn, office) => {
       const take_back = flag ? [vin] : undefined;
       if (!(await decide(person, 'unverify', ['verified', 'suspended'], 'pending', { take_back })))
         return;
-      holdAgain((to) => to === person, take_back ?? person.vins);
+      followCars('mistake');
       drop((message) => message.from === person && isHeld(message));
+      for (const number of take_back ?? person.vins) markMistake(latestOf(person, number));
     },
-    transfer: ({ person, vin, flag }) =>
-      assign(person, [...new Set([...person.vins, vin])], { transfer: flag }),
-    async takeBack({ person, vin }) {
-      await assign(
-        person,
-        person.vins.filter((other) => other !== vin),
-        { take_back: [vin] },
-      );
-      holdAgain((to) => to === person, [vin]);
+    transfer: ({ person, vin, flag, why }) =>
+      assign(person, [...new Set([...person.vins, vin])], { transfer: flag, transfer_reason: why }),
+    async buyBack({ vin }) {
+      const { person } = holdings.findLast((one) => one.vin === vin && one.end === 'sold') ?? {};
+      if (people.includes(person)) await steps.transfer({ person, vin, flag: true });
+    },
+    async takeBack({ person, vin, flag }) {
+      const holding = latestOf(person, vin);
+      const owner = flag && holding && !holding.end && holding.takenFrom;
+      const givesBack = ['verified', 'suspended'].includes(owner?.status);
+      const kept = person.vins.filter((other) => other !== vin);
+      await assign(person, kept, { take_back: [vin], give_back: givesBack ? [vin] : [] });
+      markMistake(holding);
+      if (givesBack) owner.vins = [...owner.vins, vin];
     },
     async handOn({ person }) {
       if (person.status === 'pending') return;
       await assign(person, person.vins, { hand_on: person.vins });
-      holdAgain((to) => to.status === 'deleted', person.vins);
+      const isDeleted = (one) => one.person.status === 'deleted' && one.end !== 'sold';
+      for (const vin of person.vins) {
+        markMistake(holdings.findLast((one) => one.vin === vin && isDeleted(one)));
+      }
     },
     async remove({ person }) {
       if (people.length < 3) return;
       await office.delete(`/admin/members/${person.id}`);
       people.splice(people.indexOf(person), 1);
       person.status = 'deleted';
+      followCars('deleted');
       drop(({ from }) => from === person);
     },
     async sell({ person, vin }) {
@@ -170,12 +194,15 @@ export const createModel = (standIn, office) => {
 
   return Object.assign(model, {
     ownerOf,
-    async run([name, who, whom, vin, flag]) {
+    holdingOf,
+    async run([name, who, whom, vin, flag, why]) {
       const [person, other] = [who, whom].map((at) => people[at % people.length]);
-      await steps[name]({ person, other, vin, flag });
+      await steps[name]({ person, other, vin, flag, why });
+      followCars();
       // The whole delivery rule: whatever waits goes to its car's verified owner, if there is one.
       for (const message of model.messages.filter(isHeld).reverse()) {
-        Object.assign(message, { to: ownerOf(message.vin) ?? null, arrival: ++arrivals });
+        const to = ownerOf(message.vin) ?? null;
+        Object.assign(message, { to, holding: to && holdingOf(message.vin), arrival: ++arrivals });
       }
     },
   });

@@ -53,15 +53,38 @@ test('two members converse across the sale of a car, and the buyer sees none of 
   await expect(text(page, 'Message not found')).toBeVisible();
 });
 
+test('a follow-up goes to the seller, and a draft that was numbered last notices a sale', async ({
+  open,
+  club,
+}) => {
+  const { body: first } = await club.alex.send(4410, 'Unanswered');
+  const page = await open(club, '/compose', { member: club.alex });
+  await field(page, 'Message').fill('For Sam alone');
+  await field(page, 'To vehicle number').fill('4410');
+  await expect(text(page, 'Goes straight to Sam Harding')).toBeVisible();
+  const buyer = await sellTo(club, [4410]);
+  await page.reload();
+  await expect(text(page, 'it goes to Billie Quist')).toBeVisible();
+
+  await page.goto(`/inbox/${first.id}`);
+  await field(page, 'Write again').fill('One more thing');
+  await inspect(page, 'thread-follow-up');
+  await button(page, 'Send').click();
+  await expect(bubbles(page)).toHaveCount(2);
+  expect((await club.sam.read('/messages')).items[0].body).toBe('One more thing');
+  expect((await buyer.read('/messages')).items).toEqual([]);
+});
+
 test('a reply to someone suspended meanwhile is refused, and its text kept', async ({
   open,
   club,
 }) => {
   const { body: first } = await club.sam.send(525);
-  const page = await open(club, `/inbox/${first.id}`, { member: club.alex, expected: /409/ });
+  // The page must have no cause to fetch the conversation again before it sends.
+  await club.alex.post(`/messages/${first.id}/read`);
+  const options = { member: club.alex, expected: /409/, deaf: true };
+  const page = await open(club, `/inbox/${first.id}`, options);
   await field(page, 'Reply').fill('Too late');
-  // Or the fetch that follows marking it read would bring the news first.
-  await page.waitForLoadState('networkidle');
   await club.office.post(`/admin/members/${club.sam.id}/suspend`);
   await button(page, 'Send').click();
   await expect(button(page, 'Send')).toBeDisabled();

@@ -23,7 +23,7 @@ export const REFUSALS = {
   not_found: [404, 'Not found.'],
   no_record: [404, 'No record for this number'],
   key_reused: [409, 'That Idempotency-Key was used for different content.'],
-  unreachable: [409, 'The sender is no longer in the directory.'],
+  unreachable: [409, 'That member is no longer in the directory.'],
   recipient_changed: [409, 'That car no longer belongs to that member. Nothing was sent.'],
   already_delivered: [409, 'That message has been delivered, so it cannot be withdrawn.'],
   vin_taken: [409, 'Another member holds that VIN.'],

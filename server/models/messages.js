@@ -14,6 +14,7 @@ const withParties = (db) =>
       sender_status: 'sender.status',
       recipient_first: 'recipient.first_name',
       recipient_last: 'recipient.last_name',
+      recipient_status: 'recipient.status',
     });
 
 const party = (id, first_name, last_name) =>
@@ -39,7 +40,9 @@ const seenBy = (memberId, row) => {
     ...Object.fromEntries(SHOWN.map((column) => [column, row[column]])),
     received,
     // A message held for a car comes back to its sender if they go on to own it.
-    can_reply: received && row.sender_member_id !== memberId && row.sender_status === 'verified',
+    can_reply:
+      row.sender_member_id !== row.recipient_member_id &&
+      (received ? row.sender_status : row.recipient_status) === 'verified',
     other_party: received
       ? party(row.sender_member_id, row.sender_first, row.sender_last)
       : party(row.recipient_member_id, row.recipient_first, row.recipient_last),

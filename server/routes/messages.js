@@ -10,7 +10,9 @@ const newMessage = z
     body: text(checkMessage, LIMITS.message),
     sender_vin: vinNumber.nullish(),
     expected_recipient: name.nullish().meta({ description: 'The id of the owner it is meant for' }),
-    reply_to: name.optional().meta({ description: 'In place of target_vin: a received message' }),
+    reply_to: name
+      .optional()
+      .meta({ description: 'In place of target_vin: a delivered message, sent or received' }),
   })
   .refine(({ target_vin, reply_to }) => (target_vin === undefined) !== (reply_to === undefined), {
     path: ['target_vin'],
@@ -29,7 +31,7 @@ export const messageRoutes = [
   },
   {
     call: 'POST /messages',
-    summary: 'Sends a message to a VIN, where it may be held, or a reply to a message’s sender',
+    summary: 'Sends a message to a VIN, where it may be held, or to the other member of a message',
     body: newMessage,
     retries: true,
     status: 201,

@@ -1,5 +1,5 @@
 // The promise: only a verified member writes, and a message reaches the person it was meant for
-// exactly once: a car's verified owner, now or whenever they join, or the sender it replies to.
+// exactly once: a car's verified owner, now or whenever they join, or the member it replies to.
 import { now } from '../clock.js';
 import * as blocks from '../models/blocks.js';
 import * as heldMessages from '../models/heldMessages.js';
@@ -25,14 +25,17 @@ const addressToCar = async (trx, sender, { target_vin, expected_recipient }) => 
   return { recipient_member_id: owner?.id ?? null, target_vin };
 };
 
-const addressToSender = async (trx, sender, { reply_to }) => {
+/** A reply, or a follow-up to one's own delivered message, goes to the other member in it. */
+const addressToPerson = async (trx, sender, { reply_to }) => {
   const first = await messages.findFor(trx, sender.id, reply_to);
-  orNotFound(first?.received);
+  orNotFound(first?.state === 'delivered');
   if (!first.can_reply) throw new Refusal('unreachable');
+  const cars = [first.sender_vin, first.target_vin];
+  const [ownCar, theirCar] = first.received ? cars.reverse() : cars;
   return {
-    recipient_member_id: first.sender_member_id,
-    target_vin: first.sender_vin,
-    sender_vin: sender.vins.find((number) => number === first.target_vin),
+    recipient_member_id: first.other_party.id,
+    target_vin: theirCar,
+    sender_vin: sender.vins.find((number) => number === ownCar),
     reply_to,
   };
 };
@@ -41,7 +44,7 @@ const store = async (trx, notify, sender, content) => {
   if (content.sender_vin && !sender.vins.includes(content.sender_vin)) {
     throw refuseFields({ sender_vin: 'not_your_vin' });
   }
-  const address = await (content.reply_to ? addressToSender : addressToCar)(trx, sender, content);
+  const address = await (content.reply_to ? addressToPerson : addressToCar)(trx, sender, content);
   const recipientId = address.recipient_member_id;
   if (recipientId && (await blocks.exists(trx, recipientId, sender.id)))
     throw new Refusal('blocked');

@@ -42,10 +42,20 @@ test('a reply goes to the sender, whatever cars they hold by now', async (t) => 
   assert.equal((await buyer.get(`/messages/${answer.id}/thread`)).status, 404);
 });
 
+test('a follow-up to one’s own message goes to its recipient, and not to a buyer', async (t) => {
+  const { sam, alex, first, addMember, assign, decide } = await afterOneMessage(t);
+  const buyer = await addMember();
+  await assign(buyer, [20], { transfer: true });
+  await reply(sam, first, 'One more thing');
+  assert.deepEqual([await inbox(alex), await inbox(buyer)], [['One more thing', 'First'], []]);
+  assert.equal((await reply(sam, (await sam.send(30)).body)).status, 404);
+  await decide(alex, 'suspend');
+  assert.equal((await reply(sam, first)).code, 'unreachable');
+});
+
 test('a reply is refused for anyone else’s message, and for a sender who is gone', async (t) => {
   const { sam, alex, first, addMember, decide, db } = await afterOneMessage(t);
-  for (const other of [sam, await addMember()])
-    assert.equal((await reply(other, first)).status, 404);
+  assert.equal((await reply(await addMember(), first)).status, 404);
   for (const unclear of [{}, { reply_to: first.id, target_vin: 10 }]) {
     assert.equal((await alex.post('/messages', { body: 'Hi', ...unclear })).code, 'invalid_input');
   }

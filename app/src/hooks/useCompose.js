@@ -1,5 +1,7 @@
 import { readNumber } from '@owners/rules';
+import { useEffect } from 'react';
 import { searchDirectory } from '../api/calls';
+import { annotateDraft } from '../stores/drafts';
 import { useDebounced } from './useDebounced';
 import { useDraft } from './useDraft';
 import { useMe } from './useMe';
@@ -27,6 +29,11 @@ export const useCompose = (params) => {
   const target = useRecipient(number);
   const ownerId = target?.items[0]?.id;
 
+  // The text is for the first owner that the screen names beside it, whichever was typed first.
+  const ownerIsNew = Boolean(ownerId && draft.body) && !draft.writtenFor;
+  useEffect(() => {
+    if (ownerIsNew) annotateDraft(draft.slot, { writtenFor: ownerId });
+  }, [ownerIsNew, draft.slot, ownerId]);
   const sending = useSending(draft, {
     target_vin: number,
     body: draft.body,
@@ -43,7 +50,7 @@ export const useCompose = (params) => {
     startAnother,
     setTo: (to) => edit({ to, writtenFor: undefined }),
     setFrom: (from) => edit({ from }),
-    setBody: (body) => edit({ body, writtenFor: body ? (draft.writtenFor ?? ownerId) : undefined }),
+    setBody: (body) => edit({ body, writtenFor: body ? draft.writtenFor : undefined }),
     ownVins,
     ownVin,
     target,

@@ -22,6 +22,12 @@ const change = (edit, id = currentMemberId()) =>
 export const saveDraft = (slot, fields) =>
   change((drafts) => ({ ...drafts, [slot]: { ...fields, key: randomKey(), savedAt: Date.now() } }));
 
+/** Adds to a draft without making it a new version. */
+export const annotateDraft = (slot, notes) =>
+  change((drafts) =>
+    drafts[slot] ? { ...drafts, [slot]: { ...drafts[slot], ...notes } } : drafts,
+  );
+
 export const discardDraft = (slot) => change(({ [slot]: discarded, ...rest }) => rest);
 
 /** The answer may come late, when the slot holds something newer. */

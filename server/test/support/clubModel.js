@@ -170,11 +170,12 @@ export const createModel = (standIn, office) => {
       });
     },
     async reply({ person, flag }) {
-      const first = model.messages[flag ? 'find' : 'findLast'](({ to }) => to === person);
+      const isTheirs = ({ from, to }) => to && [from, to].includes(person);
+      const first = model.messages[flag ? 'find' : 'findLast'](isTheirs);
       if (!person.client || !first) return;
-      const unreachable =
-        (first.from === person || first.from.status !== 'verified') && 'unreachable';
-      const message = { vin: first.fromVin, to: first.from, isReply: true };
+      const [to, vin] = first.to === person ? [first.from, first.fromVin] : [first.to, first.vin];
+      const unreachable = (to === person || to.status !== 'verified') && 'unreachable';
+      const message = { vin, to, isReply: true };
       await write(person, { reply_to: first.id }, [unreachable], message);
     },
     async withdraw({ person }) {

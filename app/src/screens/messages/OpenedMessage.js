@@ -22,21 +22,20 @@ const Foot = ({ opened, items, other }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const blocked = useIsBlocked(other?.id);
-  const received = [...items, opened].find((message) => message.received);
-  const { state, target_vin: number, reply_to } = opened;
+  const { state, target_vin: number } = opened;
   if (blocked) return <BlockedNotice member={other} />;
-  if (other && received) return <ReplyForm message={received} />;
+  if (other)
+    return <ReplyForm message={[...items, opened].find((one) => one.received) ?? opened} />;
+  if (state !== 'held') return null;
   return (
     <>
-      {state === 'held' && <Notice tone="waiting" text={t('compose.heldText', { number })} />}
-      {!received && !reply_to && (
-        <Button
-          kind="outline"
-          icon={Send}
-          label={t('profile.message', { number })}
-          onPress={() => navigate('Compose', { to: number })}
-        />
-      )}
+      <Notice tone="waiting" text={t('compose.heldText', { number })} />
+      <Button
+        kind="outline"
+        icon={Send}
+        label={t('profile.message', { number })}
+        onPress={() => navigate('Compose', { to: number })}
+      />
     </>
   );
 };

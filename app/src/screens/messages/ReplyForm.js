@@ -7,10 +7,10 @@ import { useSending } from '../../hooks/useSending';
 import { discardDraft, saveDraft, useDrafts } from '../../stores/drafts';
 import { SendButton } from './SendButton';
 
-/** Answers the sender of `message`. The draft is for that person, whichever message is open. */
+/** Writes to the other member of `message`. The draft is for that person, whichever message is open. */
 export const ReplyForm = ({ message }) => {
   const { t } = useTranslation();
-  const slot = `reply ${message.sender_member_id}`;
+  const slot = `reply ${message.other_party.id}`;
   const draft = { body: '', ...useDrafts()[slot], slot };
   // The draft's own `reply_to`, so that a retry is the same request after a newer message came.
   const sending = useSending(draft, { reply_to: draft.reply_to, body: draft.body });
@@ -23,7 +23,7 @@ export const ReplyForm = ({ message }) => {
       {Boolean(can_reply || draft.body) && (
         <Card>
           <CountedField
-            label={t('messages.reply')}
+            label={t(message.received ? 'messages.reply' : 'messages.followUp')}
             most={LIMITS.message}
             check={checkMessage}
             value={draft.body}

@@ -71,5 +71,5 @@ export const changePassword = async (context, call) => {
 
 export const erase = async (context, call) => {
   await confirmPassword(context, call, call.body.password);
-  await context.write(async (trx) => eraseMember(trx, (await currentMember(trx, call.session)).id));
+  await context.write(async (trx) => eraseMember(trx, await currentMember(trx, call.session)));
 };

@@ -5,8 +5,8 @@ import { Refusal } from '../refusal.js';
 import { hashCode } from '../services/codes.js';
 import { earlierResult, runIdempotently } from '../services/idempotency.js';
 import { findByCode } from '../services/invitations.js';
-import { findEarlierRequest, join } from '../services/joining.js';
-import { hashChosenPassword, passwordMatches } from '../services/passwords.js';
+import { earlierRequests, join } from '../services/joining.js';
+import { findByPassword, hashChosenPassword, passwordMatches } from '../services/passwords.js';
 
 // So that each request sees the one before it. Passwords are hashed one at a time anyway.
 const inTurn = pLimit(1);
@@ -20,19 +20,25 @@ const requireInvitation = async ({ db, throttles }, code, address) => {
 };
 
 export const showInvitation = async (context, { body, address }) => {
-  const { first_name, last_name, email, vins } = await requireInvitation(
+  const { first_name, last_name, email, vins, vouches_for } = await requireInvitation(
     context,
     body.code,
     address,
   );
-  return { first_name, last_name, email, vins };
+  return { first_name, last_name, email, vins, vouches_for };
 };
 
 const store = async (context, retry, { password, address }) => {
   const { invitation: code, ...details } = retry.content;
-  if (code) await requireInvitation(context, code, address);
+  const invitation = code && (await requireInvitation(context, code, address));
   const password_hash = await hashChosenPassword(password);
-  const earlier = await findEarlierRequest(context, details, { password, address });
+  const requests = await earlierRequests(context.db, details, invitation);
+  // The answer tells whether the password fitted one of them, so a miss counts as a wrong password.
+  const earlier =
+    requests.length > 0 &&
+    (await context.throttles.passwords.attempt(details.email.toLowerCase(), address, () =>
+      findByPassword(requests, password),
+    ));
   return context.write((trx, notify) =>
     runIdempotently(trx, retry, async () => {
       const id = await join(trx, notify, { ...details, password_hash }, { code, earlier });

@@ -6,15 +6,17 @@ import { fold } from '../search/fold.js';
 import * as inviting from '../services/invitations.js';
 import { importingWith } from './officeImport.js';
 
-export const list = ({ db }, { query: { search = '', ...query } }) =>
-  invitations.list(db, {
-    ...query,
-    vin_number: numberSearchedFor(search),
-    words: search.split(/\s+/).map(fold).filter(Boolean),
-  });
+const filterOf = ({ status, search = '' }) => ({
+  status,
+  vin_number: numberSearchedFor(search),
+  words: search.split(/\s+/).map(fold).filter(Boolean),
+});
+
+export const list = ({ db }, { query }) =>
+  invitations.list(db, { ...filterOf(query), cursor: query.cursor });
 
 export const invite = (context, { body, administrator }) =>
-  context.write(async (trx) => (await inviting.invite(trx, administrator.login_id, [body]))[0]);
+  context.write((trx) => inviting.invite(trx, administrator.login_id, body));
 
 export const importList = importingWith(importMemberList);
 
@@ -29,7 +31,7 @@ export const reissueAll = (context, { body, administrator }) =>
     items: await inviting.reissue(
       trx,
       administrator.login_id,
-      await invitations.all(trx, body.status),
+      await invitations.allReissuable(trx, filterOf(body)),
     ),
   }));
 

@@ -11,11 +11,15 @@ import * as vetting from '../services/vetting.js';
 const describeCars = async ({ db, memory }, numbers) => {
   const people = await members.withNumbers(db, numbers);
   const held = await heldMessages.countByVin(db, numbers);
+  const invited = await invitations.forCars(db, numbers);
   const allHoldings = await holdings.ofCars(db, numbers);
   return (vin_number, memberId) => {
     const others = people
       .filter((other) => other.vin_number === vin_number && other.id !== memberId)
       .map((other) => ({ id: other.id, name: fullName(other), status: other.status }));
+    const invitee = invited.find(
+      ({ status, vouches_for }) => status !== 'revoked' && vouches_for.includes(vin_number),
+    );
     const ofCar = allHoldings.filter((holding) => holding.vin_number === vin_number);
     const stranded = ofCar.find(holdings.isStranded) ?? null;
     return {
@@ -26,6 +30,7 @@ const describeCars = async ({ db, memory }, numbers) => {
       stranded_holding: stranded,
       holdings: ofCar,
       holder: others.find(({ status }) => status !== 'pending') ?? null,
+      invited: invitee ? { id: invitee.id, name: fullName(invitee), status: invitee.status } : null,
       claimants: others.filter(({ status }) => status === 'pending'),
     };
   };

@@ -5,6 +5,8 @@ import * as conversations from './004-conversations.js';
 import * as joining from './005-joining.js';
 import * as memberSearch from './006-member-search.js';
 import * as holdings from './007-holdings.js';
+import * as invitedCars from './008-invited-cars.js';
+import * as erasedPeople from './009-erased-people.js';
 
 // Knex insists on a way down, and the first migration's refuses.
 const { down } = firstRelease;
@@ -18,4 +20,6 @@ export const MIGRATIONS = Object.entries({
   '005-joining.js': joining,
   '006-member-search.js': memberSearch,
   '007-holdings.js': holdings,
+  '008-invited-cars.js': invitedCars,
+  '009-erased-people.js': erasedPeople,
 }).map(([name, { up }]) => ({ name, up, down }));

@@ -23,14 +23,6 @@ export const candidates = async (db, login) => {
   return [...accounts, ...declined].slice(0, ACCOUNTS_PER_EMAIL);
 };
 
-/** The latest pending requests with this name and address. */
-export const pendingAs = (db, { first_name, last_name, email }) =>
-  db('members')
-    .select(COLUMNS)
-    .where({ email_key: email.toLowerCase(), first_name, last_name, status: 'pending' })
-    .orderBy('seq', 'desc')
-    .limit(ACCOUNTS_PER_EMAIL);
-
 const NO_CODE = { reset_code_hash: null, reset_expires_at: null };
 
 export const setPassword = (db, id, password_hash) =>

@@ -1,13 +1,15 @@
 import { now } from '../clock.js';
 import { eraseRows } from './scrubbing.js';
 
-/** Copies what a member signs in with, so call it before they are erased. */
-export const add = async (db, id, { reason, expires_at }) => {
-  const kept = await db('members')
-    .where({ id })
-    .first('id', 'login_id', 'email_key', 'password_hash');
-  await db('declined_requests').insert({ ...kept, reason, expires_at });
-};
+export const add = (db, { id, login_id, email, password_hash, reason, expires_at }) =>
+  db('declined_requests').insert({
+    id,
+    login_id,
+    email_key: email?.toLowerCase(),
+    password_hash,
+    reason,
+    expires_at,
+  });
 
 /** The latest first, as `{id, password_hash, reason}`. */
 export const matching = (db, match, most) =>
@@ -18,7 +20,8 @@ export const matching = (db, match, most) =>
     .orderBy('expires_at', 'desc')
     .limit(most);
 
-export const remove = (db, id) => eraseRows(db, db('declined_requests').where({ id }));
+export const removeFor = (db, email) =>
+  eraseRows(db, db('declined_requests').where({ email_key: email?.toLowerCase() ?? '' }));
 
 export const clearExpired = (db) =>
   eraseRows(db, db('declined_requests').where('expires_at', '<=', now()));

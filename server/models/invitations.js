@@ -1,23 +1,27 @@
 import { LIMITS } from '#rules';
 import { DAY, fromNow, now } from '../clock.js';
-import { spellingsOfText } from '../search/fold.js';
-import { insertAll, readPage } from './queries.js';
+import { fold, spellingsOfText } from '../search/fold.js';
+import { countRows, inBatches, insertAll, readPage } from './queries.js';
 import { eraseRows } from './scrubbing.js';
 
-const fromRow = (row) => {
-  const { id, first_name, last_name, email, state, member_id, created_at, expires_at } = row;
-  const status = state === 'open' && expires_at <= now() ? 'expired' : state;
-  return {
-    id,
-    first_name,
-    last_name,
-    email,
-    vins: JSON.parse(row.vins),
-    status,
-    member_id,
-    created_at,
-    expires_at,
-  };
+const SHOWN = ['id', 'first_name', 'last_name', 'email', 'member_id', 'created_at', 'expires_at'];
+
+/** Invitations from their rows, each with the cars that it still `vouches_for`. */
+const withVouching = async (db, rows) => {
+  const found = new Map();
+  for (const row of rows) {
+    found.set(row.id, {
+      ...Object.fromEntries(SHOWN.map((column) => [column, row[column]])),
+      vins: JSON.parse(row.vins),
+      status: row.state === 'open' && row.expires_at <= now() ? 'expired' : row.state,
+      vouches_for: [],
+    });
+  }
+  await inBatches([...found.keys()], async (ids) => {
+    const cars = await db('invited_cars').whereIn('invitation_id', ids).orderBy('vin_number');
+    for (const car of cars) found.get(car.invitation_id).vouches_for.push(car.vin_number);
+  });
+  return [...found.values()];
 };
 
 const carWord = (number) => ` #${number} `;
@@ -39,35 +43,74 @@ const withStatus = (db, status) => {
   return query.where({ state: 'open' }).where('expires_at', status === 'open' ? '>' : '<=', now());
 };
 
-const first = async (query) => {
-  const row = await query.first();
-  return row && fromRow(row);
-};
-
-export const find = (db, id) => first(db('invitations').where({ id }));
-
-export const findOpen = (db, code_hash) => first(withStatus(db, 'open').where({ code_hash }));
-
-export const all = async (db, status) => (await withStatus(db, status).orderBy('seq')).map(fromRow);
-
-export const usedBy = async (db, memberIds) =>
-  (await db('invitations').whereIn('member_id', memberIds)).map(fromRow);
-
-export const list = async (db, { status, words = [], vin_number, cursor }) => {
-  const query = withStatus(db, status).select('*');
+const matching = (db, { status, words = [], vin_number }) => {
+  const query = withStatus(db, status);
   for (const word of vin_number ? [carWord(vin_number)] : words) {
     query.whereRaw("search_text like ? escape '!'", [`%${word.replace(/[!%_]/g, '!$&')}%`]);
   }
-  const { rows, next } = await readPage(query, { column: 'seq', descending: true, cursor });
-  return { items: rows.map(fromRow), next };
+  return query;
 };
 
-/** Adds open invitations, or opens them again with the same id. */
-export const saveAll = (db, invitations) =>
-  insertAll(db, 'invitations', invitations.map(toRow), 'id');
+const read = async (db, query) => withVouching(db, await query);
 
-export const markUsed = (db, id, member_id) =>
-  db('invitations').where({ id }).update({ state: 'used', member_id });
+export const find = async (db, id) => (await read(db, db('invitations').where({ id })))[0];
+
+export const findOpen = async (db, code_hash) =>
+  (await read(db, withStatus(db, 'open').where({ code_hash })))[0];
+
+export const all = (db) => read(db, db('invitations').orderBy('seq'));
+
+export const usedBy = (db, memberIds) =>
+  read(db, withStatus(db, 'used').whereIn('member_id', memberIds));
+
+/** Those that vouch for any of `numbers`, or would if they were reissued. */
+export const forCars = (db, numbers) => {
+  const ids = db('invited_cars').select('invitation_id').whereIn('vin_number', numbers);
+  return read(db, db('invitations').whereIn('id', ids));
+};
+
+/** The unused ones that may have this last name or address. The caller compares them exactly. */
+export const unusedLike = (db, { last_name, email }) =>
+  read(
+    db,
+    db('invitations')
+      .whereNot({ state: 'used' })
+      .where((either) => {
+        for (const word of [last_name, email].filter(Boolean).map(fold)) {
+          either.orWhereLike('search_text', `%${word}%`);
+        }
+      }),
+  );
+
+const reissuable = (db, filter) =>
+  matching(db, filter).whereIn('id', db('invited_cars').select('invitation_id'));
+
+export const allReissuable = (db, filter) => read(db, reissuable(db, filter).orderBy('seq'));
+
+export const list = async (db, { cursor, ...filter }) => {
+  const query = matching(db, filter).select('*');
+  const { rows, next } = await readPage(query, { column: 'seq', descending: true, cursor });
+  const items = await withVouching(db, rows);
+  return { items, next, reissuable: await countRows(reissuable(db, filter)) };
+};
+
+/** Adds open invitations, or opens them again. Each becomes the one that vouches for its cars. */
+export const saveAll = async (db, invitations) => {
+  await insertAll(db, 'invitations', invitations.map(toRow), 'id');
+  const cars = invitations.flatMap(({ id, vins }) =>
+    vins.map((vin_number) => ({ vin_number, invitation_id: id })),
+  );
+  await insertAll(db, 'invited_cars', cars, 'vin_number');
+};
+
+export const stopVouching = (db, numbers) =>
+  db('invited_cars').whereIn('vin_number', numbers).delete();
+
+/** Ends one for good. It stays with the member whom it turned out to be for, and goes with them. */
+export const end = async (db, id, state, member_id) => {
+  await db('invited_cars').where({ invitation_id: id }).delete();
+  await db('invitations').where({ id }).update({ state, member_id, expires_at: now() });
+};
 
 export const revoke = (db, id) =>
   db('invitations').where({ id }).update({ state: 'revoked', expires_at: now() });

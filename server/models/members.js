@@ -60,6 +60,19 @@ export const roll = async (db) => {
   return [...members.values()];
 };
 
+/** The pending members with this address, or a claim to one of these cars. The latest come first. */
+export const pendingLike = async (db, { email, vins }) => {
+  const claimants = db('member_vins').select('member_id').whereIn('vin_number', vins);
+  const ids = await db('members')
+    .where({ status: 'pending' })
+    .where((either) =>
+      either.where({ email_key: email?.toLowerCase() ?? '' }).orWhereIn('id', claimants),
+    )
+    .orderBy('seq', 'desc')
+    .pluck('id');
+  return findAll(db, ids);
+};
+
 export const verifiedIds = (db) => db('members').where({ status: 'verified' }).pluck('id');
 
 /** A pending member's cars are mere claims. */

@@ -1,4 +1,4 @@
-import { fullName, LIMITS } from '#rules';
+import { ADD_CAR, fullName, LIMITS } from '#rules';
 import { DAY } from '../clock.js';
 import { countRows, readAllowance, readPage } from './queries.js';
 
@@ -59,6 +59,10 @@ export const list = async (db, { status, cursor }) => {
 export const add = (db, update) => db('updates').insert(update);
 
 export const setStatus = (db, id, status) => db('updates').where({ id }).update({ status });
+
+/** Their text is the member's proof of ownership. */
+export const removeCarRequests = (db, member_id) =>
+  db('updates').where({ member_id, type: ADD_CAR }).delete();
 
 export const countOpen = (db) => countRows(db('updates').where({ status: 'open' }));
 

@@ -31,7 +31,7 @@ export const joiningRoutes = [
       'Whom an open invitation is for, to fill the join form in. It does not use the code up',
     access: 'open',
     body: z.strictObject({ code: name }),
-    answer: answers.invitee,
+    answer: answers.invitationLookup,
     refusals: ['wrong_code'],
     handle: joining.showInvitation,
   },

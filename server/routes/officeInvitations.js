@@ -10,6 +10,9 @@ const person = answers.invitee.extend({ line: count });
 
 const listReport = importReading.extend({
   counts: shape({ invited: count, skipped: count, bad: count }),
+  reissuable: count.meta({
+    description: 'Those of the skipped to whom `reissue` gives a new code',
+  }),
   people: z.array(person),
   skipped: z.array(person.extend({ reason: string })),
   invitations: z.array(answers.issuedInvitation),
@@ -24,7 +27,9 @@ export const officeInvitationRoutes = [
       search: blankAsAbsent(name),
       cursor: cursor(),
     }),
-    answer: answers.page(answers.invitation),
+    answer: answers.page(answers.invitation, {
+      reissuable: count.meta({ description: 'How many of them, on all pages, can be reissued' }),
+    }),
     handle: invitations.list,
   },
   {
@@ -44,15 +49,20 @@ export const officeInvitationRoutes = [
     call: 'POST /admin/invitations/import',
     summary: 'Previews or invites a member list in CSV, TSV or XLSX. Nobody is invited twice',
     upload: true,
-    query: importChoices,
+    query: importChoices.extend({
+      reissue: z
+        .stringbool()
+        .default(false)
+        .meta({ description: 'Also gives a new code to those who are invited already' }),
+    }),
     answer: listReport,
     refusals: ['unreadable_file', 'import_running', 'edit_conflict'],
     handle: invitations.importList,
   },
   {
     call: 'POST /admin/invitations/reissue',
-    summary: 'Gives every open, or every expired, invitation a new code',
-    body: z.strictObject({ status: z.enum(['open', 'expired']) }),
+    summary: 'Gives a new code to the open, or expired, invitations that fit the search',
+    body: z.strictObject({ status: z.enum(['open', 'expired']), search: blankAsAbsent(name) }),
     answer: answers.list(answers.issuedInvitation),
     handle: invitations.reissueAll,
   },
@@ -61,7 +71,7 @@ export const officeInvitationRoutes = [
     summary: 'Gives an unused invitation a new code, and its full time again',
     params: idParam,
     answer: answers.issuedInvitation,
-    refusals: ['not_found', 'already_used'],
+    refusals: ['not_found', 'already_used', 'superseded'],
     handle: invitations.reissue,
   },
   {

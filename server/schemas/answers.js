@@ -124,6 +124,7 @@ export const carInQuestion = shape({
   holdings: z.array(holding).meta({ description: 'Newest first' }),
   holder: personWithStatus.nullable(),
   claimants: z.array(personWithStatus),
+  invited: person.extend({ status: z.enum(['open', 'expired']) }).nullable(),
 });
 
 export const memberWithCars = member.extend({
@@ -145,7 +146,10 @@ export const invitee = shape({
   vins: numbers,
 });
 export const issuedInvitation = invitee.extend({ id: string, code: string, expires_at: time });
-export const invitation = invitee.extend({
+export const invitationLookup = invitee.extend({
+  vouches_for: numbers.meta({ description: 'Those of vins about which nothing newer was decided' }),
+});
+export const invitation = invitationLookup.extend({
   id: string,
   status: z.enum(rules.INVITATION_STATUSES),
   member_id: maybe,

@@ -1,13 +1,24 @@
+import * as declinedRequests from '../models/declinedRequests.js';
 import * as history from '../models/history.js';
 import * as members from '../models/members.js';
 import { requestScrub } from '../models/scrubbing.js';
+import * as updates from '../models/updates.js';
+import { endInvitationsOf } from './invitations.js';
 
 /**
- * Foreign keys do the rest: sessions, VINs, blocks and sent messages go with the member, while
- * received messages, submissions and reported texts stay without a name.
+ * Foreign keys do the rest: sessions, cars, blocks, sent messages and their invitations go with the
+ * account, while received messages, holdings, updates and reported texts stay without a name.
  */
-export const eraseMember = async (trx, id) => {
+export const eraseAccount = async (trx, id) => {
   await history.eraseMember(trx, id);
+  await updates.removeCarRequests(trx, id);
   await members.remove(trx, id);
   await requestScrub(trx);
+};
+
+/** Erases the account, and what the club holds on the same person beside it. */
+export const eraseMember = async (trx, member) => {
+  await endInvitationsOf(trx, member);
+  await declinedRequests.removeFor(trx, member.email);
+  await eraseAccount(trx, member.id);
 };

@@ -1,12 +1,15 @@
-// The administrator vets in advance. History names an invitation by its cars alone, since the
-// person's details are erased if it goes unused.
-import { LIMITS } from '#rules';
+// The rule for invitations: one vouches for a car until the administrator decides something newer
+// about that car. History names an invitation by its cars alone, since the person's details are
+// erased if it goes unused.
+import { fullName, LIMITS } from '#rules';
 import { DAY, fromNow, now } from '../clock.js';
 import * as history from '../models/history.js';
 import * as invitations from '../models/invitations.js';
+import * as members from '../models/members.js';
 import { Refusal } from '../refusal.js';
 import { randomId } from '../tokens.js';
 import { hashCode, randomCode } from './codes.js';
+import { indexPeople, isSamePerson, nameKey, shareACar } from './people.js';
 
 // Longer than a reset code, since a guess need not name an account and may hit any of thousands.
 const CODE_GROUPS = 4;
@@ -45,12 +48,24 @@ const requireUnused = ({ status }) => {
   if (status === 'used') throw new Refusal('already_used');
 };
 
-export const invite = (trx, actor, people) => issue(trx, actor, people, 'invite');
+export const inviteAll = (trx, actor, people) => issue(trx, actor, people, 'invite');
 
-/** Their earlier codes stop working. */
+/** Inviting the same person for the same cars again, as a retry does, only replaces the code. */
+export const invite = async (trx, actor, person) => {
+  const [earlier] = await invitations.forCars(trx, person.vins);
+  const details = (one, cars) => JSON.stringify([nameKey(one), one.email ?? null, cars]);
+  const repeats =
+    earlier?.status === 'open' &&
+    details(earlier, earlier.vouches_for) === details(person, person.vins);
+  return (await inviteAll(trx, actor, [{ ...person, id: repeats ? earlier.id : undefined }]))[0];
+};
+
+/** Their earlier codes stop working. Reissuing decides nothing, so it wins no car back. */
 export const reissue = (trx, actor, earlier) => {
   earlier.forEach(requireUnused);
-  return issue(trx, actor, earlier, 'reissue_invitation');
+  if (earlier.some(({ vouches_for }) => vouches_for.length === 0)) throw new Refusal('superseded');
+  const narrowed = earlier.map((one) => ({ ...one, vins: one.vouches_for }));
+  return issue(trx, actor, narrowed, 'reissue_invitation');
 };
 
 export const revoke = async (trx, actor, invitation) => {
@@ -61,3 +76,71 @@ export const revoke = async (trx, actor, invitation) => {
 };
 
 export const findByCode = (db, code) => invitations.findOpen(db, hashCode(code));
+
+/** Ends the unused invitations that are this member's; with `cars`, only those for one of them. */
+export const endInvitationsOf = async (trx, member, cars) => {
+  for (const invitation of await invitations.unusedLike(trx, member)) {
+    if (isSamePerson(invitation, member) && (!cars || shareACar(invitation, { vins: cars }))) {
+      await invitations.end(trx, invitation.id, 'revoked', member.id);
+    }
+  }
+};
+
+/** The administrator has given `member` these cars, or refused them. No earlier word stands. */
+export const supersedeInvitations = async (trx, member, cars) => {
+  if (cars.length === 0) return;
+  await endInvitationsOf(trx, member, cars);
+  await invitations.stopVouching(trx, cars);
+};
+
+/** The cars that an applicant with this invitation is verified for: all that both name, or none. */
+export const carsVouchedFor = async (trx, invitation, applicant) => {
+  const named = applicant.vins.filter((number) => invitation.vins.includes(number));
+  const stands = named.every((number) => invitation.vouches_for.includes(number));
+  return stands && (await members.holdersOf(trx, named)).length === 0 ? named : [];
+};
+
+const byCar = (records, cars) =>
+  new Map(records.flatMap((one) => one[cars].map((number) => [number, one])));
+
+/**
+ * Gives a function from a person on a member list to the `reason` why they get no invitation, with
+ * their own `invitation` if that could be reissued. A list may be old, so it overrules nothing.
+ */
+export const loadListCheck = async (db) => {
+  const [invited, joined] = [await invitations.all(db), await members.roll(db)];
+  const [invitationsOf, accountsOf] = [indexPeople(invited), indexPeople(joined)];
+  const holders = byCar(
+    joined.filter(({ status }) => status !== 'pending'),
+    'vins',
+  );
+  const invitees = byCar(
+    invited.filter(({ status }) => status === 'open'),
+    'vouches_for',
+  );
+  const reasonAgainst = ({ vins }, member, invitation) => {
+    const promised = vins.find((number) => invitees.has(number));
+    if (member?.status === 'pending') return 'Has asked to join: verify the request';
+    if (member) return 'Is a member';
+    if (invitation) {
+      return `Has an invitation (${invitation.status}) for No. ${invitation.vins.join(', ')}`;
+    }
+    if (vins.length === 0) return 'Has no car';
+    if (vins.every((number) => holders.has(number))) {
+      return `No. ${vins[0]} is held by ${fullName(holders.get(vins[0]))}`;
+    }
+    return (
+      promised && `No. ${promised} is in the invitation to ${fullName(invitees.get(promised))}`
+    );
+  };
+  return (person) => {
+    const [member] = accountsOf(person);
+    const invitation = invitationsOf(person).at(-1);
+    const stands =
+      !member && invitation?.status !== 'revoked' && invitation?.vouches_for.length > 0;
+    return {
+      reason: reasonAgainst(person, member, invitation),
+      invitation: stands ? invitation : undefined,
+    };
+  };
+};

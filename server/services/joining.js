@@ -1,16 +1,18 @@
 import { randomInt } from 'node:crypto';
-import { ADD_CAR, blankRecord, CONTACT } from '#rules';
+import { ADD_CAR, blankRecord, CONTACT, fullName } from '#rules';
 import { now } from '../clock.js';
 import * as credentials from '../models/credentials.js';
 import * as declinedRequests from '../models/declinedRequests.js';
 import * as history from '../models/history.js';
+import * as holdings from '../models/holdings.js';
 import * as invitations from '../models/invitations.js';
 import * as members from '../models/members.js';
 import { Refusal } from '../refusal.js';
 import { fold } from '../search/fold.js';
 import { randomId } from '../tokens.js';
-import { findByCode } from './invitations.js';
-import { findByPassword } from './passwords.js';
+import { eraseAccount } from './erasure.js';
+import { carsVouchedFor, findByCode } from './invitations.js';
+import { isSamePerson } from './people.js';
 import { submitUpdate } from './updates.js';
 import { verify } from './vetting.js';
 
@@ -38,49 +40,54 @@ export const newMember = (details) => ({
   ...details,
 });
 
-/** The answer tells whether the password fitted, so a miss counts as a wrong one. */
-const findPending = async ({ db, throttles }, details, { password, address }) => {
-  const pending = await credentials.pendingAs(db, details);
-  const records = await members.findAll(
-    db,
-    pending.map(({ id }) => id),
-  );
-  const same = pending.filter(({ id }) =>
-    records.some((one) => one.id === id && String(one.vins) === String(details.vins)),
-  );
-  if (same.length === 0) return undefined;
-  return throttles.passwords.attempt(details.email.toLowerCase(), address, () =>
-    findByPassword(same, password),
-  );
-};
-
-/** No answer tells of this one. Nor may a limit or the time taken, so there is always a check. */
-const findDeclined = async ({ db }, { email }, { password }) => {
-  const match = { email_key: email.toLowerCase() };
-  const declined = await declinedRequests.matching(db, match, credentials.ACCOUNTS_PER_EMAIL);
-  return findByPassword(declined, password);
-};
+const isRepeat = (a, b) =>
+  fullName(a) === fullName(b) &&
+  a.email?.toLowerCase() === b.email?.toLowerCase() &&
+  String(a.vins) === String(b.vins);
 
 /**
- * The same person's earlier request, told by its password: one that is pending with the same name,
- * address and cars, or a declined one.
+ * The credentials of the pending requests that this one may repeat: those with the same details
+ * or, with an invitation, any by the same person. Only the password can tell.
  */
-export const findEarlierRequest = async (context, details, caller) =>
-  (await findPending(context, details, caller)) ?? findDeclined(context, details, caller);
+export const earlierRequests = async (db, details, invitation) => {
+  const pending = await members.pendingLike(db, details);
+  const alike = pending.filter((one) => (invitation ? isSamePerson : isRepeat)(one, details));
+  return Promise.all(
+    alike.slice(0, credentials.ACCOUNTS_PER_EMAIL).map(({ id }) => credentials.find(db, id)),
+  );
+};
 
 const saveApplicant = async (trx, details, earlier) => {
-  if (earlier?.reason) await declinedRequests.remove(trx, earlier.id);
+  await declinedRequests.removeFor(trx, details.email);
   const same = earlier && (await members.find(trx, earlier.id));
-  if (same) return details.proof ? members.update(trx, same, { proof: details.proof }) : same;
+  // The administrator may have decided on it since the password was checked.
+  if (same && same.status !== 'pending') return same;
+  if (same) {
+    const { password_hash, proof, ...typed } = details;
+    return members.update(trx, same, { ...typed, proof: proof ?? same.proof });
+  }
   const member = newMember({ ...details, login_id: await issueLoginId(trx, details.last_name) });
   await members.addAll(trx, [member]);
   return members.find(trx, member.id);
 };
 
-/** Verifies the applicant for the cars that the invitation names, unless someone holds one. */
+/**
+ * Erases the invited person's other requests. They are not taken over, since anyone can apply in
+ * someone's name. One that was once verified stays, for the administrator to judge.
+ */
+const eraseOtherRequests = async (trx, invitation, applicant) => {
+  for (const other of await members.pendingLike(trx, invitation)) {
+    const isTheirs = other.id !== applicant.id && isSamePerson(other, invitation);
+    if (isTheirs && !(await holdings.everHeld(trx, other.id))) await eraseAccount(trx, other.id);
+  }
+};
+
+/** Uses the invitation up, and verifies the applicant for the cars that it vouches for. */
 const accept = async (scope, applicant, invitation) => {
   const { trx, actor } = scope;
-  await invitations.markUsed(trx, invitation.id, applicant.id);
+  const vouched = await carsVouchedFor(trx, invitation, applicant);
+  await invitations.end(trx, invitation.id, 'used', applicant.id);
+  await eraseOtherRequests(trx, invitation, applicant);
   const { first_name, last_name, email } = applicant;
   await history.record(trx, actor, {
     action: 'accept_invitation',
@@ -88,10 +95,8 @@ const accept = async (scope, applicant, invitation) => {
     vins: invitation.vins,
     ...history.difference(invitation, { first_name, last_name, email }),
   });
+  if (applicant.status !== 'pending' || vouched.length === 0) return;
 
-  const vouched = applicant.vins.filter((number) => invitation.vins.includes(number));
-  const contested = (await members.holdersOf(trx, vouched)).length > 0;
-  if (applicant.status !== 'pending' || vouched.length === 0 || contested) return;
   const claimant = await members.update(trx, applicant, { vins: vouched });
   const member = await verify(scope, claimant, { note: 'By invitation' });
   for (const vin_number of applicant.vins.filter((number) => !vouched.includes(number))) {
@@ -100,7 +105,7 @@ const accept = async (scope, applicant, invitation) => {
   }
 };
 
-/** Stores a join request, unless it repeats the `earlier` one, and gives the member's id. */
+/** Stores a join request, or updates the `earlier` one that it repeats. Gives the member's id. */
 export const join = async (trx, notify, details, { code, earlier }) => {
   const invitation = code && (await findByCode(trx, code));
   if (code && !invitation) throw new Refusal('wrong_code');

@@ -2,6 +2,7 @@
 // the messages it releases. `scope` is `{trx, notify, actor}`.
 import { LIMITS } from '#rules';
 import { DAY, fromNow } from '../clock.js';
+import * as credentials from '../models/credentials.js';
 import * as declinedRequests from '../models/declinedRequests.js';
 import * as heldMessages from '../models/heldMessages.js';
 import * as history from '../models/history.js';
@@ -12,6 +13,7 @@ import { Refusal, refuseFields } from '../refusal.js';
 import { releaseHeld } from './delivery.js';
 import { eraseMember } from './erasure.js';
 import { handOn, requireSeen, takeBack } from './holdings.js';
+import { endInvitationsOf, supersedeInvitations } from './invitations.js';
 
 const change = async ({ trx, notify, actor }, member, changes, { action, note }) => {
   const changed = await members.update(trx, member, changes);
@@ -69,6 +71,8 @@ const giveCars = async (scope, member, changes, request, entry) => {
   const taken = await takeOver(scope, member, owned, request);
   await handOn(scope, member, hand_on, expected_holdings);
   const changed = await change(scope, member, changes, entry);
+  const gained = owned.filter((number) => !members.ownedCars(member).includes(number));
+  await supersedeInvitations(scope.trx, changed, gained);
   for (const { vin_number, member_id } of taken) {
     await holdings.noteTransfer(scope.trx, vin_number, member_id);
   }
@@ -111,6 +115,7 @@ export const unverify = async (scope, member, { note, expected_vins, ...request 
   // Allowed while suspended too: reinstating an impostor first would hand them the held messages.
   requireStatus(member, 'verified', 'suspended');
   requireSameCars(member, expected_vins);
+  await endInvitationsOf(scope.trx, member);
   // They were never vetted to send these.
   await heldMessages.withdraw(scope.trx, { sender_member_id: member.id });
   const pending = await change(scope, member, { status: 'pending' }, { action: 'unverify', note });
@@ -121,6 +126,7 @@ export const unverify = async (scope, member, { note, expected_vins, ...request 
 export const suspend = async (scope, member, { withdraw_held, note }) => {
   requireStatus(member, 'verified');
   await sessions.endAll(scope.trx, member.id);
+  await endInvitationsOf(scope.trx, member);
   if (withdraw_held) await heldMessages.withdraw(scope.trx, { sender_member_id: member.id });
   const action = withdraw_held ? 'suspend_and_withdraw' : 'suspend';
   return change(scope, member, { status: 'suspended' }, { action, note });
@@ -146,7 +152,7 @@ export const assignVins = async (scope, member, { vins, expected_vins, ...reques
 };
 
 const erase = async ({ trx, actor }, member, action) => {
-  await eraseMember(trx, member.id);
+  await eraseMember(trx, member);
   await history.record(trx, actor, {
     action,
     vins: member.vins,
@@ -158,8 +164,11 @@ const erase = async ({ trx, actor }, member, action) => {
 export const reject = async (scope, member, { reason }) => {
   requireStatus(member, 'pending');
   const expires_at = fromNow(LIMITS.declinedDays * DAY);
-  if (reason) await declinedRequests.add(scope.trx, member.id, { reason, expires_at });
+  const { password_hash } = await credentials.find(scope.trx, member.id);
+  await supersedeInvitations(scope.trx, member, member.vins);
   await erase(scope, member, 'reject');
+  if (!reason) return;
+  await declinedRequests.add(scope.trx, { ...member, password_hash, reason, expires_at });
 };
 
 export const remove = (scope, member) => erase(scope, member, 'delete_member');

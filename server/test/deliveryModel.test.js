@@ -92,7 +92,11 @@ const checkAll = async (standIn, model) => {
 
 const WEIGHTS = {
   join: 1,
-  acceptInvitation: 2,
+  invite: 4,
+  applyWithoutLink: 2,
+  useLink: 3,
+  reissueAll: 1,
+  reject: 1,
   verify: 4,
   suspend: 1,
   reinstate: 3,

@@ -7,6 +7,8 @@ import { clientFor, clubFor, joinRequest, PASSWORD, tally, times } from './suppo
 
 const { password: _, ...ROBIN } = joinRequest();
 
+const OTHER = { first_name: 'Billie', last_name: 'Quist', email: 'billie@example.org', vins: [77] };
+
 const invitingClub = async (t, options) => {
   const club = await clubFor(t, options);
   return {
@@ -37,7 +39,10 @@ test('an invitation does nothing until it is used, and then verifies and deliver
   );
 
   const code = invitation.code.toLowerCase().replaceAll('-', ' ');
-  assert.deepEqual((await visitor.post('/invitations/lookup', { code })).body, ROBIN);
+  assert.deepEqual((await visitor.post('/invitations/lookup', { code })).body, {
+    ...ROBIN,
+    vouches_for: [4300],
+  });
   const { body: joined } = await join({ code }, { first_name: 'Rob' });
   assert.equal(joined.status, 'verified');
   const { body: session } = await visitor.post('/auth/login', {
@@ -64,9 +69,9 @@ test('a wrong, used, revoked, replaced or expired code is refused, and stores no
   const { invite, join, office, visitor, db, statuses } = await invitingClub(t);
   const [used, revoked, replaced, expired] = [
     await invite(),
-    await invite(),
-    await invite(),
-    await invite(),
+    await invite({ vins: [2] }),
+    await invite({ vins: [3] }),
+    await invite({ vins: [4] }),
   ];
   await join(used);
   await office.post(`/admin/invitations/${revoked.id}/revoke`);
@@ -156,10 +161,95 @@ test('a join racing a revocation is verified or refused, never both', async (t) 
   }
 });
 
-test('an applicant who is invited later is verified, not duplicated', async (t) => {
-  const { invite, join } = await invitingClub(t);
-  const { body: pending } = await join({});
+test('an applicant who then uses their invitation ends with one account', async (t) => {
+  const { invite, join, db, office } = await invitingClub(t);
+  const { body: pending } = await join({}, { vins: [4300, 4301], first_name: 'Rob' });
   assert.deepEqual((await join(await invite())).body, { ...pending, status: 'verified' });
+
+  await join({}, { ...OTHER, email: 'work@example.org', password: 'a forgotten password' });
+  await join(await invite(OTHER), OTHER);
+  assert.deepEqual(await db('members').pluck('status'), ['verified', 'verified']);
+  assert.equal((await office.read('/admin/members?search=quist')).items[0].email, OTHER.email);
+});
+
+test('an invitation takes over no request that a stranger or a partner made', async (t) => {
+  const { invite, join, visitor, address, db } = await invitingClub(t);
+  const password = 'the stranger’s password';
+  const { login_id } = (await join({}, { password })).body;
+  const { access_token } = (await visitor.post('/auth/login', { login_id, password })).body;
+  await join({}, { first_name: 'Kim', vins: [1] });
+  await join(await invite());
+  assert.equal((await clientFor(address, access_token).get('/me')).code, 'session_expired');
+  assert.deepEqual(await db('members').orderBy('seq').select('first_name', 'status'), [
+    { first_name: 'Kim', status: 'pending' },
+    { first_name: 'Robin', status: 'verified' },
+  ]);
+});
+
+test('whoever was decided on without their link cannot let themselves in with it', async (t) => {
+  const { invite, join, office } = await invitingClub(t);
+  const stories = [['verify', 'suspend'], ['verify', 'unverify'], ['verify', 'delete'], ['reject']];
+  for (const [at, decisions] of stories.entries()) {
+    const vins = [at + 1];
+    const invitation = await invite({ vins: [...vins, 100] });
+    const { member_id } = (await join({}, { vins, email: `other${at}@example.org` })).body;
+    const path = `/admin/members/${member_id}`;
+    for (const action of decisions) {
+      await (action === 'delete' ? office.delete(path) : office.post(`${path}/${action}`));
+    }
+    assert.equal((await join(invitation, { vins: [100] })).code, 'wrong_code', String(decisions));
+  }
+});
+
+test('a suspension also ends the member’s invitation for another car', async (t) => {
+  const { invite, join, office, addMember } = await invitingClub(t);
+  const member = await addMember({ ...ROBIN, vins: [1] });
+  const invitation = await invite();
+  await office.post(`/admin/members/${member.id}/suspend`);
+  assert.equal((await join(invitation)).code, 'wrong_code');
+});
+
+test('once a car was given to someone else, its invitation only asks to join', async (t) => {
+  const { invite, join, office, addMember } = await invitingClub(t);
+  const invitation = await invite();
+  const holder = await addMember();
+  await office.put(`/admin/members/${holder.id}/vins`, { vins: [4300] });
+  await holder.delete('/me/vins/4300');
+  assert.equal((await join(invitation)).body.status, 'pending');
+});
+
+test('the newer invitation for a car stands, and the older is not reissued for it', async (t) => {
+  const { invite, join, office, db } = await invitingClub(t);
+  const [seller, twoCars] = [await invite(), await invite({ first_name: 'Kim', vins: [1, 2] })];
+  await db('invitations').update({ expires_at: fromNow(-1) });
+  const buyer = await invite({ ...OTHER, vins: [1, 4300] });
+  assert.equal((await office.read('/admin/invitations?status=expired')).reissuable, 1);
+  const { body } = await office.post('/admin/invitations/reissue', { status: 'expired' });
+  assert.deepEqual(
+    body.items.map(({ id, vins }) => [id, vins]),
+    [[twoCars.id, [2]]],
+  );
+  assert.equal((await office.post(`/admin/invitations/${seller.id}/reissue`)).code, 'superseded');
+  assert.equal((await join(buyer, { ...OTHER, vins: [4300] })).body.status, 'verified');
+});
+
+test('"Reissue all" keeps to the search', async (t) => {
+  const { invite, office } = await invitingClub(t);
+  const [, other] = [await invite(), await invite(OTHER)];
+  const filter = { status: 'open', search: 'quist' };
+  const { items } = (await office.post('/admin/invitations/reissue', filter)).body;
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [other.id],
+  );
+});
+
+test('inviting again after a lost answer makes one invitation, which the car names', async (t) => {
+  const { invite, join, statuses, office } = await invitingClub(t);
+  const [lost, retried] = [await invite(), await invite()];
+  assert.deepEqual([retried.id, await statuses()], [lost.id, ['open']]);
+  assert.equal((await office.read('/admin/cars?vins=4300')).items[0].invited.name, 'Robin Novak');
+  assert.equal((await join(retried)).body.status, 'verified');
 });
 
 test('invitations are found by name, address and car', async (t) => {
@@ -175,7 +265,11 @@ test('invitations are found by name, address and car', async (t) => {
 
 test('an unused invitation is erased 30 days after it ends, a used one with its member', async (t) => {
   const { invite, join, office, context, db, statuses } = await invitingClub(t);
-  const [used, recent] = [await invite(), await invite(), await invite()];
+  const [used, recent] = [
+    await invite(),
+    await invite(OTHER),
+    await invite({ ...OTHER, vins: [1] }),
+  ];
   const { body } = await join(used);
   await db('invitations').update({ expires_at: fromNow(-30 * DAY) });
   await db('invitations')

@@ -48,6 +48,9 @@ for (const [format, bytes] of [
     assert.equal((await visitor.post('/members/join-requests', request)).body.status, 'verified');
     await office.post(`/admin/invitations/${invitations[1].id}/revoke`);
     assert.deepEqual((await load()).counts, { invited: 0, skipped: 8, bad: 0 });
+    // The way to the links after a lost answer.
+    const ids = (list) => list.map(({ id }) => id);
+    assert.deepEqual(ids((await load('?reissue=true')).invitations), ids(invitations.slice(2)));
     assert.equal(
       (await office.post(`/admin/invitations/import?plan=${preview.plan}`, await bytes())).code,
       'edit_conflict',

@@ -2,9 +2,10 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import Database from 'better-sqlite3';
+import { connect } from '../models/database.js';
 import { databaseIn, openDatabase } from '../storage/dataFolder.js';
 import { fixtureFolder, openOffice } from './support/folders.js';
-import { casePath, clientFor, PASSWORD } from './support/index.js';
+import { casePath, clientFor, joinRequest, PASSWORD, placesHolding } from './support/index.js';
 
 const folderOf = (release) => fixtureFolder('', casePath(`release-${release}.sqlite`));
 
@@ -130,4 +131,28 @@ test('the holdings of release 1.1.0 are worked out from its history', async (t) 
   assert.deepEqual(await bodies('Seller'), ['For the seller', 'Waited for the seller']);
   assert.deepEqual(await bodies('Buyer'), ['For the true owner', 'During the mistake']);
   assert.equal((await messagesOf('Buyer', 'sent'))[0].sender_vin, null);
+});
+
+test('the invitations of release 1.1.0 vouch only where nothing newer was decided', async (t) => {
+  const { visitor } = await clubWithSales(t);
+  const outcome = async (last_name, number, invitation) => {
+    const email = `${last_name}@example.org`;
+    const request = joinRequest({ last_name, email, vins: [number], invitation });
+    const { code, body } = await visitor.post('/members/join-requests', request);
+    return code ?? body.status;
+  };
+  assert.equal(await outcome('Older', 700, 'CKKP-KUDQ-NTVP-DEYY'), 'pending');
+  assert.equal(await outcome('Newer', 700, 'Y3CF-3ZG2-KERV-KX88'), 'verified');
+  assert.equal(await outcome('Suspended', 701, 'GFS2-TEYF-T8R2-SGAC'), 'wrong_code');
+  assert.equal(await outcome('Overtaken', 702, 'DWQW-RGGZ-FAQ8-EPM8'), 'pending');
+});
+
+test('what release 1.1.0 kept of deleted and declined people is erased', async () => {
+  const file = databaseIn(folderOf(SALES));
+  const stored = connect(file);
+  assert.ok((await placesHolding(stored, /erased|no proof/i)).length > 5);
+  await stored.destroy();
+  const db = await openDatabase(file);
+  assert.deepEqual(await placesHolding(db, /erased(?!-people)|no proof/i), []);
+  await db.destroy();
 });

@@ -7,7 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { runInChildProcess } from '../childProcess.js';
 import { requestScrub, scrubFile, scrubIsDue, withoutCheckpoints } from '../models/scrubbing.js';
-import { eraseMember } from '../services/erasure.js';
+import { eraseAccount } from '../services/erasure.js';
 import { openDatabase } from '../storage/dataFolder.js';
 import { digest } from '../tokens.js';
 import { clubFor, PASSWORD, temporaryFolder } from './support/index.js';
@@ -53,7 +53,7 @@ test('so do the copies that SQLite left behind when it rearranged its pages', as
   );
   const leavers = members.filter((_, at) => at % 3 === 0);
   await club.context.write(async (trx) => {
-    for (const { id } of leavers) await eraseMember(trx, id);
+    for (const { id } of leavers) await eraseAccount(trx, id);
   });
   assert.deepEqual(
     await namesOnDisk(

@@ -1,6 +1,7 @@
 // From the rows of a club's member list to the people in it, each with all their cars.
 import * as rules from '#rules';
 import { fold } from '../../search/fold.js';
+import { nameKey } from '../../services/people.js';
 import { fullVinIn } from '../cells.js';
 import { BadCell, checked, isLost, readRows } from '../reading/rows.js';
 
@@ -79,8 +80,6 @@ const READERS = {
   email: readEmail,
   ...Object.fromEntries(CAR_COLUMNS.map((column) => [column, readCars])),
 };
-
-export const nameKey = ({ first_name, last_name }) => `${fold(last_name)} ${fold(first_name)}`;
 
 const readPerson = (row) => {
   const { values, problems } = row;

@@ -7,7 +7,9 @@ export const createModel = (standIn, office) => {
   const model = { people: [], messages: [], holdings: [] };
   const { people, holdings } = model;
   let arrivals = 0;
-  let invited = 0;
+  let strangers = 0;
+  const invitations = [];
+  const vouching = new Map();
 
   const ownerOf = (vin) =>
     people.find((one) => one.status === 'verified' && one.vins.includes(vin));
@@ -16,12 +18,28 @@ export const createModel = (standIn, office) => {
   const holdingOf = (vin) => holdings.find((one) => one.vin === vin && !one.end);
   const latestOf = (person, vin) =>
     holdings.findLast((one) => one.person === person && one.vin === vin);
+  const endInvitationOf = ({ invitation }) => {
+    if (!invitation) return;
+    invitation.ended = true;
+    if (vouching.get(invitation.vin) === invitation) vouching.delete(invitation.vin);
+  };
+  const startHolding = (holding) => {
+    holdings.push(holding);
+    vouching.delete(holding.vin);
+    if (holding.person.invitation?.vin === holding.vin) endInvitationOf(holding.person);
+  };
+  const erase = (person) => {
+    people.splice(people.indexOf(person), 1);
+    person.status = 'deleted';
+    followCars('deleted');
+    drop(({ from }) => from === person);
+  };
   /** Ends and starts holdings to fit the cars that each person has by now. */
   const followCars = (end = 'sold') => {
     const owned = ({ status, vins }) => (['verified', 'suspended'].includes(status) ? vins : []);
     for (const one of holdings) if (!owned(one.person).includes(one.vin)) one.end ??= end;
     for (const person of people) {
-      for (const vin of owned(person)) if (!holdingOf(vin)) holdings.push({ person, vin });
+      for (const vin of owned(person)) if (!holdingOf(vin)) startHolding({ person, vin });
     }
   };
   const markMistake = (holding) => {
@@ -41,7 +59,7 @@ export const createModel = (standIn, office) => {
       holding.person.vins = holding.person.vins.filter((vin) => vin !== holding.vin);
       holding.end = 'sold';
       if (transfer_reason === 'mistake') markMistake(holding);
-      holdings.push({ person, vin: holding.vin, takenFrom: holding.person });
+      startHolding({ person, vin: holding.vin, takenFrom: holding.person });
     }
     return true;
   };
@@ -85,18 +103,54 @@ export const createModel = (standIn, office) => {
       const client = await standIn.addMember({ status: 'pending', vins: [vin] });
       people.push({ id: client.id, client, status: 'pending', vins: [vin], blocks: new Set() });
     },
-    async acceptInvitation({ vin }) {
-      const { password, ...invitee } = joinRequest({
+    async invite({ vin }) {
+      const name = `Invitee ${++strangers}`;
+      const details = {
+        first_name: 'Robin',
+        last_name: name,
+        email: `${strangers}@example.org`,
         vins: [vin],
-        email: `${++invited}@example.org`,
-      });
-      const { code } = (await office.post('/admin/invitations', invitee)).body;
-      const request = { ...invitee, password, invitation: code };
-      const { body } = await standIn.visitor.post('/members/join-requests', request);
-      const person = { id: body.member_id, vins: [vin], blocks: new Set() };
-      person.status = take(person, [vin]) ? 'verified' : 'pending';
-      assert.equal(body.status, person.status);
-      people.push(person);
+      };
+      const { id, code } = (await office.post('/admin/invitations', details)).body;
+      invitations.push({ id, code, details, vin });
+      vouching.set(vin, invitations.at(-1));
+    },
+    async applyWithoutLink({ invitation }) {
+      if (!invitation || invitation.ended || invitation.applicant) return;
+      const client = await standIn.addMember({ ...invitation.details, status: 'pending' });
+      const { id, vins } = client;
+      invitation.applicant = { id, client, status: 'pending', vins, blocks: new Set(), invitation };
+      people.push(invitation.applicant);
+    },
+    async useLink({ invitation }) {
+      if (!invitation) return;
+      const { code, details, vin, ended, applicant } = invitation;
+      const request = joinRequest({ ...details, invitation: code });
+      const answer = await standIn.visitor.post('/members/join-requests', request);
+      assert.equal(answer.code, ended ? 'wrong_code' : undefined);
+      if (ended) return;
+      const status = vouching.get(vin) === invitation && !holdingOf(vin) ? 'verified' : 'pending';
+      assert.equal(answer.body.status, status);
+      const person = applicant?.status === 'pending' ? applicant : { blocks: new Set() };
+      assert.equal(answer.body.member_id, (person.id ??= answer.body.member_id));
+      if (!people.includes(person)) people.push(person);
+      endInvitationOf(Object.assign(person, { status, vins: [vin], invitation }));
+    },
+    async reissueAll() {
+      const { items } = (await office.post('/admin/invitations/reissue', { status: 'open' })).body;
+      const standing = invitations.filter((one) => vouching.get(one.vin) === one);
+      assert.deepEqual(
+        items.map(({ id }) => id),
+        standing.map(({ id }) => id),
+      );
+      standing.forEach((one, at) => (one.code = items[at].code));
+    },
+    async reject({ person }) {
+      if (person.status !== 'pending' || people.length < 3) return;
+      await office.post(`/admin/members/${person.id}/reject`);
+      for (const vin of person.vins) vouching.delete(vin);
+      endInvitationOf(person);
+      erase(person);
     },
     verify: ({ person, flag, why }) =>
       decide(person, 'verify', ['pending'], 'verified', { transfer: flag, transfer_reason: why }),
@@ -104,6 +158,7 @@ export const createModel = (standIn, office) => {
       if (!(await decide(person, 'suspend', ['verified'], 'suspended', { withdraw_held: flag })))
         return;
       if (flag) drop((message) => message.from === person && isHeld(message));
+      endInvitationOf(person);
       person.client = null;
     },
     reinstate: ({ person }) => decide(person, 'reinstate', ['suspended'], 'verified'),
@@ -112,6 +167,7 @@ export const createModel = (standIn, office) => {
       if (!(await decide(person, 'unverify', ['verified', 'suspended'], 'pending', { take_back })))
         return;
       followCars('mistake');
+      endInvitationOf(person);
       drop((message) => message.from === person && isHeld(message));
       for (const number of take_back ?? person.vins) markMistake(latestOf(person, number));
     },
@@ -141,10 +197,8 @@ export const createModel = (standIn, office) => {
     async remove({ person }) {
       if (people.length < 3) return;
       await office.delete(`/admin/members/${person.id}`);
-      people.splice(people.indexOf(person), 1);
-      person.status = 'deleted';
-      followCars('deleted');
-      drop(({ from }) => from === person);
+      endInvitationOf(person);
+      erase(person);
     },
     async sell({ person, vin }) {
       if (!person.client) return;
@@ -198,7 +252,8 @@ export const createModel = (standIn, office) => {
     holdingOf,
     async run([name, who, whom, vin, flag, why]) {
       const [person, other] = [who, whom].map((at) => people[at % people.length]);
-      await steps[name]({ person, other, vin, flag, why });
+      const invitation = invitations.at(-1 - (whom % 3));
+      await steps[name]({ person, other, vin, flag, why, invitation });
       followCars();
       // The whole delivery rule: whatever waits goes to its car's verified owner, if there is one.
       for (const message of model.messages.filter(isHeld).reverse()) {

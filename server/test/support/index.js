@@ -48,3 +48,14 @@ export const readAll = async (client, path) => {
   }
   return items;
 };
+
+/** Every stored value that fits `pattern`, as "table.column: value". */
+export const placesHolding = async (db, pattern) => {
+  const places = [];
+  for (const table of await db('sqlite_master').where({ type: 'table' }).pluck('name')) {
+    for (const [column, value] of (await db(table)).flatMap(Object.entries)) {
+      if (pattern.test(value)) places.push(`${table}.${column}: ${value}`);
+    }
+  }
+  return places;
+};

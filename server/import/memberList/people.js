@@ -2,7 +2,6 @@
 import * as rules from '#rules';
 import { fold } from '../../search/fold.js';
 import { nameKey } from '../../services/people.js';
-import { fullVinIn } from '../cells.js';
 import { BadCell, checked, isLost, readRows } from '../reading/rows.js';
 
 const CAR_COLUMNS = ['vins', 'second_car', 'third_car'];
@@ -62,16 +61,8 @@ const readWholeName = (text) => {
 const readEmail = (text) =>
   checked(rules.checkEmail, text.match(/(?:^|[\s<:])([^\s<>:;,/@]+@[^\s<>;,/]+)/)?.[1] ?? text);
 
-// In "1981 DMC-12", neither number is a car's.
-const isProse = (word) =>
-  /\p{L}/u.test(word) && !rules.readFullVin(word) && !/^(no|nr|vin|and|und|et)\W*\d*$/i.test(word);
-
-const readCars = (text) => {
-  if (!fullVinIn(text) && text.split(/[\s,;&+/|]+/).some(isProse)) {
-    throw new BadCell('has more in it than numbers and VINs');
-  }
-  return rules.readNumbers(checked(rules.checkNumbers, text.replace(/^(\d+)[.,]00?$/, '$1')));
-};
+const readCars = (text) =>
+  rules.readNumbers(checked(rules.checkNumbers, text.replace(/^(\d+)[.,]00?$/, '$1')));
 
 const READERS = {
   first_name: readName,

@@ -41,14 +41,8 @@ export const editReleased = (
 export const giveUpCar = (context, { session, params: { vin_number } }) =>
   changeOwnRecord(context, session, async (member, trx) => {
     const vins = member.vins.filter((number) => number !== vin_number);
-    if (vins.length < member.vins.length) {
-      await history.record(trx, history.THE_MEMBER, {
-        action: 'give_up_car',
-        member_id: member.id,
-        vins: [vin_number],
-        ...history.difference(member, { vins }),
-      });
-    }
+    const entry = { action: 'give_up_car', member_id: member.id, vins: [vin_number] };
+    await history.recordChange(trx, history.THE_MEMBER, member, { vins }, entry);
     return { vins };
   });
 
@@ -71,5 +65,7 @@ export const changePassword = async (context, call) => {
 
 export const erase = async (context, call) => {
   await confirmPassword(context, call, call.body.password);
-  await context.write(async (trx) => eraseMember(trx, await currentMember(trx, call.session)));
+  await context.write(async (trx, notify) =>
+    eraseMember(trx, notify, await currentMember(trx, call.session)),
+  );
 };

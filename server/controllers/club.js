@@ -13,7 +13,6 @@ export const edit = (context, { body, administrator }) =>
   context.write(async (trx) => {
     const before = await readClub(trx);
     await updateClub(trx, body);
-    const entry = { action: 'edit_club', ...history.difference(before, body) };
-    await history.record(trx, administrator.login_id, entry);
+    await history.recordChange(trx, administrator.login_id, before, body, { action: 'edit_club' });
     return { ...before, ...body };
   });

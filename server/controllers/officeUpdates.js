@@ -9,16 +9,19 @@ const setStatus =
   (context, { params, administrator }) =>
     context.write(async (trx) => {
       const update = orNotFound(await updates.find(trx, params.id));
-      if (update.status !== status) {
-        await updates.setStatus(trx, update.id, status);
-        await history.record(trx, administrator.login_id, {
+      await updates.setStatus(trx, update.id, status);
+      await history.recordChange(
+        trx,
+        administrator.login_id,
+        update,
+        { status },
+        {
           action,
           member_id: update.member_id,
           vins: update.vin_number ? [update.vin_number] : [],
-          ...history.difference(update, { status }),
           note: update.reference,
-        });
-      }
+        },
+      );
       return { ...update, status };
     });
 

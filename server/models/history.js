@@ -45,6 +45,12 @@ export const recordAll = async (db, actor, entries, insert = insertAll) => {
 
 export const record = (db, actor, entry) => recordAll(db, actor, [entry]);
 
+/** Records `entry` with what `changes` alter in `before`. A save that alters nothing leaves none. */
+export const recordChange = async (db, actor, before, changes, entry) => {
+  const changed = difference(before, changes);
+  if (Object.keys(changed.after).length > 0) await record(db, actor, { ...entry, ...changed });
+};
+
 /** Keeps that something was done, by whom and when, but nothing about the person. */
 export const eraseMember = (db, member_id) =>
   db('history')

@@ -1,8 +1,10 @@
 import * as declinedRequests from '../models/declinedRequests.js';
 import * as history from '../models/history.js';
 import * as members from '../models/members.js';
+import { correspondentsOf } from '../models/messages.js';
 import { requestScrub } from '../models/scrubbing.js';
 import * as updates from '../models/updates.js';
+import { announceChange } from './delivery.js';
 import { endInvitationsOf } from './invitations.js';
 
 /**
@@ -17,8 +19,10 @@ export const eraseAccount = async (trx, id) => {
 };
 
 /** Erases the account, and what the club holds on the same person beside it. */
-export const eraseMember = async (trx, member) => {
+export const eraseMember = async (trx, notify, member) => {
+  const correspondents = await correspondentsOf(trx, member.id);
   await endInvitationsOf(trx, member);
   await declinedRequests.removeFor(trx, member.email);
   await eraseAccount(trx, member.id);
+  await announceChange(trx, notify, ...correspondents);
 };

@@ -8,21 +8,21 @@ import * as heldMessages from '../models/heldMessages.js';
 import * as history from '../models/history.js';
 import * as holdings from '../models/holdings.js';
 import * as members from '../models/members.js';
+import { correspondentsOf } from '../models/messages.js';
 import * as sessions from '../models/sessions.js';
 import { Refusal, refuseFields } from '../refusal.js';
-import { releaseHeld } from './delivery.js';
+import { announceChange, releaseHeld } from './delivery.js';
 import { eraseMember } from './erasure.js';
 import { handOn, requireSeen, takeBack } from './holdings.js';
 import { endInvitationsOf, supersedeInvitations } from './invitations.js';
 
 const change = async ({ trx, notify, actor }, member, changes, { action, note }) => {
   const changed = await members.update(trx, member, changes);
-  await history.record(trx, actor, {
+  await history.recordChange(trx, actor, member, changes, {
     action,
     note,
     member_id: member.id,
     vins: [...member.vins, ...changed.vins],
-    ...history.difference(member, changes),
   });
   if (changes.status) notify(member.id, { type: 'member.status', status: changed.status });
   if (changes.vins) notify(member.id, { type: 'member.vins', vins: changed.vins });
@@ -137,8 +137,11 @@ export const reinstate = (scope, member, { note }) => {
   return change(scope, member, { status: 'verified' }, { action: 'reinstate', note });
 };
 
-export const rename = (scope, member, names) =>
-  change(scope, member, names, { action: 'rename_member' });
+export const rename = async (scope, member, names) => {
+  scope.notify(member.id, { type: 'member.changed' });
+  await announceChange(scope.trx, scope.notify, ...(await correspondentsOf(scope.trx, member.id)));
+  return change(scope, member, names, { action: 'rename_member' });
+};
 
 export const assignVins = async (scope, member, { vins, expected_vins, ...request }) => {
   requireSameCars(member, expected_vins);
@@ -151,8 +154,8 @@ export const assignVins = async (scope, member, { vins, expected_vins, ...reques
   return changed;
 };
 
-const erase = async ({ trx, actor }, member, action) => {
-  await eraseMember(trx, member);
+const erase = async ({ trx, notify, actor }, member, action) => {
+  await eraseMember(trx, notify, member);
   await history.record(trx, actor, {
     action,
     vins: member.vins,

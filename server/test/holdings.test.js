@@ -145,3 +145,24 @@ test('the holder and the sender hear of a take-back, and the sender of a release
   await assign(buyer, [525]);
   assert.deepEqual(await writers.heard(), [changed]);
 });
+
+test('a rename and a deletion reach the open apps that show the member', async (t) => {
+  const { writer, seller, office } = await clubWithSeller(t);
+  const [writers, sellers] = [await writer.listen(), await seller.listen()];
+  await office.patch(`/admin/members/${writer.id}`, { last_name: 'Renamed' });
+  assert.deepEqual(await writers.heard(), [{ type: 'member.changed' }]);
+  await office.delete(`/admin/members/${writer.id}`);
+  assert.deepEqual(await sellers.heard(), [
+    { type: 'message.changed', unread: 1 },
+    { type: 'message.changed', unread: 0 },
+  ]);
+});
+
+test('a save that changes nothing leaves no entry in History', async (t) => {
+  const { seller, office, assign } = await clubWithSeller(t);
+  const before = await office.read('/admin/history');
+  await assign(seller, [525]);
+  await office.patch(`/admin/members/${seller.id}`, { last_name: seller.last_name });
+  await office.put('/admin/club', {});
+  assert.deepEqual(await office.read('/admin/history'), before);
+});

@@ -11,7 +11,7 @@ import { SHOWING_ME, useMe } from './useMe';
 const STALE_AFTER = {
   ready: ['me', 'messages', 'blocks'],
   'message.new': ['messages'],
-  'message.changed': ['messages'],
+  'message.changed': ['messages', 'blocks', 'profile'],
   'message.released': ['messages'],
   'member.vins': SHOWING_ME,
   'member.changed': [...SHOWING_ME, 'messages', 'blocks'],

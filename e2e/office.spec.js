@@ -86,6 +86,7 @@ test('a contested request needs a transfer, and a verification can be undone', a
   await expect(row(page, '77')).toContainText('No record for this number');
   await button(page, 'Verify').click();
   await page.getByRole('checkbox', { name: 'Transfer No. 525 from Alex Harper' }).check();
+  await page.getByLabel('They sold it').check();
   await inspect(page, 'office-verify');
   await button(page.getByRole('dialog'), 'Verify').click();
   await expect(text(page, 'Nobody is waiting')).toBeVisible();
@@ -117,9 +118,8 @@ test('the queue: correct a car, grant one, and suspend a reported sender', async
   await expect(row(page, 'UPD-0002')).toBeHidden();
 
   await button(page, 'Add the car').click();
-  await button(page, 'Save').click();
-  await expect(text(page, 'Another member holds No. 4410')).toBeVisible();
-  await page.getByRole('checkbox').check();
+  await page.getByLabel('Transfer No. 4410').check();
+  await page.getByLabel('They sold it').check();
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect((await club.alex.read('/me')).vins).toEqual([525, 4410, 10234]);

@@ -14,6 +14,7 @@ import { Overview } from './pages/Overview.jsx';
 import { Places } from './pages/Places.jsx';
 import { SetUp, SignIn, SignInForm } from './pages/SignIn.jsx';
 import { Updates } from './pages/Updates.jsx';
+import { Vehicle } from './pages/Vehicle.jsx';
 import { Vehicles } from './pages/Vehicles.jsx';
 
 const Pages = () => (
@@ -25,6 +26,7 @@ const Pages = () => (
     <Route path="invitations" element={<Invitations />} />
     <Route path="updates" element={<Updates />} />
     <Route path="vehicles" element={<Vehicles />} />
+    <Route path="vehicles/:number" element={<Vehicle />} />
     <Route path="places" element={<Places />} />
     <Route path="import" element={<ImportExport />} />
     <Route path="history" element={<History />} />

@@ -39,12 +39,21 @@ export const CHOICE_LABELS = {
 export const PASSWORD_HINT = `At least ${LIMITS.passwordMin} characters. A few words work well.`;
 
 export const formatDateTime = (time) => dayjs(time).format('D MMM YYYY, HH:mm');
+export const formatDate = (time) => dayjs(time).format('D MMM YYYY');
 export const formatCount = (count) => count.toLocaleString('en');
 export const pluralize = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 export const formatValue = (value) => (Array.isArray(value) ? value.join(', ') : value) || '—';
 
 export const formatNumbers = (numbers) =>
   `No. ${numbers.slice(0, 5).join(', ')}${numbers.length > 5 ? ' and more' : ''}`;
+
+/** When a holding began and ended. An earlier release did not always record it. */
+export const formatPeriod = ({ started_at, ended_at, end_reason }) => {
+  const [start, end] = [started_at, ended_at].map((time) =>
+    time ? formatDate(time) : 'an unknown date',
+  );
+  return end_reason ? `from ${start} to ${end}` : `since ${start}`;
+};
 
 export const formatPlace = (vehicle) =>
   PLACE_LEVELS.map((level) => vehicle[level])

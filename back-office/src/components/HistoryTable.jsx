@@ -2,7 +2,7 @@ import { useList } from '../api/data.js';
 import { formatDateTime, formatNumbers } from '../format.js';
 import { Changes, ListTable, MemberLink } from './Table.jsx';
 
-const ACTIONS = {
+const MEMBER_ACTIONS = {
   verify: 'Verified',
   unverify: 'Undid a verification',
   reject: 'Rejected a request',
@@ -11,16 +11,21 @@ const ACTIONS = {
   reinstate: 'Reinstated',
   transfer: 'Transferred a car away',
   assign_vins: 'Edited a member’s cars',
+  give_back: 'Gave a car back',
   take_back: 'Took messages back',
   hand_on: 'Handed on a deleted member’s messages',
   rename_member: 'Edited a name',
   reset_code: 'Issued a reset code',
   delete_member: 'Deleted a member',
   give_up_car: 'Gave a car up',
+  accept_invitation: 'Accepted an invitation',
+};
+
+const ACTIONS = {
+  ...MEMBER_ACTIONS,
   invite: 'Invited',
   reissue_invitation: 'Reissued an invitation',
   revoke_invitation: 'Revoked an invitation',
-  accept_invitation: 'Accepted an invitation',
   resolve_update: 'Resolved an update',
   reopen_update: 'Reopened an update',
   add_vehicle: 'Added a car',
@@ -42,9 +47,9 @@ const COLUMNS = {
   When: (entry) => formatDateTime(entry.created_at),
   Who: (entry) => entry.actor,
   Action: (entry) => ACTIONS[entry.action],
-  About: ({ member, vins }) => (
+  About: ({ action, member, vins }) => (
     <>
-      {member && <MemberLink member={member} />}
+      {(member || action in MEMBER_ACTIONS) && <MemberLink member={member} />}
       {vins.length > 0 && <div>{formatNumbers(vins)}</div>}
     </>
   ),

@@ -53,7 +53,14 @@ export const ListTable = ({ list, ...table }) => (
   </Loaded>
 );
 
-export const MemberLink = ({ member }) => <Link to={`/members/${member.id}`}>{member.name}</Link>;
+export const MemberLink = ({ member }) =>
+  member ? <Link to={`/members/${member.id}`}>{member.name}</Link> : 'A deleted member';
+
+export const CarLink = ({ number }) => (
+  <Link to={`/vehicles/${number}`}>
+    <b>{number}</b>
+  </Link>
+);
 
 /** Each field's old and new value. Either side is missing when something was added or removed. */
 export const Changes = ({ before, after }) => (

@@ -1,36 +1,40 @@
 import { useState } from 'react';
 import { checkNumbers, fullName, optional, PROBLEMS, readNumbers } from '@owners/rules';
 import { client } from '../api/client.js';
-import { useData } from '../api/data.js';
 import { FormDialog } from '../components/Dialog.jsx';
 import { Checkbox, Field } from '../components/Form.jsx';
+import { CarsInQuestion } from '../components/MemberCars.jsx';
 import { Notice } from '../components/Page.jsx';
 import { pluralize } from '../format.js';
 import {
   earlierCars,
+  GiveBack,
   HandOn,
+  lastHolding,
   MemberLoader,
-  receivedFor,
   TakeBack,
   Transfer,
+  useCars,
 } from './CarChoices.jsx';
-import { chosenCars, memberPath } from './memberCalls.js';
+import { givingCars, holdingsShown, memberPath, takingCars } from './memberCalls.js';
 
 const without = (numbers, others) => numbers.filter((number) => !others.includes(number));
 const asLines = (numbers) => [...new Set(numbers)].join('\n');
 
-const WhyRemoved = ({ member, number }) => {
-  const messages = pluralize(receivedFor(member, number), 'message');
-  const radio = { type: 'radio', name: `take_back ${number}`, required: true };
+const WhyRemoved = ({ holding }) => {
+  const [isMistake, setIsMistake] = useState(false);
+  const messages = pluralize(holding.messages, 'message');
+  const radio = { type: 'radio', name: `take_back ${holding.vin_number}`, required: true };
   return (
     <fieldset>
-      <legend>Why does No. {number} go?</legend>
-      <Checkbox {...radio} value="sold">
+      <legend>Why does No. {holding.vin_number} go?</legend>
+      <Checkbox {...radio} value="sold" onChange={() => setIsMistake(false)}>
         It was sold: they keep its {messages}
       </Checkbox>
-      <Checkbox {...radio}>
+      <Checkbox {...radio} onChange={() => setIsMistake(true)}>
         It was entered by mistake: take back {messages} for its true owner
       </Checkbox>
+      {isMistake && <GiveBack holding={holding} />}
     </fieldset>
   );
 };
@@ -42,17 +46,15 @@ const CarsForm = ({ member, adding = [], ...dialog }) => {
   const numbers = readNumbers(typed);
   const problem = optional(checkNumbers)(typed);
   const listed = member.status !== 'pending';
-  const enabled = listed && numbers.length > 0;
-  const cars =
-    useData(memberPath(member, 'cars'), { vins: numbers.join(';') }, { enabled }).data?.items ?? [];
-
+  const cars = useCars(memberPath(member, 'cars'), problem ? [] : numbers) ?? [];
+  const holdingsOf = (list) => list.map((number) => lastHolding(member, number)).filter(Boolean);
   const save = (values) =>
     client.put(memberPath(member, 'vins'), {
       vins: typed.trim() ? [typed] : [],
       expected_vins: expected,
-      transfer: Boolean(values.transfer),
-      take_back: chosenCars(values, 'take_back'),
-      hand_on: chosenCars(values, 'hand_on'),
+      expected_holdings: holdingsShown(member, ...cars),
+      ...givingCars(values),
+      ...takingCars(values),
     });
   const combine = () => {
     const [added, removed] = [without(numbers, expected), without(expected, numbers)];
@@ -61,7 +63,13 @@ const CarsForm = ({ member, adding = [], ...dialog }) => {
   };
 
   return (
-    <FormDialog title={`Cars of ${fullName(member)}`} submitLabel="Save" perform={save} {...dialog}>
+    <FormDialog
+      wide
+      title={`Cars of ${fullName(member)}`}
+      submitLabel="Save"
+      perform={save}
+      {...dialog}
+    >
       <Field
         as="textarea"
         name="vins"
@@ -82,16 +90,17 @@ const CarsForm = ({ member, adding = [], ...dialog }) => {
           </button>
         </Notice>
       )}
+      {cars.length > 0 && <CarsInQuestion label="These cars" cars={cars} memberId={member.id} />}
       {listed &&
         !problem &&
-        without(expected, numbers).map((number) => (
-          <WhyRemoved key={number} member={member} number={number} />
+        holdingsOf(without(expected, numbers)).map((holding) => (
+          <WhyRemoved key={holding.id} holding={holding} />
         ))}
-      {without(earlierCars(member), [...numbers, ...expected]).map((number) => (
-        <TakeBack key={number} member={member} number={number} />
+      {holdingsOf(without(earlierCars(member), [...numbers, ...expected])).map((holding) => (
+        <TakeBack key={holding.id} holding={holding} />
       ))}
-      <Transfer cars={cars} />
-      <HandOn cars={cars} />
+      {listed && <Transfer cars={cars} />}
+      {listed && <HandOn cars={cars} />}
     </FormDialog>
   );
 };

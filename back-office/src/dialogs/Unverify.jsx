@@ -1,7 +1,7 @@
 import { fullName } from '@owners/rules';
 import { FormDialog } from '../components/Dialog.jsx';
-import { earlierCars, MemberLoader, TakeBack } from './CarChoices.jsx';
-import { chosenCars, postDecision } from './memberCalls.js';
+import { earlierCars, lastHolding, MemberLoader, TakeBack } from './CarChoices.jsx';
+import { holdingsShown, postDecision, takingCars } from './memberCalls.js';
 import { NoteField } from './NoteField.jsx';
 
 const UnverifyForm = ({ member, ...dialog }) => (
@@ -12,22 +12,24 @@ const UnverifyForm = ({ member, ...dialog }) => (
       postDecision(
         member,
         'unverify',
-      )({ note: values.note, take_back: chosenCars(values, 'take_back') })
+      )({
+        note: values.note,
+        ...takingCars(values),
+        expected_vins: member.vins,
+        expected_holdings: holdingsShown(member),
+      })
     }
     {...dialog}
   >
     <p>
       For someone verified in error. They become pending again, and what they sent that is still
-      held is withdrawn. Cars that were transferred to them do not go back by themselves.
+      held is withdrawn.
     </p>
-    {[...member.vins, ...earlierCars(member)].map((number) => (
-      <TakeBack
-        key={number}
-        member={member}
-        number={number}
-        defaultChecked={member.vins.includes(number)}
-      />
-    ))}
+    {[...member.vins, ...earlierCars(member)]
+      .map((number) => lastHolding(member, number))
+      .map((holding) => (
+        <TakeBack key={holding.id} holding={holding} />
+      ))}
     <NoteField />
   </FormDialog>
 );

@@ -2,7 +2,7 @@ import { fullName } from '@owners/rules';
 import { FormDialog } from '../components/Dialog.jsx';
 import { pluralize } from '../format.js';
 import { HandOn, Transfer } from './CarChoices.jsx';
-import { chosenCars, postDecision } from './memberCalls.js';
+import { givingCars, holdingsShown, postDecision } from './memberCalls.js';
 import { NoteField } from './NoteField.jsx';
 
 export const Verify = ({ member, ...dialog }) => {
@@ -13,9 +13,9 @@ export const Verify = ({ member, ...dialog }) => {
       'verify',
     )({
       note: values.note,
-      transfer: Boolean(values.transfer),
-      hand_on: chosenCars(values, 'hand_on'),
+      ...givingCars(values),
       expected_vins: member.vins,
+      expected_holdings: holdingsShown(...member.cars),
     });
   return (
     <FormDialog
@@ -30,7 +30,7 @@ export const Verify = ({ member, ...dialog }) => {
         {waiting > 0 && ` ${pluralize(waiting, 'waiting message')} will be delivered to them.`}
       </p>
       <NoteField label="How did you check ownership?" />
-      <Transfer cars={member.cars} required />
+      <Transfer cars={member.cars} />
       <HandOn cars={member.cars} />
     </FormDialog>
   );

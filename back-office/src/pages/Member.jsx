@@ -4,6 +4,7 @@ import { queryClient, useData } from '../api/data.js';
 import { DialogButton } from '../components/Dialog.jsx';
 import { Evidence } from '../components/Evidence.jsx';
 import { HistoryTable } from '../components/HistoryTable.jsx';
+import { HoldingsOfMember } from '../components/Holdings.jsx';
 import { MailLink } from '../components/MailLink.jsx';
 import { MemberCars } from '../components/MemberCars.jsx';
 import { Loaded, Notice, Page, Pill } from '../components/Page.jsx';
@@ -81,6 +82,8 @@ const Details = ({ member }) => {
       </section>
       <h2>Cars</h2>
       <MemberCars member={member} />
+      <h2>Holdings</h2>
+      <HoldingsOfMember holdings={member.holdings} />
       <h2>History</h2>
       <HistoryTable filter={{ member_id: member.id }} />
     </>

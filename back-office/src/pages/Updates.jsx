@@ -23,8 +23,6 @@ const TYPES = {
 const SECOND_TAP_MS = 500;
 const pause = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
-const Person = ({ member }) => (member ? <MemberLink member={member} /> : 'a former member');
-
 const Text = ({ update }) => (
   <>
     <b>
@@ -35,7 +33,7 @@ const Text = ({ update }) => (
     {update.type === REPORT && (
       <>
         <blockquote className="text">{update.reported_text}</blockquote>
-        Sent by <Person member={update.reported_member} />{' '}
+        Sender: <MemberLink member={update.reported_member} />{' '}
         {update.reported_member?.status === 'suspended' && <Pill>suspended</Pill>}
       </>
     )}
@@ -100,7 +98,7 @@ export const Updates = () => {
     ),
     From: ({ member_id, member_name, created_at }) => (
       <>
-        <Person member={member_id && { id: member_id, name: member_name }} />
+        <MemberLink member={member_id && { id: member_id, name: member_name }} />
         <div className="quiet">{formatDateTime(created_at)}</div>
       </>
     ),

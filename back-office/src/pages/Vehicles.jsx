@@ -4,7 +4,7 @@ import { client } from '../api/client.js';
 import { useList } from '../api/data.js';
 import { FormDialog, DialogButton } from '../components/Dialog.jsx';
 import { Notice, Page, SearchBox } from '../components/Page.jsx';
-import { ListTable } from '../components/Table.jsx';
+import { CarLink, ListTable } from '../components/Table.jsx';
 import { AddVehicle, EditVehicle } from '../dialogs/VehicleDialog.jsx';
 import { pluralize, formatPlace, formatValue } from '../format.js';
 import { useAddressState } from '../useAddressState.js';
@@ -35,7 +35,7 @@ export const Vehicles = () => {
   const list = useList('/admin/vehicles', { search: search.trim() });
   const onSaved = (result) => setDone(describeSave(result));
   const columns = {
-    Number: (car) => <b>{car.vin_number}</b>,
+    Number: (car) => <CarLink number={car.vin_number} />,
     'Full VIN': (car) => formatValue(car.full_vin),
     Built: (car) => <span className="date">{formatValue(car.build_date)}</span>,
     Details: (car) => formatValue([car.exterior, car.interior, car.transmission].filter(Boolean)),

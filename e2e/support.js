@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import axe from 'axe-core';
 import { DEMO_PASSWORD } from '../server/demo/accounts.js';
@@ -21,10 +22,12 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
+  /** Puts the club's database in a file, which imports and backups need. */
+  onDisk: [false, { option: true }],
+
   /** A stand-in with three cars, two members and an administrator, for this test alone. */
-  // eslint-disable-next-line no-empty-pattern -- as above
-  club: async ({}, provide) => {
-    const club = await startStandIn();
+  club: async ({ onDisk }, provide) => {
+    const club = await startStandIn(onDisk ? { file: join(temporaryFolder(), 'club.sqlite') } : {});
     const place = { country: 'United States', region: 'Texas', city: 'Austin' };
     await club.addCars([
       { vin_number: 525, full_vin: 'SCEDT26T2BD000525', build_date: '1981-03-01', ...place },

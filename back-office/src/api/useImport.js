@@ -48,6 +48,8 @@ export const useImport = (path, onSaved) => {
     lastReport,
     report: sending.data,
     error: sending.error,
+    /** The file may have been saved, but the server's answer never came. */
+    answerLost: Boolean(sending.error && !sending.error.code && sending.variables.step.plan),
     isPending: sending.isPending,
     open(chosen) {
       setLastReport(null);

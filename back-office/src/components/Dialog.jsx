@@ -45,20 +45,27 @@ export const FormDialog = ({ title, wide, onClose, onSuccess, ...form }) => (
   </Dialog>
 );
 
+/** Takes the focus itself, so that a second Enter on the form's button does not press Done. */
+const Result = ({ onClose, children }) => {
+  const shown = useRef();
+  useEffect(() => shown.current.focus(), []);
+  return (
+    <div ref={shown} tabIndex={-1} className="result">
+      {children}
+      <div className="actions">
+        <button onClick={onClose}>Done</button>
+      </div>
+    </div>
+  );
+};
+
 /** A form whose answer is shown in its place, by `showResult`, since it cannot be had again. */
-export const ResultDialog = ({ title, onClose, showResult, ...form }) => {
+export const ResultDialog = ({ title, wide, onClose, showResult, ...form }) => {
   const [result, setResult] = useState(null);
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} wide={wide} onClose={onClose}>
       {result ? (
-        <>
-          {showResult(result)}
-          <div className="actions">
-            <button autoFocus onClick={onClose}>
-              Done
-            </button>
-          </div>
-        </>
+        <Result onClose={onClose}>{showResult(result)}</Result>
       ) : (
         <Form onSuccess={setResult} onCancel={onClose} {...form} />
       )}

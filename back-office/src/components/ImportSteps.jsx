@@ -19,7 +19,9 @@ const Progress = ({ uploaded }) => {
   );
 };
 
-export const FileChooser = ({ importing: { file, open, choose, isPending, uploaded, error } }) => {
+/** `ifLost` says what to do when the answer to saving never came. */
+export const FileChooser = ({ importing, ifLost }) => {
+  const { file, open, choose, isPending, uploaded, error, answerLost } = importing;
   const take = ({ target }) => {
     if (target.files[0]) open(target.files[0]);
     // So that the same file, once corrected, can be chosen again.
@@ -36,7 +38,7 @@ export const FileChooser = ({ importing: { file, open, choose, isPending, upload
         <span className="text">{file?.name}</span>
         {isPending && <Progress uploaded={uploaded} />}
       </div>
-      <Failure error={error} onRetry={isFinal ? null : choose} />
+      <Failure error={answerLost ? { message: ifLost } : error} onRetry={isFinal ? null : choose} />
     </>
   );
 };

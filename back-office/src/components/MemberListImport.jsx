@@ -1,6 +1,7 @@
 import { fullName } from '@owners/rules';
 import { useImport } from '../api/useImport.js';
 import { FIELD_LABELS, formatCount, formatValue, pluralize } from '../format.js';
+import { Checkbox } from './Form.jsx';
 import { BadLines, FileChooser, ReadingChoices, ReportList } from './ImportSteps.jsx';
 import { MailMerge, saveMailMerge } from './InvitationLinks.jsx';
 
@@ -23,9 +24,10 @@ const INVITED = {
 const SKIPPED = { ...PERSON, Why: ({ reason }) => reason };
 
 const Preview = ({ importing }) => {
-  const { report, lastReport, choices, error, save } = importing;
-  const { counts, people, skipped, column_question } = lastReport;
+  const { report, lastReport, choices, choose, error, save } = importing;
+  const { counts, reissuable, people, skipped, column_question } = lastReport;
   const isRead = !error && !column_question;
+  const links = counts.invited + (choices.reissue ? reissuable : 0);
   return (
     <>
       {isRead && (
@@ -34,12 +36,21 @@ const Preview = ({ importing }) => {
             <b>
               {formatCount(counts.invited)} to invite, {formatCount(counts.skipped)} to pass over.
             </b>{' '}
-            Nobody is invited yet.
+            This is a preview, and nothing is saved yet.
           </p>
-          {counts.invited > 0 && (!counts.bad || choices.skip_bad) && (
+          {reissuable > 0 && (
+            <Checkbox
+              checked={Boolean(choices.reissue)}
+              onChange={({ target }) => choose({ reissue: target.checked })}
+            >
+              Make new links for the {pluralize(reissuable, 'owner')} on this list who already have
+              an invitation. Their earlier links stop working.
+            </Checkbox>
+          )}
+          {links > 0 && (!counts.bad || choices.skip_bad) && (
             <div className="tools">
               <button className="main" disabled={!report} onClick={save}>
-                Invite {pluralize(counts.invited, 'owner')}
+                Invite {pluralize(links, 'owner')}
               </button>
             </div>
           )}
@@ -76,7 +87,10 @@ export const MemberListImport = () => {
         a file of links to send. Whoever uses a link is verified for its cars, so list only owners
         you are sure of.
       </p>
-      <FileChooser importing={importing} />
+      <FileChooser
+        importing={importing}
+        ifLost="The server’s answer was lost, so the invitations may have been made without your getting their links. Press Retry: if they were made, the preview offers new links for them."
+      />
       {lastReport?.saved && <MailMerge invitations={lastReport.invitations} />}
       {lastReport && !lastReport.saved && <Preview importing={importing} />}
     </section>

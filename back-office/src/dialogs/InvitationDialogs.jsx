@@ -1,28 +1,58 @@
-import { fullName, LIMITS } from '@owners/rules';
+import { useState } from 'react';
+import { checkNumbers, fullName, LIMITS, readNumbers } from '@owners/rules';
 import { client } from '../api/client.js';
 import { FormDialog, ResultDialog } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
 import { MailMerge, OneLink, saveMailMerge } from '../components/InvitationLinks.jsx';
+import { CarsInQuestion } from '../components/MemberCars.jsx';
+import { Notice } from '../components/Page.jsx';
+import { pluralize } from '../format.js';
+import { useCars } from './CarChoices.jsx';
 
 const showLink = (invitation) => <OneLink invitation={invitation} />;
 
-export const Invite = (dialog) => (
-  <ResultDialog
-    title="Invite an owner"
-    submitLabel="Invite"
-    perform={({ vins, ...person }) =>
-      client.post('/admin/invitations', { ...person, vins: [vins] })
-    }
-    showResult={showLink}
-    {...dialog}
-  >
-    <p>Whoever uses the invitation is verified for these cars, with no further check.</p>
-    <Field label="First name" name="first_name" required />
-    <Field label="Last name" name="last_name" required />
-    <Field label="E-mail (optional)" name="email" inputMode="email" />
-    <Field label="Numbers or VINs" name="vins" hint="Separate several with ;" required />
-  </ResultDialog>
-);
+export const Invite = ({ number = '', ...dialog }) => {
+  const [typed, setTyped] = useState(String(number));
+  const cars = useCars('/admin/cars', checkNumbers(typed) ? [] : readNumbers(typed));
+  return (
+    <ResultDialog
+      wide
+      title="Invite an owner"
+      submitLabel="Invite"
+      perform={({ vins, ...person }) =>
+        client.post('/admin/invitations', { ...person, vins: [vins] })
+      }
+      showResult={showLink}
+      {...dialog}
+    >
+      <p>Whoever uses the invitation is verified for these cars, with no further check.</p>
+      <div className="columns">
+        <Field label="First name" name="first_name" required />
+        <Field label="Last name" name="last_name" required />
+        <Field label="E-mail (optional)" name="email" inputMode="email" />
+        <Field
+          label="Numbers or VINs"
+          name="vins"
+          hint="Separate several with ;"
+          value={typed}
+          onChange={({ target }) => setTyped(target.value)}
+          required
+        />
+      </div>
+      {cars && <CarsInQuestion label="These cars" cars={cars} />}
+      {cars?.some(({ invited }) => invited) && (
+        <Notice tone="waiting">
+          This invitation takes the place of the earlier one for that car.
+        </Notice>
+      )}
+      {cars?.some(({ holder }) => holder) && (
+        <Notice tone="waiting">
+          While another member holds a car, this invitation gives only a join request.
+        </Notice>
+      )}
+    </ResultDialog>
+  );
+};
 
 export const Reissue = ({ invitation, ...dialog }) => (
   <ResultDialog
@@ -33,17 +63,18 @@ export const Reissue = ({ invitation, ...dialog }) => (
     {...dialog}
   >
     <p>
-      They get a new link, good for {LIMITS.invitationDays} days. The earlier one stops working.
+      They get a new link for No. {invitation.vouches_for.join(', ')}, good for{' '}
+      {LIMITS.invitationDays} days. The earlier one stops working.
     </p>
   </ResultDialog>
 );
 
-export const ReissueAll = ({ status, ...dialog }) => (
+export const ReissueAll = ({ status, search, count, ...dialog }) => (
   <ResultDialog
-    title={`Reissue all ${status} invitations`}
+    title={`Reissue ${pluralize(count, `${status} invitation`)}`}
     submitLabel="Reissue all"
     perform={async () => {
-      const { items } = await client.post('/admin/invitations/reissue', { status });
+      const { items } = await client.post('/admin/invitations/reissue', { status, search });
       if (items.length === 0) throw new Error(`There are no ${status} invitations.`);
       saveMailMerge(items);
       return items;
@@ -52,6 +83,7 @@ export const ReissueAll = ({ status, ...dialog }) => (
     {...dialog}
   >
     <p>
+      {search && `These are the ones that fit “${search}”. `}
       You get a file of new links, good for {LIMITS.invitationDays} days.
       {status === 'open' && ' The links that you have sent so far stop working.'}
     </p>

@@ -20,7 +20,10 @@ const Import = () => {
         are matched by number, and empty cells change nothing. You see a preview before anything is
         saved.
       </p>
-      <FileChooser importing={importing} />
+      <FileChooser
+        importing={importing}
+        ifLost="The server’s answer was lost, so the file may have been saved. Press Retry: if the preview has nothing to add or change, it was."
+      />
       {lastReport?.saved && (
         <Notice tone="good">
           Saved: {formatCount(lastReport.counts.added)} added,{' '}

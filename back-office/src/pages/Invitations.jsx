@@ -22,7 +22,17 @@ const COLUMNS = {
       fullName(one)
     ),
   'E-mail': ({ email }) => <MailLink address={email} />,
-  Cars: ({ vins }) => vins.join(', '),
+  Cars: ({ vins, vouches_for, status }) => {
+    const lost = status === 'used' ? [] : vins.filter((number) => !vouches_for.includes(number));
+    return (
+      <>
+        {vins.join(', ')}
+        {lost.length > 0 && (
+          <div className="quiet">A newer decision stands for No. {lost.join(', ')}.</div>
+        )}
+      </>
+    );
+  },
   Status: ({ status, expires_at }) => (
     <>
       <Pill>{status}</Pill>
@@ -32,7 +42,9 @@ const COLUMNS = {
   Actions: (one) => (
     <>
       {one.status === 'open' && <DialogButton dialog={Revoke} label="Revoke" invitation={one} />}
-      {one.status !== 'used' && <DialogButton dialog={Reissue} label="Reissue" invitation={one} />}
+      {one.vouches_for.length > 0 && (
+        <DialogButton dialog={Reissue} label="Reissue" invitation={one} />
+      )}
     </>
   ),
 };
@@ -50,9 +62,17 @@ export const Invitations = () => {
       <div className="tools">
         <SearchBox label="Name, e-mail or car" value={search} onChange={setSearch} />
         <Filter label="Status" options={STATUSES} value={status} onChange={setStatus} />
-        {['open', 'expired'].includes(status) && (
-          <DialogButton dialog={ReissueAll} label={`Reissue all ${status}`} status={status} />
-        )}
+        {['open', 'expired'].includes(status) &&
+          list.data?.reissuable > 0 &&
+          !list.isPlaceholderData && (
+            <DialogButton
+              dialog={ReissueAll}
+              label={`Reissue all ${status}`}
+              status={status}
+              search={search.trim()}
+              count={list.data.reissuable}
+            />
+          )}
       </div>
       <ListTable
         label="Invitations"

@@ -132,9 +132,12 @@ input[readonly] {
   border-color: var(--red);
 }
 
-form {
+form,
+.result {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 16px;
+  outline: none;
 }
 fieldset {
   padding: 4px 12px;

@@ -73,6 +73,13 @@
   min-width: 0;
   padding: 24px 32px;
 }
+/* A confirmation stays in view, since its button may be far down a list. */
+.page > .notice.good {
+  position: sticky;
+  top: 8px;
+  z-index: 1;
+  box-shadow: 0 1px 4px rgb(17 24 39 / 20%);
+}
 header {
   display: flex;
   flex-wrap: wrap;

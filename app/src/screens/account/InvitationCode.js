@@ -27,7 +27,12 @@ export const InvitationCode = ({ invitation, onChange }) => {
       <Notice
         tone="good"
         title={t('invitation.welcome')}
-        text={t('invitation.vouches', { numbers: invitation.vins.join(', ') })}
+        text={t(
+          invitation.vouches_for.length === invitation.vins.length
+            ? 'invitation.vouches'
+            : 'invitation.checks',
+          { numbers: invitation.vins.join(', ') },
+        )}
       />
     );
   }

@@ -65,7 +65,7 @@ export const JoinRequest = ({ route, navigation }) => {
   const { agreed, vins } = form.values;
   if (form.result) return <Joined joined={form.result} />;
 
-  const vouchedFor = (number) => invitation.vins.includes(number);
+  const vouchedFor = (number) => invitation.vouches_for.includes(number);
   const needsProof = !invitation?.code || !rules.readNumbers(vins.join(';')).every(vouchedFor);
   // It was used or revoked while the form was open.
   const codeEnded = form.error?.code === 'wrong_code';

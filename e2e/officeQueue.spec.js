@@ -32,7 +32,7 @@ test('a search survives Back, and a member’s page shows all that they entered'
   open,
   club,
 }) => {
-  await club.alex.patch('/me', { club: 'Lone Star', preferences: ['parts_swap'] });
+  await club.alex.patch('/me', { club: 'Lone Star', preferences: { parts_swap: true } });
   const page = await openOffice(open, club, 'members');
   await page.getByRole('searchbox').pressSequentially('harper');
   await button(page, 'Verified').click();

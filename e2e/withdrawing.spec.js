@@ -12,7 +12,7 @@ import {
   text,
 } from './support.js';
 
-const ALL = { released: ['email', 'phone', 'city'] };
+const ALL = { release: ['email', 'phone', 'city'] };
 const toggle = (page, name) => page.getByRole('switch', { name: `Show my ${name}` });
 const released = async (member) => (await member.read('/me')).released;
 
@@ -108,14 +108,14 @@ test('a failed change names nobody after sign-out, and is not the next member’
 });
 
 test('a form left open stores only what was edited in it', async ({ open, club }) => {
-  await club.alex.patch('/me', { preferences: ['open_to_visits'] });
+  await club.alex.patch('/me', { preferences: { open_to_visits: true } });
   const [deaf, listening] = [
     await open(club, '/contact-details', { member: club.alex, deaf: true }),
     await open(club, '/contact-details', { member: club.alex }),
   ];
   await field(deaf, 'City').fill('Dallas');
   await field(listening, 'Club').fill('Half typed');
-  await club.alex.patch('/me', { phone: null, preferences: [] });
+  await club.alex.patch('/me', { phone: null, preferences: { open_to_visits: false } });
   await expect(field(listening, 'Phone')).toHaveValue('');
   await expect(field(listening, 'Club')).toHaveValue('Half typed');
 

@@ -30,6 +30,7 @@ export const REFUSALS = {
   wrong_status: [409, 'The member’s status has changed and no longer allows this.'],
   already_used: [409, 'That invitation has been used.'],
   superseded: [409, 'Something newer was decided about each of its cars. Make a new invitation.'],
+  withdrawn_since: [409, 'That was withdrawn after this request was made. Nothing was released.'],
   edit_conflict: [409, 'Someone else changed this in the meantime. Nothing was saved.'],
   last_administrator: [409, 'The last administrator cannot be removed.'],
   import_running: [409, 'Another import is running. Try again when it ends.'],

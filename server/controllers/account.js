@@ -1,4 +1,4 @@
-import { PREFERENCES, RELEASABLE_FIELDS, switched } from '#rules';
+import { PREFERENCES, switched } from '#rules';
 import * as credentials from '../models/credentials.js';
 import * as history from '../models/history.js';
 import * as members from '../models/members.js';
@@ -6,6 +6,7 @@ import { Refusal } from '../refusal.js';
 import { eraseMember } from '../services/erasure.js';
 import { currentMember } from '../services/membership.js';
 import { hashChosenPassword, passwordMatches } from '../services/passwords.js';
+import { changeReleased } from '../services/releasing.js';
 import { setPassword } from '../services/sessions.js';
 
 export const show = ({ db }, { session }) => currentMember(db, session);
@@ -21,22 +22,18 @@ const changeOwnRecord = (context, session, changesTo) =>
 export const edit = (context, { session, body: { preferences = {}, ...details } }) =>
   changeOwnRecord(context, session, (member) => ({
     ...details,
-    preferences: Array.isArray(preferences)
-      ? preferences
-      : switched(PREFERENCES, member.preferences, preferences),
+    preferences: switched(PREFERENCES, member.preferences, preferences),
   }));
 
-export const editReleased = (
-  context,
-  { session, body: { released, release = [], withdraw = [] } },
-) =>
-  changeOwnRecord(context, session, (member) => ({
-    released:
-      released ??
-      RELEASABLE_FIELDS.filter(
-        (field) => [...member.released, ...release].includes(field) && !withdraw.includes(field),
-      ),
-  }));
+export const editReleased = async (context, { session, body }) => {
+  const { member, outdated } = await context.write(async (trx, notify) => {
+    notify(session.member_id, { type: 'member.changed' });
+    return changeReleased(trx, await currentMember(trx, session), body);
+  });
+  // Only now, so that a withdrawal in the same call is saved.
+  if (outdated) throw new Refusal('withdrawn_since');
+  return member;
+};
 
 export const giveUpCar = (context, { session, params: { vin_number } }) =>
   changeOwnRecord(context, session, async (member, trx) => {

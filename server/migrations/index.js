@@ -7,6 +7,7 @@ import * as memberSearch from './006-member-search.js';
 import * as holdings from './007-holdings.js';
 import * as invitedCars from './008-invited-cars.js';
 import * as erasedPeople from './009-erased-people.js';
+import * as withdrawals from './010-withdrawals.js';
 
 // Knex insists on a way down, and the first migration's refuses.
 const { down } = firstRelease;
@@ -22,4 +23,5 @@ export const MIGRATIONS = Object.entries({
   '007-holdings.js': holdings,
   '008-invited-cars.js': invitedCars,
   '009-erased-people.js': erasedPeople,
+  '010-withdrawals.js': withdrawals,
 }).map(([name, { up }]) => ({ name, up, down }));

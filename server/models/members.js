@@ -11,6 +11,7 @@ const OWN_COLUMNS = [
   'last_name',
   'status',
   'released',
+  'released_version',
   ...RELEASABLE_FIELDS,
   'proof',
   'created_at',

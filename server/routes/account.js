@@ -7,10 +7,12 @@ import { fieldSchemas, newPassword, someOf, typedPassword, vinParam } from '../s
 const fields = someOf(RELEASABLE_FIELDS).optional();
 
 const releaseChange = z
-  .strictObject({ release: fields, withdraw: fields, released: fields })
-  .refine(({ release, withdraw, released }) => Boolean(release || withdraw) !== Boolean(released), {
-    path: ['released'],
+  .strictObject({
+    release: fields,
+    withdraw: fields,
+    expected_version: z.int().optional().meta({ description: 'The released_version last seen' }),
   })
+  .refine(({ release, withdraw }) => release || withdraw, { error: 'required', path: ['release'] })
   .refine(({ release = [], withdraw = [] }) => !release.some((field) => withdraw.includes(field)), {
     path: ['release'],
   });
@@ -33,10 +35,11 @@ export const accountRoutes = [
   },
   {
     call: 'PATCH /me/released',
-    summary: 'Releases or withdraws fields; or, with `released` alone, replaces the whole list',
+    summary: 'Releases or withdraws fields. A withdrawal is never refused',
     access: 'member',
     body: releaseChange,
     answer: answers.member,
+    refusals: ['withdrawn_since'],
     handle: account.editReleased,
   },
   {

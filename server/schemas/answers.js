@@ -59,6 +59,7 @@ export const member = listed.extend({
   ...rules.mapFields(rules.CONTACT, (rule) => fieldShape(rule)),
   proof: maybe,
   released: z.array(z.enum(rules.RELEASABLE_FIELDS)),
+  released_version: count,
   created_at: time,
 });
 

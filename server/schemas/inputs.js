@@ -67,8 +67,8 @@ const FIELD_SCHEMAS = {
   choice: ({ choices }) => z.enum(choices).nullish(),
   choices: ({ choices }) =>
     z
-      .union([someOf(choices), z.partialRecord(z.enum(choices), z.boolean())])
-      .meta({ description: 'The whole list, or true or false for each one that changes' })
+      .partialRecord(z.enum(choices), z.boolean())
+      .meta({ description: 'True or false for each one that changes' })
       .optional(),
   list: ({ check, limit, most }) =>
     z

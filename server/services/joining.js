@@ -34,6 +34,7 @@ export const newMember = (details) => ({
   id: randomId(),
   status: 'pending',
   released: [],
+  released_version: 0,
   ...blankRecord(CONTACT),
   proof: null,
   created_at: now(),

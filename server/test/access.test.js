@@ -148,7 +148,7 @@ test('no owner data reaches a non-member, and no unreleased field reaches anyone
 
   await fc.assert(
     fc.asyncProperty(fc.subarray(RELEASABLE_FIELDS), async (released) => {
-      await owner.patch('/me/released', { released });
+      await owner.showOnly(released);
       const [byMember, ...byOthers] = await Promise.all(
         [member, pending, club.visitor].map(allSeenBy),
       );

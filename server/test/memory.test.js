@@ -22,7 +22,7 @@ test('memory that is behind answers nothing private, says so, and recovers', asy
 
   await owner.read('/me');
   const mend = breakCatchingUp(db);
-  await owner.patch('/me/released', { released: [] });
+  await owner.showOnly([]);
   for (const path of ['/vehicles/1', '/directory?vin=1', '/directory?last_name=ow', '/health']) {
     assert.equal((await viewer.get(path)).code, 'unavailable', path);
   }

@@ -180,7 +180,7 @@ test('"verified in error" takes messages back, unread, for the true owner', asyn
 
 test('a block refuses the sender, hides their messages and withholds contact details', async (t) => {
   const { sender, owner, office } = await twoMembers(t);
-  await owner.patch('/me/released', { released: ['email', 'phone', 'city'] });
+  await owner.showOnly(['email', 'phone', 'city']);
   await sender.send(20, 'Before');
   await sender.send(21, 'Released later');
   assert.equal((await owner.put(`/me/blocks/${owner.id}`)).status, 400);

@@ -141,7 +141,7 @@ test('any change to a member shows in the very next search', async (t) => {
   const row = async (query) => (await search(query)).items[0];
   await office.post(`${desk}/verify`);
   assert.equal((await row('harp')).city, undefined);
-  await member.patch('/me/released', { released: ['city'] });
+  await member.showOnly(['city']);
   assert.equal((await row('harp')).city, 'Austin');
   await member.delete('/me/vins/5');
   assert.deepEqual((await row('harp')).vins, []);

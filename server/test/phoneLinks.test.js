@@ -39,6 +39,6 @@ test('the link is withheld whenever the phone is', async (t) => {
   const linkFor = async (viewer) => (await viewer.read(`/members/${owner.id}`)).phone_link;
   await owner.put(`/me/blocks/${blocked.id}`);
   assert.deepEqual([await linkFor(blocked), await linkFor(other)], [undefined, 'tel:+15125550142']);
-  await owner.patch('/me/released', { released: [] });
+  await owner.showOnly([]);
   assert.equal(await linkFor(other), undefined);
 });

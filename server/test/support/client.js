@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import WebSocket from 'ws';
+import { RELEASABLE_FIELDS } from '#rules';
 import { refusalsOf } from '../../routes/refusals.js';
 import { refusal } from '../../schemas/answers.js';
 import { routes } from '../../routes/index.js';
@@ -76,6 +77,12 @@ export const clientFor = (address, token) => {
     },
     send: (target_vin, body = 'Hello', headers) =>
       call('POST', '/messages', { target_vin, body }, headers),
+    /** Leaves exactly these fields released. */
+    showOnly: (release) =>
+      call('PATCH', '/me/released', {
+        release,
+        withdraw: RELEASABLE_FIELDS.filter((field) => !release.includes(field)),
+      }),
     listen: () => openSocket(address, JSON.stringify({ type: 'auth', token })),
   };
 };

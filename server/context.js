@@ -2,9 +2,10 @@ import { Memory } from './memory/memory.js';
 import { stopWaitingForLocks, transact } from './models/database.js';
 import { Sockets } from './realtime/sockets.js';
 import { Throttles } from './services/throttles.js';
-import { startScrubber } from './storage/scrubber.js';
+import { logEmptier } from './storage/scrubber.js';
 
 const FOLLOW_MS = 250;
+const SCRUB_MS = 1000;
 
 /** The running application: what every controller gets as its first argument. */
 export const openContext = async ({ db, file, settings, log }) => {
@@ -13,7 +14,9 @@ export const openContext = async ({ db, file, settings, log }) => {
   await memory.load();
   const sockets = new Sockets(memory, log);
   const following = setInterval(() => memory.catchUp(), FOLLOW_MS).unref();
-  const stopScrubber = file === ':memory:' ? null : startScrubber({ db, file, log });
+  const emptyLog = logEmptier(db);
+  // A failure is tried again, and the next write reports a disk that is at fault.
+  const scrubbing = setInterval(() => emptyLog().catch(() => {}), SCRUB_MS).unref();
 
   return {
     db,
@@ -42,8 +45,8 @@ export const openContext = async ({ db, file, settings, log }) => {
 
     async close() {
       clearInterval(following);
+      clearInterval(scrubbing);
       sockets.close();
-      await stopScrubber?.();
       await memory.catchUp();
       await db.destroy();
     },

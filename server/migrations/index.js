@@ -8,6 +8,7 @@ import * as holdings from './007-holdings.js';
 import * as invitedCars from './008-invited-cars.js';
 import * as erasedPeople from './009-erased-people.js';
 import * as withdrawals from './010-withdrawals.js';
+import * as dailyRewrite from './011-daily-rewrite.js';
 
 // Knex insists on a way down, and the first migration's refuses.
 const { down } = firstRelease;
@@ -24,4 +25,5 @@ export const MIGRATIONS = Object.entries({
   '008-invited-cars.js': invitedCars,
   '009-erased-people.js': erasedPeople,
   '010-withdrawals.js': withdrawals,
+  '011-daily-rewrite.js': dailyRewrite,
 }).map(([name, { up }]) => ({ name, up, down }));

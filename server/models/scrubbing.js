@@ -1,9 +1,6 @@
-// Deleting a row leaves traces of it: in the log and, even with secure_delete, in the unused part
-// of a page that was once rearranged. Only writing the file anew removes them all.
-import { setTimeout as sleep } from 'node:timers/promises';
+// secure_delete overwrites a deleted row, but copies of it can stay in two places: in the log, until
+// that is emptied, and in the unused part of a page that was once rearranged, until a rewrite.
 import Database from 'better-sqlite3';
-
-const LOG_WAIT_MS = 20_000;
 
 /** Call in the transaction that erases a person's details. */
 export const requestScrub = (db) => db('club').increment('unscrubbed');
@@ -13,11 +10,21 @@ export const eraseRows = async (db, query) => {
   if (await query.delete()) await requestScrub(db);
 };
 
-export const scrubIsDue = async (db) => (await db('club').first('unscrubbed')).unscrubbed > 0;
+export const countUnscrubbed = async (db) => (await db('club').first('unscrubbed')).unscrubbed;
+
+/** False if another program is using the log. The server's connection does not wait for that. */
+export const emptyLog = async (db) => !(await db.raw('pragma wal_checkpoint(TRUNCATE)'))[0].busy;
+
+/** True if there is something to scrub and `day` has had no rewrite. That day then has one. */
+export const claimRewrite = async (db, day) =>
+  (await db('club')
+    .where('unscrubbed', '>', 0)
+    .whereRaw("coalesce(rewritten_on, '') <> ?", day)
+    .update({ rewritten_on: day })) > 0;
 
 /**
- * A scrub puts the whole file in the log. A write on `db` during `work` must not be the one to copy
- * that back, since lookups would wait for it.
+ * A rewrite puts the whole file in the log. A write on `db` during `work` must not be the one to
+ * copy that back, since lookups would wait for it.
  */
 export const withoutCheckpoints = async (db, work) => {
   const [{ wal_autocheckpoint: pages }] = await db.raw('pragma wal_autocheckpoint');
@@ -25,30 +32,18 @@ export const withoutCheckpoints = async (db, work) => {
   await work().finally(() => db.raw(`pragma wal_autocheckpoint = ${pages}`));
 };
 
-/** SQLite waits for readers and writers, but gives up at once while the server has a checkpoint. */
-const emptyLog = async (database) => {
-  const deadline = Date.now() + LOG_WAIT_MS;
-  while (database.pragma('wal_checkpoint(TRUNCATE)')[0].busy) {
-    if (Date.now() > deadline) throw new Error('The log is in use.');
-    await sleep(10);
-  }
-};
-
 /** Slow on a large database, so it belongs in a process of its own. */
-export const scrubFile = async (file) => {
+export const rewriteFile = (file) => {
   const database = new Database(file, { fileMustExist: true });
   try {
     database.pragma('synchronous = FULL');
     const erasures = database.prepare('select unscrubbed from club').pluck().get();
-    // First as well, since that takes no time and is nearly always enough.
-    await emptyLog(database);
     // Written anew, a damaged file could lose rows and still pass every later check.
     if (database.pragma('quick_check(1)', { simple: true }) !== 'ok') {
       throw new Error('The database is damaged.');
     }
     database.exec('vacuum');
-    await emptyLog(database);
-    database.prepare('update club set unscrubbed = unscrubbed - ?').run(erasures);
+    database.prepare('update club set unscrubbed = 0 where unscrubbed = ?').run(erasures);
   } finally {
     database.close();
   }

@@ -7,6 +7,7 @@ import * as idempotencyKeys from '../models/idempotencyKeys.js';
 import * as invitations from '../models/invitations.js';
 import * as sessions from '../models/sessions.js';
 import { backUpDaily } from '../storage/backups.js';
+import { rewriteDaily } from '../storage/scrubber.js';
 
 const EXPIRING = [
   sessions,
@@ -31,6 +32,9 @@ export const startUpkeep = (context) => {
   const runRound = async () => {
     await clearExpired(context).catch(report('Expired records could not be cleared'));
     await backUpDaily(context.file).catch(report('The daily backup failed'));
+    await rewriteDaily(context.db, context.file).catch(
+      report('The file could not be written anew'),
+    );
   };
   let round = runRound();
   const timer = setInterval(() => (round = runRound()), HOUR).unref();

@@ -1,32 +1,27 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { scrubIsDue, withoutCheckpoints } from '../models/scrubbing.js';
+// Takes an erased person's details out of the database's files.
 import { runInChildProcess } from '../childProcess.js';
+import { today } from '../clock.js';
+import { transact } from '../models/database.js';
+import {
+  claimRewrite,
+  countUnscrubbed,
+  emptyLog,
+  withoutCheckpoints,
+} from '../models/scrubbing.js';
 
-const LOOK_EVERY_MS = 250;
-const LONGEST_PAUSE_MS = 600_000;
 const SCRUBBING = new URL('../models/scrubbing.js', import.meta.url);
 
-/** Scrubs `file` after each erasure. Gives a function that stops it and waits for a round under way. */
-export const startScrubber = ({ db, file, log }) => {
-  const stopping = new AbortController();
-  const { signal } = stopping;
-  const scrub = () => runInChildProcess(SCRUBBING, 'scrubFile', file);
-  const run = async () => {
-    let pause = LOOK_EVERY_MS;
-    while (!signal.aborted) {
-      try {
-        if (await scrubIsDue(db)) await withoutCheckpoints(db, scrub);
-        pause = LOOK_EVERY_MS;
-      } catch (error) {
-        log.error(error, 'Erased details could not be scrubbed from the file');
-        pause = Math.min(pause * 2, LONGEST_PAUSE_MS);
-      }
-      await sleep(pause, null, { signal }).catch(() => {});
-    }
+/** Gives a function to call now and then. It empties the log if anyone was erased since it last did. */
+export const logEmptier = (db) => {
+  let emptiedAt = 0;
+  return async () => {
+    const erasures = await countUnscrubbed(db);
+    if (erasures !== emptiedAt && (await emptyLog(db))) emptiedAt = erasures;
   };
-  const running = run();
-  return () => {
-    stopping.abort();
-    return running;
-  };
+};
+
+/** Writes the file anew if anyone was erased, but only once a day, since writes wait for that. */
+export const rewriteDaily = async (db, file) => {
+  if (!(await transact(db, (trx) => claimRewrite(trx, today())))) return;
+  await withoutCheckpoints(db, () => runInChildProcess(SCRUBBING, 'rewriteFile', file));
 };

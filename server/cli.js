@@ -73,7 +73,7 @@ program
 program
   .command('restore <file>')
   .description('put a backup in place of the database; the server must be stopped')
-  .action(run('files', 'restoreFrom'));
+  .action(run('restore', 'restoreFrom'));
 
 program.addHelpText(
   'after',

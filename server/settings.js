@@ -43,11 +43,13 @@ const SETTINGS = {
   DIRECTORY_LIMIT: [whole(1, 1e12).default(300), 'a whole number above 0'],
 };
 
-export const readSettings = (environment) =>
-  Object.fromEntries(
+export const readSettings = (environment) => ({
+  folderIsChosen: Boolean(environment.DATA_DIR?.trim()),
+  ...Object.fromEntries(
     Object.entries(SETTINGS).map(([name, [schema, expected]]) => {
       const { success, data } = schema.safeParse(environment[name]?.trim() || undefined);
       if (!success) throw new Error(`${name} must be ${expected}, not "${environment[name]}".`);
       return [name, data];
     }),
-  );
+  ),
+});

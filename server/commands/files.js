@@ -8,11 +8,10 @@ import { backUp } from '../storage/backups.js';
 import { recordFailure } from '../storage/backupState.js';
 import { databaseIn, openDatabase } from '../storage/dataFolder.js';
 import { existingDatabase, withRecoveryAdvice } from '../storage/lostClub.js';
-import { restore } from '../storage/restore.js';
 import { writeWhole } from '../storage/wholeFile.js';
 import { describeImport, listObstacles } from './importReport.js';
 
-const requireFile = (path) => {
+export const requireFile = (path) => {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats?.isFile()) throw new Error(`There is no file ${path}.`);
   return stats;
@@ -56,21 +55,3 @@ export const backUpTo = (settings, path) =>
     }
     console.log(`Wrote ${path}.`);
   });
-
-const GONE_BACK = `Every session and reset code is ended, so everyone signs in again.
-Open invitations have expired: reissue them in the back office.
-All else has gone back to the time of the backup. Whatever was done since must be done again:
-  - Suspensions and blocks: those members can write again.
-  - Deletions: deleted members and removed administrators are back.
-  - Withdrawn details: other members can see them again. Ask members to check theirs.
-  - Changed passwords: the earlier ones work again.`;
-
-export const restoreFrom = async (settings, path) => {
-  requireFile(path);
-  const { kept, referencesKnown } = await restore(settings.DATA_DIR, path);
-  console.log(`Restored ${path}.${kept ? ` The database it replaced is now ${kept}` : ''}`);
-  console.log(GONE_BACK);
-  if (!referencesKnown) {
-    console.log('No earlier database could be read, so recent UPD references may be issued again.');
-  }
-};

@@ -63,6 +63,6 @@ export const changePassword = async (context, call) => {
 export const erase = async (context, call) => {
   await confirmPassword(context, call, call.body.password);
   await context.write(async (trx, notify) =>
-    eraseMember(trx, notify, await currentMember(trx, call.session)),
+    eraseMember(trx, notify, await currentMember(trx, call.session), { by_member: true }),
   );
 };

@@ -1,3 +1,4 @@
+import { readRestoreNotice, setRestoreNotice } from '../models/club.js';
 import * as heldMessages from '../models/heldMessages.js';
 import * as members from '../models/members.js';
 import * as updates from '../models/updates.js';
@@ -10,5 +11,8 @@ export const show = async ({ db, file, memory: { register } }) => ({
   open_updates: await updates.countOpen(db),
   held_messages: await heldMessages.count(db),
   countries: register.locations([]),
+  restore: await readRestoreNotice(db),
   backup: await backupStatus(file),
 });
+
+export const dismissRestore = (context) => context.write((trx) => setRestoreNotice(trx, null));

@@ -9,6 +9,7 @@ import * as invitedCars from './008-invited-cars.js';
 import * as erasedPeople from './009-erased-people.js';
 import * as withdrawals from './010-withdrawals.js';
 import * as dailyRewrite from './011-daily-rewrite.js';
+import * as restores from './012-restores.js';
 
 // Knex insists on a way down, and the first migration's refuses.
 const { down } = firstRelease;
@@ -26,4 +27,5 @@ export const MIGRATIONS = Object.entries({
   '009-erased-people.js': erasedPeople,
   '010-withdrawals.js': withdrawals,
   '011-daily-rewrite.js': dailyRewrite,
+  '012-restores.js': restores,
 }).map(([name, { up }]) => ({ name, up, down }));

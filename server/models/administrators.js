@@ -1,4 +1,5 @@
 import { now } from '../clock.js';
+import { deleteRows } from './deletions.js';
 
 export const all = (db) =>
   db('administrators').select('id', 'login_id', 'created_at').orderBy('login_id');
@@ -7,7 +8,7 @@ export const find = (db, match) => db('administrators').where(match).first();
 
 export const add = (db, administrator) => db('administrators').insert(administrator);
 
-export const remove = (db, id) => db('administrators').where({ id }).delete();
+export const remove = (db, id) => deleteRows(db, db('administrators').where({ id }));
 
 /** Also ends their sessions, but for the one in `except`. */
 export const setPassword = async (db, id, password_hash, { except = '' } = {}) => {

@@ -4,3 +4,9 @@ export const readClub = async (db) => {
 };
 
 export const updateClub = (db, changes) => db('club').update({ id: 1, ...changes });
+
+export const readRestoreNotice = async (db) =>
+  JSON.parse((await db('club').first('restore_notice')).restore_notice);
+
+export const setRestoreNotice = (db, notice) =>
+  db('club').update({ restore_notice: notice && JSON.stringify(notice) });

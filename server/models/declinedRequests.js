@@ -25,3 +25,5 @@ export const removeFor = (db, email) =>
 
 export const clearExpired = (db) =>
   eraseRows(db, db('declined_requests').where('expires_at', '<=', now()));
+
+export const remove = (db, id) => eraseRows(db, db('declined_requests').where({ id }));

@@ -1,6 +1,8 @@
 // The database as a file: looking at one without changing it, copying it, and claiming it.
 import Database from 'better-sqlite3';
 
+const MINUTE_MS = 60_000;
+
 const reading = (file, look) => {
   const database = new Database(file, { readonly: true, fileMustExist: true });
   try {
@@ -16,11 +18,13 @@ export const inspectFile = (file) =>
   reading(file, (database) => {
     const values = (sql) => database.prepare(sql).pluck().all();
     const tables = values("select name from sqlite_master where type = 'table'");
+    const minutes = database.pragma('user_version', { simple: true });
     const ours = tables.includes('knex_migrations');
     const migrations = ours ? values('select name from knex_migrations') : [];
     return {
       migrations,
       foreign: !ours && tables.length > 0,
+      copiedAt: minutes ? new Date(minutes * MINUTE_MS).toISOString() : null,
       demo: ours && tables.includes('club') && values('select demo from club')[0] === 1,
     };
   });
@@ -50,6 +54,18 @@ export const copyDatabase = ({ from, to }) => {
     if (!isDamage(error)) throw error;
   }
   throw Object.assign(new Error(`${from} is damaged.`), { code: 'SQLITE_CORRUPT' });
+};
+
+/** Notes the time in a copy's header, since a file's name and date do not survive every journey. */
+export const stampCopy = (file, time = Date.now()) => {
+  const database = new Database(file, { fileMustExist: true });
+  database.pragma(`user_version = ${Math.floor(time / MINUTE_MS)}`);
+  database.close();
+};
+
+export const makeBackup = ({ from, to }) => {
+  copyDatabase({ from, to });
+  stampCopy(to);
 };
 
 /** The number in the last UPD reference that was issued. */

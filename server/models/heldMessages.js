@@ -1,10 +1,11 @@
 // Messages that wait for a car's owner, and the ways in and out of waiting. A reply is to a person,
 // so it never waits.
 import { now } from '../clock.js';
+import { deleteRows } from './deletions.js';
 import { lastArrival } from './messages.js';
 import { countRows } from './queries.js';
 
-const HELD = {
+export const HELD = {
   state: 'held',
   recipient_member_id: null,
   holding_id: null,
@@ -36,7 +37,7 @@ export const deliver = async (db, numbers, recipient_member_id) =>
 export const holdAgain = async (db, holding_id) => {
   const arrived = () => db('messages').where({ holding_id });
   const unvetted = db('members').where({ id: db.ref('sender_member_id'), status: 'pending' });
-  const withdrawn = await arrived().whereExists(unvetted).delete();
+  const withdrawn = await deleteRows(db, arrived().whereExists(unvetted));
   return withdrawn + (await arrived().update(HELD));
 };
 
@@ -44,7 +45,7 @@ export const sendersTo = (db, numbers) =>
   held(db).whereIn('target_vin', numbers).distinct().pluck('sender_member_id');
 
 /** Deletes the held messages that fit `match`. Gives how many. */
-export const withdraw = (db, match) => held(db).where(match).delete();
+export const withdraw = (db, match) => deleteRows(db, held(db).where(match));
 
 export const count = (db) => countRows(held(db));
 

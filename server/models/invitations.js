@@ -125,3 +125,5 @@ export const clearExpired = (db) =>
       .whereNot({ state: 'used' })
       .where('expires_at', '<=', fromNow(-LIMITS.endedInvitationDays * DAY)),
   );
+
+export const remove = (db, id) => eraseRows(db, db('invitations').where({ id }));

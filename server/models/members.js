@@ -12,6 +12,7 @@ const OWN_COLUMNS = [
   'status',
   'released',
   'released_version',
+  'to_confirm',
   ...RELEASABLE_FIELDS,
   'proof',
   'created_at',
@@ -20,6 +21,7 @@ const OWN_COLUMNS = [
 const toRow = ({ vins, ...member }) => ({
   ...member,
   released: JSON.stringify(member.released),
+  to_confirm: JSON.stringify(member.to_confirm),
   preferences: JSON.stringify(member.preferences),
   email_key: member.email?.toLowerCase() ?? null,
   sort_key: sortKey(member),
@@ -30,6 +32,7 @@ const withVins = (rows, vinRows) => {
   const members = new Map();
   for (const row of rows) {
     row.released = JSON.parse(row.released);
+    row.to_confirm = JSON.parse(row.to_confirm);
     row.preferences = JSON.parse(row.preferences);
     row.vins = [];
     members.set(row.id, row);

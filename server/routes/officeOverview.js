@@ -8,4 +8,9 @@ export const officeOverviewRoutes = [
     answer: answers.overview,
     handle: overview.show,
   },
+  {
+    call: 'DELETE /admin/overview/restore',
+    summary: 'Takes the notice of the last restore off the first page',
+    handle: overview.dismissRestore,
+  },
 ].map((route) => ({ access: 'administrator', ...route }));

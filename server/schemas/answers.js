@@ -60,6 +60,9 @@ export const member = listed.extend({
   proof: maybe,
   released: z.array(z.enum(rules.RELEASABLE_FIELDS)),
   released_version: count,
+  to_confirm: z.array(z.enum(rules.RELEASABLE_FIELDS)).meta({
+    description: 'Released before a restore, and hidden until released or withdrawn anew',
+  }),
   created_at: time,
 });
 
@@ -193,6 +196,17 @@ export const overview = shape({
   open_updates: count,
   held_messages: count,
   countries: z.array(locationCount),
+  restore: shape({
+    backup_made_at: time,
+    restored_at: time,
+    unconfirmed: count.meta({ description: 'Members of whom nothing since the backup is known' }),
+    lost: shape({
+      members: count,
+      sales: count,
+      messages: count,
+      administrators: count,
+    }).nullable(),
+  }).nullable(),
   backup: shape({
     made_at: time.nullable(),
     failure: shape({ failed_at: time, cause: string }).nullable(),

@@ -35,6 +35,7 @@ export const newMember = (details) => ({
   status: 'pending',
   released: [],
   released_version: 0,
+  to_confirm: [],
   ...blankRecord(CONTACT),
   proof: null,
   created_at: now(),

@@ -17,6 +17,7 @@ export const changeReleased = async (trx, member, request) => {
       (field) => shown.includes(field) && !withdraw.includes(field),
     ),
     released_version: member.released_version + 1,
+    to_confirm: member.to_confirm.filter((field) => ![...shown, ...withdraw].includes(field)),
   };
   await withdrawals.record(trx, member.id, withdraw, changes.released_version);
   return { member: await members.update(trx, member, changes), outdated };

@@ -25,7 +25,7 @@ const pathsIn = (folder) =>
     : [];
 
 // A file that someone else named has no reason, and the time of its last change.
-const describe = (path) => {
+export const describeBackup = (path) => {
   const name = basename(path);
   const reason = name.match(NAME)?.[5];
   const madeAt = reason ? name.replace(NAME, '$1:$2:$3.$4Z') : statSync(path).mtime.toISOString();
@@ -37,14 +37,14 @@ export const listBackups = (file) =>
   pathsIn(backupFolder(file))
     .filter((path) => path.endsWith('.sqlite') && !LEFTOVER.test(basename(path)))
     .filter(existsSync)
-    .map(describe)
+    .map(describeBackup)
     .sort((a, b) => a.future - b.future || b.madeAt.localeCompare(a.madeAt));
 
 /** `to` appears checked and on disk, or not at all. */
 export const backUp = (from, to) =>
   writeWhole(to, (unfinished) => {
     const files = new URL('../models/files.js', import.meta.url);
-    return runInChildProcess(files, 'copyDatabase', { from, to: unfinished });
+    return runInChildProcess(files, 'makeBackup', { from, to: unfinished });
   });
 
 /** Gives the new file's path. A failure is on record until an automatic backup succeeds. */
@@ -77,12 +77,15 @@ export const backupStatus = async (file) => {
   return { made_at: last?.madeAt ?? null, failure };
 };
 
+export const backUpNow = async (file) => {
+  await recordBackup(file, basename(await backUpToFolder(file, 'daily')));
+  removeExpired(file);
+};
+
 /** Makes today's backup if it is still to be made, and tries again after a failure. */
 export const backUpDaily = async (file) => {
   const { made_at, failure } = await backupStatus(file);
-  if (made_at?.startsWith(today()) && !failure) return;
-  await recordBackup(file, basename(await backUpToFolder(file, 'daily')));
-  removeExpired(file);
+  if (!made_at?.startsWith(today()) || failure) await backUpNow(file);
 };
 
 const migrationsOf = (path) => {

@@ -1,12 +1,27 @@
 import { existsSync } from 'node:fs';
-import { copyFile } from 'node:fs/promises';
+import { copyFile, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { now } from '../clock.js';
+import { setRestoreNotice } from '../models/club.js';
 import { connect, migrate, transact } from '../models/database.js';
-import { copyDatabase, foldLog, inspectFile, isDamage, lastReference } from '../models/files.js';
+import {
+  copyDatabase,
+  foldLog,
+  inspectFile,
+  isDamage,
+  lastReference,
+  stampCopy,
+} from '../models/files.js';
 import * as history from '../models/history.js';
-import { continueReferencesAfter, endSessionsAndCodes } from '../models/restoring.js';
+import {
+  continueReferencesAfter,
+  endSessionsAndCodes,
+  readAccess,
+  wentOnFrom,
+} from '../models/restoring.js';
 import { COMMAND_LINE } from '../services/administrators.js';
-import { backupPath, listBackups } from './backups.js';
+import { carryForward } from '../services/restoring/carryForward.js';
+import { backupPath, describeBackup, listBackups } from './backups.js';
 import { claimFolder, databaseIn, examine, hasBytes } from './dataFolder.js';
 import { removeSideFiles, syncFolder, writeWhole } from './wholeFile.js';
 
@@ -29,21 +44,67 @@ const foldUnlessDamaged = (file) => {
   }
 };
 
-/** The backup is its own copy from before the migrations, which are run here on `incoming`. */
-const bringUpToDate = async (incoming, { name, references, migrations }) => {
-  const db = connect(incoming);
+/** Gives `work` a checked copy of `file`, migrated to this release, under the name `copy`. */
+const withMigratedCopy = async (file, copy, migrations, work) => {
+  copyDatabase({ from: file, to: copy });
+  const db = connect(copy);
   try {
     await migrate(db, migrations);
-    await transact(db, async (trx) => {
-      await endSessionsAndCodes(trx);
-      await continueReferencesAfter(trx, references);
-      await history.record(trx, COMMAND_LINE, { action: 'restore', note: name });
-    });
+    return await work(db);
   } finally {
     await db.destroy();
   }
-  foldLog(incoming);
 };
+
+/** What the database in `file` knows of the time since `backupDb`. Nothing, if it is lost or damaged. */
+const readReplaced = async (file, backupDb, migrations) => {
+  if (!ifReadable(file, () => !examine(file, { migrations }).empty)) return {};
+  const copy = `${file}.replaced.unfinished`;
+  const discard = () => rm(copy, { force: true }).then(() => removeSideFiles(copy));
+  await discard();
+  try {
+    return await withMigratedCopy(file, copy, migrations, async (db) => ({
+      replaced: await readAccess(db),
+      wentOn: await wentOnFrom(db, backupDb),
+    }));
+  } catch (error) {
+    if (isDamage(error)) return {};
+    throw error;
+  } finally {
+    await discard();
+  }
+};
+
+/** Where the database is lost, a later daily than the backup may still know more. */
+const highestReference = (file) => {
+  const dailies = listBackups(file).filter(({ reason }) => reason === 'daily');
+  const files = [file, ...dailies.map(({ path }) => path)];
+  return Math.max(...files.map((path) => ifReadable(path, lastReference) ?? 0));
+};
+
+/** Makes `incoming` from the backup, with all that must not go back in time. Gives the report. */
+const prepare = (backup, incoming, file, migrations) =>
+  withMigratedCopy(backup, incoming, migrations, async (db) => {
+    const { copiedAt, migrations: applied } = inspectFile(backup);
+    const known = await readReplaced(file, db, migrations);
+    const recordsDeletions = applied.includes('012-restores.js');
+    return transact(db, async (trx) => {
+      await history.record(trx, COMMAND_LINE, { action: 'restore', note: basename(backup) });
+      const { carried, ...rest } = await carryForward(trx, COMMAND_LINE, {
+        ...known,
+        recordsDeletions,
+      });
+      const notice = {
+        backup_made_at: copiedAt ?? describeBackup(backup).madeAt,
+        restored_at: now(),
+        ...rest,
+      };
+      await setRestoreNotice(trx, notice);
+      await endSessionsAndCodes(trx);
+      await continueReferencesAfter(trx, highestReference(file));
+      return { carried, ...notice };
+    });
+  });
 
 /** Copies byte for byte, since it may be too damaged to open. Gives where to, if there was any. */
 const keepReplaced = async (file) => {
@@ -59,8 +120,8 @@ const keepReplaced = async (file) => {
 
 /**
  * Puts `backup` in place of the folder's database with one rename. Stopped at any point, it leaves
- * the old database or the new one, whole. Gives `{kept, referencesKnown}`: where the replaced one
- * now is, and whether its last reference could be read.
+ * the old database or the new one, whole. Gives the report of `carryForward`, and in `kept` where the
+ * replaced database now is.
  */
 export const restore = async (folder, backup, { migrations } = {}) => {
   if (examine(backup, { migrations }).empty) throw new Error(`${backup} is empty.`);
@@ -71,19 +132,13 @@ export const restore = async (folder, backup, { migrations } = {}) => {
       throw new Error(`${file} holds demo data: restore into another folder.`);
     }
     return await writeWhole(file, async (incoming) => {
-      copyDatabase({ from: backup, to: incoming });
-      const replaced = ifReadable(file, lastReference);
-      // Where the database is lost, a later daily than `backup` may still know more.
-      const inDailies = listBackups(file)
-        .filter(({ reason }) => reason === 'daily')
-        .map(({ path }) => ifReadable(path, lastReference) ?? 0);
-      const references = Math.max(replaced ?? 0, ...inDailies);
-      await bringUpToDate(incoming, { name: basename(backup), references, migrations });
-
+      const report = await prepare(backup, incoming, file, migrations);
+      stampCopy(incoming, 0);
+      foldLog(incoming);
       const kept = await keepReplaced(file);
       await removeSideFiles(file);
       await syncFolder(folder);
-      return { kept, referencesKnown: replaced !== undefined };
+      return { ...report, kept };
     });
   } finally {
     release();

@@ -255,6 +255,9 @@ export const createModel = (standIn, office) => {
       const invitation = invitations.at(-1 - (whom % 3));
       await steps[name]({ person, other, vin, flag, why, invitation });
       followCars();
+      for (const one of people.filter(({ status }) => status !== 'suspended')) {
+        one.client ??= await standIn.signIn(one);
+      }
       // The whole delivery rule: whatever waits goes to its car's verified owner, if there is one.
       for (const message of model.messages.filter(isHeld).reverse()) {
         const to = ownerOf(message.vin) ?? null;

@@ -43,9 +43,10 @@ export const eventually = async (check) => {
   throw new Error(`It never came true: ${check}`);
 };
 
-export const launch = (DATA_DIR, words, { environment, through = [] }) => {
+export const launch = (DATA_DIR, words, { environment, through = [], cwd }) => {
   const [program, ...rest] = [...through, process.execPath, CLI, ...words];
   const child = spawn(program, rest, {
+    cwd,
     env: { ...process.env, PORT: '0', DATA_DIR, ...environment },
   });
   const running = { child, output: '', exited: once(child, 'close').then(([code]) => code) };

@@ -95,6 +95,11 @@ export const startStandIn = async ({ file = ':memory:', environment = {}, appFol
     return added;
   };
 
+  const signIn = async (member) => {
+    const session = await context.write((trx) => startSession(trx, member.id));
+    return { ...member, session, ...clientFor(address, session.access_token) };
+  };
+
   return {
     context,
     db,
@@ -114,12 +119,10 @@ export const startStandIn = async ({ file = ':memory:', environment = {}, appFol
         await noteChange(trx, 'member', id);
       }),
 
+    signIn,
+
     /** A signed-in member, verified unless `details` says otherwise, with their own client. */
-    async addMember(details) {
-      const [member] = await addMembers([details]);
-      const session = await context.write((trx) => startSession(trx, member.id));
-      return { ...member, session, ...clientFor(address, session.access_token) };
-    },
+    addMember: async (details) => signIn((await addMembers([details]))[0]),
 
     async addAdministrator(login_id = 'registrar') {
       const password_hash = await passwordHash;

@@ -3,14 +3,14 @@
 import Database from 'better-sqlite3';
 
 /** Call in the transaction that erases a person's details. */
-export const requestScrub = (db) => db('club').increment('unscrubbed');
+export const requestScrub = (db) => db('club').increment('erasures');
 
 /** Deletes the rows of `query`, which hold people's details. */
 export const eraseRows = async (db, query) => {
   if (await query.delete()) await requestScrub(db);
 };
 
-export const countUnscrubbed = async (db) => (await db('club').first('unscrubbed')).unscrubbed;
+export const countErasures = async (db) => (await db('club').first('erasures')).erasures;
 
 /** False if another program is using the log. The server's connection does not wait for that. */
 export const emptyLog = async (db) => !(await db.raw('pragma wal_checkpoint(TRUNCATE)'))[0].busy;
@@ -18,7 +18,7 @@ export const emptyLog = async (db) => !(await db.raw('pragma wal_checkpoint(TRUN
 /** True if there is something to scrub and `day` has had no rewrite. That day then has one. */
 export const claimRewrite = async (db, day) =>
   (await db('club')
-    .where('unscrubbed', '>', 0)
+    .where('erasures', '>', db.ref('erasures_rewritten'))
     .whereRaw("coalesce(rewritten_on, '') <> ?", day)
     .update({ rewritten_on: day })) > 0;
 
@@ -37,13 +37,14 @@ export const rewriteFile = (file) => {
   const database = new Database(file, { fileMustExist: true });
   try {
     database.pragma('synchronous = FULL');
-    const erasures = database.prepare('select unscrubbed from club').pluck().get();
+    const erasures = database.prepare('select erasures from club').pluck().get();
     // Written anew, a damaged file could lose rows and still pass every later check.
     if (database.pragma('quick_check(1)', { simple: true }) !== 'ok') {
       throw new Error('The database is damaged.');
     }
     database.exec('vacuum');
-    database.prepare('update club set unscrubbed = 0 where unscrubbed = ?').run(erasures);
+    database.prepare('update club set erasures_rewritten = ?').run(erasures);
+    database.pragma('wal_checkpoint(PASSIVE)');
   } finally {
     database.close();
   }

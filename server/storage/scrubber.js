@@ -2,12 +2,7 @@
 import { runInChildProcess } from '../childProcess.js';
 import { today } from '../clock.js';
 import { transact } from '../models/database.js';
-import {
-  claimRewrite,
-  countUnscrubbed,
-  emptyLog,
-  withoutCheckpoints,
-} from '../models/scrubbing.js';
+import { claimRewrite, countErasures, emptyLog, withoutCheckpoints } from '../models/scrubbing.js';
 
 const SCRUBBING = new URL('../models/scrubbing.js', import.meta.url);
 
@@ -15,7 +10,7 @@ const SCRUBBING = new URL('../models/scrubbing.js', import.meta.url);
 export const logEmptier = (db) => {
   let emptiedAt = 0;
   return async () => {
-    const erasures = await countUnscrubbed(db);
+    const erasures = await countErasures(db);
     if (erasures !== emptiedAt && (await emptyLog(db))) emptiedAt = erasures;
   };
 };

@@ -25,8 +25,8 @@ for (const release of ['1.0.0', '1.1.0']) {
 
     const db = await openDatabase(file);
     for (const [table, rows] of tables) {
-      // The search text is derived from the other columns.
-      const stored = rows.map(({ search_text, ...row }) => row);
+      // These two are the program's own bookkeeping.
+      const stored = rows.map(({ search_text, unscrubbed, ...row }) => row);
       assert.deepEqual(
         await db(table)
           .select(Object.keys(stored[0] ?? {}))

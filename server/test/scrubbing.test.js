@@ -4,13 +4,7 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import test from 'node:test';
 import Database from 'better-sqlite3';
-import {
-  countUnscrubbed,
-  emptyLog,
-  requestScrub,
-  rewriteFile,
-  withoutCheckpoints,
-} from '../models/scrubbing.js';
+import { emptyLog, requestScrub, rewriteFile, withoutCheckpoints } from '../models/scrubbing.js';
 import { eraseAccount } from '../services/erasure.js';
 import { openDatabase } from '../storage/dataFolder.js';
 import { rewriteDaily } from '../storage/scrubber.js';
@@ -63,7 +57,8 @@ test('the daily rewrite removes the copies that SQLite left when it rearranged i
   await rewriteDaily(club.db, club.context.file);
   await club.office.delete(`/admin/members/${members[1].id}`);
   await rewriteDaily(club.db, club.context.file);
-  assert.equal(await countUnscrubbed(club.db), 1, 'a second erasure waits for the next day');
+  const { erasures, erasures_rewritten } = await club.db('club').first();
+  assert.equal(erasures - erasures_rewritten, 1, 'a second erasure waits for the next day');
   assert.deepEqual(
     await namesOnDisk(
       club,

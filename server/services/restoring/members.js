@@ -109,6 +109,7 @@ const carryTransfers = async (step, restored) => {
     if ((await holdings.present(trx, [vin_number])).length > 0) continue;
     const vins = [...buyer.vins, vin_number].sort((a, b) => a - b);
     restored.set(member_id, await save(step, buyer, { vins }));
+    if (restored.has(taken_from)) await holdings.noteTransfer(trx, vin_number, taken_from);
   }
 };
 

@@ -84,5 +84,9 @@ test('Overview shows the last good backup, and a failure until it is mended', as
   await inOffice(open, folder, async (office) => {
     await expectGoodBackup(office);
     await expect(office.getByRole('alert')).toHaveCount(0);
+    await expect(text(office, 'review the owners')).toBeVisible();
+    await inspect(office, 'restore-notice');
+    await button(office, 'I have dealt with this').click();
+    await expect(text(office, 'review the owners')).toBeHidden();
   });
 });

@@ -18,6 +18,7 @@ const MEMBER_ACTIONS = {
   reset_code: 'Issued a reset code',
   delete_member: 'Deleted a member',
   give_up_car: 'Gave a car up',
+  carry_forward: 'Kept through a restore',
   accept_invitation: 'Accepted an invitation',
 };
 

@@ -1,8 +1,9 @@
 import { lazy, Suspense } from 'react';
 import { Link } from 'react-router';
-import { useData } from '../api/data.js';
-import { Loaded, Loading, Notice, Page } from '../components/Page.jsx';
-import { formatCount, formatDateTime } from '../format.js';
+import { client } from '../api/client.js';
+import { useChange, useData } from '../api/data.js';
+import { Failure, Loaded, Loading, Notice, Page } from '../components/Page.jsx';
+import { formatCount, formatDate, formatDateTime, pluralize } from '../format.js';
 
 const NoChart = () => <Notice tone="bad">The chart could not be loaded. Reload the page.</Notice>;
 
@@ -35,11 +36,46 @@ const BackupState = ({ made_at, failure }) => {
   );
 };
 
+const LOST = {
+  members: 'new member',
+  sales: 'sale',
+  messages: 'message',
+  administrators: 'new administrator',
+};
+
+const RestoreNotice = ({ backup_made_at, restored_at, unconfirmed, lost }) => {
+  const dismissing = useChange(() => client.delete('/admin/overview/restore'));
+  const losses = Object.entries(LOST).map(([kind, noun]) =>
+    lost ? pluralize(lost[kind], noun) : `${noun}s`,
+  );
+  return (
+    <Notice tone="waiting">
+      <p>
+        <b>
+          The backup of {formatDateTime(backup_made_at)} was restored on {formatDate(restored_at)}.
+        </b>{' '}
+        What was added after the backup is lost: {losses.join(', ')}. Enter changes to the register
+        again, and <Link to="/invitations?status=expired">reissue the open invitations</Link>.
+      </p>
+      {unconfirmed > 0 && (
+        <p>
+          Sales, suspensions and deletions since then are not known, so{' '}
+          <Link to="/members">review the owners</Link>. The contact details of{' '}
+          {pluralize(unconfirmed, 'member')} stay hidden until they confirm them in the app.
+        </p>
+      )}
+      <Failure error={dismissing.error} />
+      <button onClick={() => dismissing.mutate()}>I have dealt with this</button>
+    </Notice>
+  );
+};
+
 export const Overview = () => (
   <Page title="Overview">
     <Loaded query={useData('/admin/overview')}>
       {(overview) => (
         <>
+          {overview.restore && <RestoreNotice {...overview.restore} />}
           <BackupState {...overview.backup} />
           <div className="counts">
             {COUNTS.map(([name, label, to]) => {

@@ -181,6 +181,9 @@ legend {
   border-radius: 8px;
   overflow-wrap: anywhere;
 }
+.notice p {
+  margin-bottom: 8px;
+}
 .notice .quiet {
   color: inherit;
 }

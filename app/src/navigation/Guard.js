@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { Activity, useEffect, useState } from 'react';
 import { AwaitingVerification } from '../components/AwaitingVerification';
 import { Screen } from '../components/Screen';
 import { SignInForm } from '../screens/account/SignIn';
@@ -19,12 +19,26 @@ export const Guard = ({ access, navigation, children }) => {
     if (mustSignInAgain) navigation.navigate('SignIn');
   }, [mustSignInAgain, navigation]);
 
+  const [lastMemberId, setLastMemberId] = useState(session?.member_id);
+  if (session && session.member_id !== lastMemberId) setLastMemberId(session.member_id);
+
   if (access === 'public' || access === 'open') return children;
-  if (!session) return <SignInForm />;
-  if (access === 'member' || session.status === 'verified') return children;
+  if (session && access === 'verified' && session.status !== 'verified') {
+    return (
+      <Screen>
+        <AwaitingVerification />
+      </Screen>
+    );
+  }
   return (
-    <Screen>
-      <AwaitingVerification />
-    </Screen>
+    <>
+      {!session && <SignInForm />}
+      {/* A hidden screen keeps what was typed in it, but for the same member only. */}
+      {lastMemberId && (
+        <Activity key={lastMemberId} mode={session ? 'visible' : 'hidden'}>
+          {children}
+        </Activity>
+      )}
+    </>
   );
 };

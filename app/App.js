@@ -7,6 +7,7 @@ import { Toasts } from './src/components/Toasts';
 import { hideSplash, keepSplash } from './src/config/splash';
 import { useConnectionWatch } from './src/hooks/useConnectionWatch';
 import { useLiveUpdates } from './src/hooks/useLiveUpdates';
+import { useWithdrawalRetries } from './src/hooks/useReleasing';
 import { useStartUp } from './src/hooks/useStartUp';
 import { Screens } from './src/navigation/Screens';
 
@@ -16,6 +17,7 @@ const Started = () => {
   useEffect(() => void hideSplash(), []);
   useConnectionWatch();
   useLiveUpdates();
+  useWithdrawalRetries();
   return <Screens />;
 };
 

@@ -4,9 +4,11 @@ import {
   button,
   expect,
   field,
+  inDialog,
   inspect,
   NETWORK_DOWN,
   openOffice,
+  readyForOffline,
   signIn,
   test,
   text,
@@ -16,19 +18,125 @@ const ALL = { release: ['email', 'phone', 'city'] };
 const toggle = (page, name) => page.getByRole('switch', { name: `Show my ${name}` });
 const released = async (member) => (await member.read('/me')).released;
 
-test('every tap on a switch takes effect, in order, however slow the answers', async ({
+const seenBy = async (viewer, { id }) =>
+  ['email', 'phone', 'city'].filter(Object.hasOwn.bind(null, await viewer.read(`/members/${id}`)));
+const isSaved = (page) => expect(text(page, /Not (hidden|saved) yet/)).toHaveCount(0);
+
+/** Keeps the page's changes from the server. Each of the list can then be let through, late. */
+const holdRequests = async (page, member) => {
+  const held = [];
+  await page.route('**/me/released', (route) => {
+    const body = route.request().postDataJSON();
+    held.push({
+      body,
+      pass: () => route.continue(),
+      land: () => member.patch('/me/released', body),
+    });
+  });
+  return held;
+};
+
+test('withdrawals go side by side, look unsaved, and outlast the closing of the page', async ({
   open,
   club,
 }) => {
   await club.alex.patch('/me/released', ALL);
-  const page = await open(club, '/contact-details', { member: club.alex });
+  const page = await open(club, '/settings', { member: club.alex });
+  const held = await holdRequests(page, club.alex);
+  for (const name of ['phone', 'e-mail', 'city']) await toggle(page, name).click();
+  await expect(text(page, 'Not hidden yet')).toHaveCount(3);
+  await expect.poll(() => held.length).toBe(3);
+  await inspect(page, 'withdrawals-waiting');
+  const next = await page.context().newPage();
+  await page.close();
+  await next.goto('/');
+  await expect.poll(() => seenBy(club.sam, club.alex)).toEqual([]);
+});
+
+test('in whatever order the requests land, a field that shows as hidden is hidden', async ({
+  open,
+  club,
+}) => {
+  const page = await open(club, '/settings', { member: club.alex, expected: /409/ });
+  const held = await holdRequests(page, club.alex);
+  for (const order of [
+    [1, 0],
+    [0, 1],
+  ]) {
+    await toggle(page, 'city').click();
+    await expect.poll(() => held.length).toBe(1);
+    await toggle(page, 'city').click();
+    await expect.poll(() => held.length).toBe(2);
+    const requests = held.splice(0);
+    for (const at of order)
+      await Promise.all([page.waitForResponse('**/me/released'), requests[at].pass()]);
+    await isSaved(page);
+    await requests[0].land();
+    await expect(toggle(page, 'city')).not.toBeChecked();
+    expect(await seenBy(club.sam, club.alex)).toEqual(['email', 'phone']);
+  }
+  await page.unroute('**/me/released');
   club.fail(/PATCH/, { how: 'slow answer' });
-  for (const name of ['phone', 'city', 'club', 'club', 'club']) await toggle(page, name).click();
-  await expect(toggle(page, 'city')).not.toBeChecked();
+  for (let tap = 0; tap < 4; tap++) await toggle(page, 'phone').click();
+  await isSaved(page);
+  expect(await seenBy(club.sam, club.alex)).toEqual(['email', 'phone']);
+});
+
+test('a member withdraws with no connection, even after a restart, and is told at sign-out', async ({
+  open,
+  club,
+}) => {
+  const page = await open(club, '/settings', { member: club.alex, expected: NETWORK_DOWN });
+  await expect(toggle(page, 'phone')).toBeChecked();
+  await readyForOffline(page);
+  await page.context().setOffline(true);
+  await page.reload();
+  await toggle(page, 'phone').click();
+  await expect(text(page, 'Not hidden yet')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(text(page, 'Where the cars are')).toBeVisible();
-  await expect.poll(() => club.answered(/PATCH/)).toBe(6);
-  expect(await released(club.alex)).toEqual(['email', 'club']);
+  await expect(text(page, 'Members may still see this: Phone')).toBeVisible();
+  await inspect(page, 'withdrawal-offline');
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(text(page, 'until you next sign in on this device')).toBeVisible();
+  await inspect(page, 'withdrawal-sign-out');
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await page.context().setOffline(false);
+  await button(page, 'Sign in').click();
+  await signIn(page, club.alex.login_id, PASSWORD);
+  await expect.poll(() => seenBy(club.sam, club.alex)).toEqual(['email']);
+});
+
+test('a switch asks for an empty value, and saves an edited one before it shows it', async ({
+  open,
+  club,
+}) => {
+  await club.alex.showOnly([]);
+  const page = await open(club, '/contact-details', { member: club.alex });
+  await inDialog(page, toggle(page, 'club'), 'Save and show', { Club: 'Lone Star' });
+  await field(page, 'Phone').fill('+1 512 555 0199');
+  await toggle(page, 'phone').click();
+  await inspect(page, 'release-value-first');
+  await button(page, 'Save and show').click();
+  await expect
+    .poll(() => club.sam.read(`/members/${club.alex.id}`))
+    .toMatchObject({ club: 'Lone Star', phone: '+1 512 555 0199' });
+  await field(page, 'E-mail').fill('');
+  await expect(text(page, 'no longer work for signing in')).toBeVisible();
+});
+
+test('after a restore that knew nothing, one tap confirms the earlier choices', async ({
+  open,
+  club,
+}) => {
+  const hidden = { released: [], to_confirm: ['phone', 'city'], phone: '555 0100', city: 'Cork' };
+  const member = await club.addMember(hidden);
+  const page = await open(club, '/', { member });
+  await expect(text(page, /Phone · 555 0100/)).toBeVisible();
+  await inspect(page, 'confirm-after-restore');
+  await button(page, 'Show them again').click();
+  await expect(text(page, 'restore a backup')).toBeHidden();
+  expect(await seenBy(club.sam, member)).toEqual(['phone', 'city']);
 });
 
 test('a device that heard nothing releases nothing again, and one that listens follows', async ({
@@ -54,14 +162,14 @@ test('a switch that fails after the member has left is reported wherever they ar
 }) => {
   const page = await open(club, '/settings', { member: club.alex, expected: /500/ });
   club.fail(/PATCH/, { how: 'slow error', times: 1 });
-  await toggle(page, 'phone').click();
+  await toggle(page, 'city').click();
   await button(page, 'Back').click();
-  await expect(text(page, 'did not confirm this: switching off “Show my phone”')).toBeVisible();
+  await expect(text(page, 'did not confirm this: switching on “Show my city”')).toBeVisible();
   await inspect(page, 'failed-change-home');
   await button(page, /^Locations/).click();
   await inspect(page, 'failed-change-elsewhere');
   await button(page, 'Retry').click();
-  await expect.poll(() => released(club.alex)).toEqual(['email']);
+  await expect.poll(() => released(club.alex)).toEqual(['email', 'phone', 'city']);
   await expect(text(page, 'did not confirm')).toBeHidden();
 });
 
@@ -71,9 +179,11 @@ test('after a lost answer, the switch ends up showing what the server holds', as
 }) => {
   const page = await open(club, '/settings', { member: club.alex, expected: NETWORK_DOWN });
   club.fail(/PATCH/, { how: 'lost answer', times: 1 });
-  await toggle(page, 'phone').click();
+  await toggle(page, 'city').click();
   await expect(text(page, 'did not confirm')).toBeVisible();
-  await expect(toggle(page, 'phone')).not.toBeChecked();
+  await isSaved(page);
+  await expect(toggle(page, 'city')).not.toBeChecked();
+  expect(await released(club.alex)).not.toContain('city');
   await button(page, 'Dismiss').click();
   await expect(text(page, 'did not confirm')).toBeHidden();
 });

@@ -9,7 +9,7 @@ import { App } from '../App';
 import { client } from '../src/api/client';
 import { SCREENS } from '../src/navigation/screenMap';
 import { setOnline } from '../src/stores/connection';
-import { goOffline, press, quit, see, signIn, start } from './support/app';
+import { goOffline, goOnline, press, quit, see, signIn, start } from './support/app';
 
 const signInAsHarper = async () => {
   await start('sign-in');
@@ -147,4 +147,30 @@ test('a sign-out that the keychain failed to take is not undone by the next laun
   await quit();
   keychain.broken = false;
   await expectSignedOut();
+});
+
+test('the stores of release 1.1.0 open whole', async () => {
+  const session = await client.post('/auth/login', {
+    login_id: 'harper',
+    password: 'gullwing-doors',
+  });
+  const stored = (version, state) => JSON.stringify({ version, state });
+  keychain.entries.set('session.device', { value: stored(1, { session, loginId: 'harper' }) });
+  const draft = { to: '4410', body: 'Left unsent', key: 'a', savedAt: 1 };
+  const club = { data: { name: 'Stored Club', contact: 'Pat', rules: 'Be kind' }, at: 1 };
+  await AsyncStorage.multiSet([
+    ['session-in-keychain', 'true'],
+    ['drafts', stored(1, { byMember: { [session.member_id]: { 'message a': draft } } })],
+    ['language', stored(1, { chosen: 'en' })],
+    ['public-cache', stored(2, { club, checked: null, viewed: {} })],
+  ]);
+  goOffline();
+  await start('compose');
+  await screen.findByDisplayValue('Left unsent');
+  await press('Back');
+  await see('Stored Club');
+  goOnline();
+  await see('Alex Harper');
+  await press('Settings');
+  await screen.findByRole('switch', { name: 'Show my city', checked: true });
 });

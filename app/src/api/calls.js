@@ -15,13 +15,11 @@ export const requestToJoin = (request, key) =>
 export const fetchInvitation = (code) => client.post('/invitations/lookup', { code });
 export const signIn = (credentials) => client.post('/auth/login', credentials);
 export const resetPassword = (reset) => client.post('/auth/reset', reset);
-export const signOut = (token) =>
-  client.post('/auth/logout', undefined, { headers: { Authorization: `Bearer ${token}` } });
+export const signOut = (token) => client.post('/auth/logout', undefined, { token });
 
-export const fetchMe = (signal) => get('/me', undefined, signal);
+export const fetchMe = (signal, token) => client.get('/me', { signal, token });
 export const saveContactDetails = (details) => client.patch('/me', details);
-export const setReleased = (field, on) =>
-  client.patch('/me/released', { [on ? 'release' : 'withdraw']: [field] });
+export const changeReleased = (change, token) => client.patch('/me/released', change, { token });
 export const changePassword = (passwords) => client.post('/me/password', passwords);
 export const deleteAccount = (confirmation) => client.delete('/me', { data: confirmation });
 export const giveUpCar = (number) => client.delete(`/me/vins/${number}`);

@@ -11,7 +11,8 @@ export const failure = (code, details) => Object.assign(new Error(code), { code,
 export const client = axios.create({ baseURL: serverAddress, timeout: TIMEOUT_MS });
 
 client.interceptors.request.use((config) => {
-  const token = currentToken();
+  // A call that is made on the way out names its own token.
+  const { token = currentToken() } = config;
   if (token) config.headers.Authorization = `Bearer ${token}`;
   return { ...config, token };
 });

@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { Check } from '../constants/icons';
 import { corners, palette, softShadow, space, TOUCH_TARGET } from '../constants/theme';
+import { Announced } from './Announced';
 import { Grow, Row } from './Card';
 import { fieldBox, FieldLabel, fieldText } from './Field';
 import { Hint, AppText } from './AppText';
@@ -89,13 +90,20 @@ export const Tabs = ({ options, value, onChange }) => (
   </View>
 );
 
-export const SwitchRow = ({ label, detail, value, onChange }) => (
+/** `unsaved` takes the place of `detail` until the server has confirmed the switch. */
+export const SwitchRow = ({ label, detail, unsaved, value, onChange }) => (
   <Row>
     <Grow>
       {/* Widens the target for a thumb. Screen readers and keyboards use the switch itself. */}
       <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
         <AppText weight="medium">{label}</AppText>
-        <Hint>{detail}</Hint>
+        {unsaved ? (
+          <Announced weight="medium" color={palette.amber}>
+            {unsaved}
+          </Announced>
+        ) : (
+          Boolean(detail) && <Hint>{detail}</Hint>
+        )}
       </Pressable>
     </Grow>
     <Switch
@@ -103,7 +111,11 @@ export const SwitchRow = ({ label, detail, value, onChange }) => (
       accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
-      trackColor={{ true: palette.red, false: palette.disabled }}
+      trackColor={
+        unsaved
+          ? { true: palette.amber, false: palette.amber }
+          : { true: palette.red, false: palette.disabled }
+      }
       thumbColor={palette.white}
       activeThumbColor={palette.white}
       style={styles.switch}

@@ -34,7 +34,7 @@ export const Notice = ({ tone = 'info', title, text, children }) => {
   );
 };
 
-const WORTH_RETRYING = ['server_error', 'no_connection', 'too_many_requests'];
+const WORTH_RETRYING = ['server_error', 'no_connection', 'too_many_requests', 'not_done'];
 
 /** Why a call failed. For a fault that may pass, this is the retry banner. */
 export const Failure = ({ error, onRetry }) => {

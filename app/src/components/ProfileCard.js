@@ -18,6 +18,8 @@ export const contactText = (t, member, field) =>
     ? (member.preferences ?? []).map((one) => t(`preferences.${one}`)).join(', ')
     : (member[field] ?? '');
 
+export const fieldNames = (t, fields) => fields.map((field) => t(`fields.${field}`)).join(', ');
+
 /** A member as others see them. It shows whatever `profile` holds: the filtering is done before. */
 export const ProfileCard = ({ profile, isPreview }) => {
   const { t } = useTranslation();

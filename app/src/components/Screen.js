@@ -6,7 +6,7 @@ import { ArrowLeft } from '../constants/icons';
 import { column, palette, space } from '../constants/theme';
 import { IconButton } from './Button';
 import { ConnectionStrip } from './ConnectionStrip';
-import { FailedChanges } from './FailedChanges';
+import { Notices } from './Notices';
 import { KeyboardRoom } from './KeyboardRoom';
 import { AppText } from './AppText';
 
@@ -29,7 +29,15 @@ const Body = ({ scrollRef, children }) => (
 );
 
 /** The red header over a scrolling column. With `scrolls` off, `children` bring their own list. */
-export const Screen = ({ title, actions, keepsDraft, scrolls = true, scrollRef, children }) => {
+export const Screen = ({
+  title,
+  actions,
+  keepsDraft,
+  hasSwitches,
+  scrolls = true,
+  scrollRef,
+  children,
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name } = useRoute();
@@ -54,7 +62,7 @@ export const Screen = ({ title, actions, keepsDraft, scrolls = true, scrollRef, 
         </View>
       </View>
       <ConnectionStrip keepsDraft={keepsDraft} />
-      <FailedChanges />
+      <Notices hasSwitches={hasSwitches} />
       {scrolls ? <Body scrollRef={scrollRef}>{children}</Body> : children}
     </KeyboardRoom>
   );

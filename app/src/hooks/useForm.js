@@ -6,8 +6,8 @@ import { useAction } from './useAction';
  * and `perform(values, edits)` can send the edited ones alone. Problems show beside their fields
  * once the user has tried to submit, and `error` is any failure that belongs to no field.
  */
-export const useForm = ({ initial, checks, perform, onSuccess }) => {
-  const [typed, setTyped] = useState({});
+export const useForm = ({ initial, typed: typedEarlier = {}, checks, perform, onSuccess }) => {
+  const [typed, setTyped] = useState(typedEarlier);
   const [tried, setTried] = useState(false);
   const differs = ([name, value]) => JSON.stringify(value) !== JSON.stringify(initial[name]);
   const edits = Object.fromEntries(Object.entries(typed).filter(differs));
@@ -36,7 +36,11 @@ export const useForm = ({ initial, checks, perform, onSuccess }) => {
   return {
     values,
     set,
-    reset: () => setTyped({}),
+    edits,
+    reset: (names = Object.keys(initial)) =>
+      setTyped((current) =>
+        Object.fromEntries(Object.entries(current).filter(([name]) => !names.includes(name))),
+      ),
     submit,
     problemOf,
     busy: action.busy,

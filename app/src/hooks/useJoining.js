@@ -3,7 +3,7 @@ import * as rules from '@owners/rules';
 import { requestToJoin, signIn } from '../api/calls';
 import { randomKey } from '../api/randomKey';
 import { forgetLink } from '../config/invitationLink';
-import { rememberLoginId, startSession } from '../stores/session';
+import { currentMemberId, rememberLoginId, startSession } from '../stores/session';
 import { useForm } from './useForm';
 
 const filledIn = (vins) => vins.filter((typed) => typed.trim());
@@ -44,7 +44,7 @@ export const useJoinForm = (invitation, number) => {
       if (!keys.current.has(content)) keys.current.set(content, randomKey());
       const joined = await requestToJoin(request, keys.current.get(content));
       const { login_id, status } = joined;
-      rememberLoginId(login_id);
+      if (!currentMemberId()) rememberLoginId(login_id);
       if (invitation) forgetLink();
       if (status === 'verified') {
         // Should this fail, they are members all the same, and are offered Sign In.

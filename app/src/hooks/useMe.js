@@ -1,13 +1,13 @@
-import { fetchMe, signOut } from '../api/calls';
+import { fetchMe } from '../api/calls';
 import { queryClient, refresh } from '../api/queryClient';
-import { discardAllDrafts } from '../stores/drafts';
-import { currentToken, endSession, setStatus, useMemberId, useSession } from '../stores/session';
+import { currentToken, noteOwnRecord, setStatus, useMemberId } from '../stores/session';
 import { useServerData } from './useServerData';
 
 const fetchWithStatus = async (signal) => {
   const token = currentToken();
   const me = await fetchMe(signal);
   setStatus(token, me.status);
+  noteOwnRecord(me);
   return me;
 };
 
@@ -26,19 +26,6 @@ export const SHOWING_ME = ['me', 'vehicle', 'directory', 'profile'];
 
 /** Shows a record that the server has just saved. It is fetched again too, in case it came late. */
 export const showSavedMe = (me) => {
-  queryClient.setQueriesData({ queryKey: ['me'] }, (shown) => (shown?.id === me.id ? me : shown));
+  if (noteOwnRecord(me)) queryClient.setQueriesData({ queryKey: ['me'] }, me);
   refresh(...SHOWING_ME);
-};
-
-/** Leaves nothing of the member on the device. */
-export const forgetMember = (id) => {
-  discardAllDrafts(id);
-  endSession();
-};
-
-/** Works with no connection too: without its token, the server's session is of use to nobody. */
-export const signOutNow = () => {
-  const { access_token, member_id } = useSession.getState().session;
-  forgetMember(member_id);
-  signOut(access_token).catch(() => {});
 };

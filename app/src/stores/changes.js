@@ -27,24 +27,22 @@ export const useFailures = () => {
   );
 };
 
-let queue = Promise.resolve();
+/** Forgets the change to `subject`, whether it is waiting or has failed. */
+export const dropChange = (subject) => {
+  dismissFailure(subject);
+  setState(({ waiting }) => ({ waiting: waiting.filter((change) => change.subject !== subject) }));
+};
 
-/**
- * Calls `change.save()` once every earlier change has been answered. Not a TanStack mutation
- * scope, which would pause while the app is in the background.
- */
-export const saveInOrder = (change, memberId = currentMemberId()) => {
+/** Calls `save(isLatest)`, and reports its failure unless a newer change has taken its place. */
+export const saveChange = async (details, memberId = currentMemberId()) => {
+  const change = { ...details, memberId, retry: () => saveChange(details, memberId) };
+  const isLatest = () => useChanges.getState().waiting.includes(change);
+  dropChange(change.subject);
   setState(({ waiting }) => ({ waiting: [...waiting, change] }));
-  dismissFailure(change.subject);
-  queue = queue.then(async () => {
-    try {
-      // It must not be made for whoever has signed in since.
-      if (memberId !== currentMemberId()) throw new Error('The member has signed out.');
-      await change.save();
-      dismissFailure(change.subject);
-    } catch {
-      reportFailure({ ...change, memberId, retry: () => saveInOrder(change, memberId) });
-    }
-    setState(({ waiting }) => ({ waiting: waiting.filter((other) => other !== change) }));
-  });
+  let failed = memberId !== currentMemberId();
+  // It must not be made for whoever has signed in since.
+  if (!failed) await change.save(isLatest).catch(() => (failed = true));
+  if (!isLatest()) return;
+  dropChange(change.subject);
+  if (failed) reportFailure(change);
 };

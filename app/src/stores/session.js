@@ -2,7 +2,8 @@ import { persisted } from './persisted';
 import { secretStorage } from './secretStorage';
 
 /**
- * `session` is the server's answer to signing in. `loginId` prefills Sign In. `expired` is set when
+ * `session` is the server's answer to signing in, with `own` added: the little of the member's record
+ * that the app needs with no connection. `loginId` prefills Sign In. `expired` is set when
  * the server ended the session, until the user has been told.
  */
 export const useSession = persisted(
@@ -33,6 +34,19 @@ export const setStatus = (token, status) => {
     setState({ session: { ...session, status } });
   }
 };
+
+/** Answers can arrive out of order, so one that is older than the last is passed over. */
+export const noteOwnRecord = ({ id, vins, released, released_version, to_confirm }) => {
+  const { session } = getState();
+  if (session?.member_id !== id || released_version < session.own?.released_version) return false;
+  const own = { vins, released, released_version, to_confirm };
+  if (JSON.stringify(own) !== JSON.stringify(session.own))
+    setState({ session: { ...session, own } });
+  return true;
+};
+
+/** Missing until the server has answered once in this session. */
+export const useOwn = () => useSession(({ session }) => session?.own);
 
 export const useMemberId = () => useSession(({ session }) => session?.member_id);
 

@@ -6,6 +6,7 @@ import { AppText, Heading, Hint } from '../../components/AppText';
 import { AwaitingVerification } from '../../components/AwaitingVerification';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Mail } from '../../constants/icons';
@@ -13,6 +14,7 @@ import { useMe } from '../../hooks/useMe';
 import { useMessageBox } from '../../hooks/useMessages';
 import { useMemberId } from '../../stores/session';
 import { ReleaseSwitches } from '../settings/ReleaseSwitches';
+import { SignOut } from '../settings/SignOut';
 
 const FirstSteps = () => {
   const { t } = useTranslation();
@@ -41,10 +43,12 @@ const FirstSteps = () => {
 export const Joined = ({ joined: { member_id, login_id, status } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const signedIn = useMemberId() === member_id;
+  const viewerId = useMemberId();
+  const signedIn = viewerId === member_id;
+  const signIn = () => navigation.replace('ContactDetails');
   const verified = status === 'verified';
   return (
-    <Screen>
+    <Screen hasSwitches>
       <Card>
         <Announced as={Heading} centred>
           {t(verified ? 'join.listed' : 'join.sent')}
@@ -58,10 +62,12 @@ export const Joined = ({ joined: { member_id, login_id, status } }) => {
         <AppText centred>{t('join.keepId')}</AppText>
       </Card>
       {!verified && <AwaitingVerification />}
-      {signedIn ? (
-        <FirstSteps />
-      ) : (
-        <Button label={t('join.addDetails')} onPress={() => navigation.replace('ContactDetails')} />
+      {signedIn && <FirstSteps />}
+      {!viewerId && <Button label={t('join.addDetails')} onPress={signIn} />}
+      {viewerId && !signedIn && (
+        <Notice text={t('join.otherSignedIn')}>
+          <SignOut label={t('join.switchAccount')} onLeave={signIn} nextLoginId={login_id} />
+        </Notice>
       )}
       <Button kind="outline" label={t('common.home')} onPress={() => navigation.popToTop()} />
     </Screen>

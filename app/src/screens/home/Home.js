@@ -5,7 +5,7 @@ import { fullName } from '@owners/rules';
 import { AwaitingVerification } from '../../components/AwaitingVerification';
 import { Button, IconButton } from '../../components/Button';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
-import { FailedChanges } from '../../components/FailedChanges';
+import { Notices } from '../../components/Notices';
 import { KeyboardRoom } from '../../components/KeyboardRoom';
 import { Notice, RefreshFailure } from '../../components/Notice';
 import { AppText } from '../../components/AppText';
@@ -34,7 +34,7 @@ export const Home = ({ navigation }) => {
   return (
     <KeyboardRoom style={[styles.screen, { paddingTop: top }]}>
       <ConnectionStrip />
-      <FailedChanges />
+      <Notices />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets

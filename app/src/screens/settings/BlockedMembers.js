@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Empty, Loaded } from '../../components/States';
 import { Ban } from '../../constants/icons';
 import { useBlocks } from '../../hooks/useMessages';
-import { saveInOrder, useChanges } from '../../stores/changes';
+import { saveChange, useChanges } from '../../stores/changes';
 
 const has = (members, id) => members.some((member) => member.id === id);
 
@@ -22,7 +22,7 @@ const BlockedList = ({ blocked }) => {
   const press = (id) => {
     setKept(rows);
     const save = () => unblock(id).then(() => refresh('blocks', 'messages'));
-    saveInOrder({ subject: id, label, save });
+    saveChange({ subject: id, label, save });
   };
   if (blocked.length === 0)
     return <Empty icon={Ban} title={t('block.emptyTitle')} text={t('block.emptyText')} />;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { checkPassword } from '@owners/rules';
-import { changePassword } from '../../api/calls';
 import { Card } from '../../components/Card';
 import { PasswordField } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { Submit } from '../../components/Submit';
 import { showToast } from '../../components/Toasts';
 import { Hint } from '../../components/AppText';
+import { changePasswordSurely } from '../../hooks/useAccount';
 import { required, useForm } from '../../hooks/useForm';
 
 export const ChangePassword = ({ navigation }) => {
@@ -14,7 +14,7 @@ export const ChangePassword = ({ navigation }) => {
   const form = useForm({
     initial: { current_password: '', password: '' },
     checks: { current_password: required, password: checkPassword },
-    perform: changePassword,
+    perform: changePasswordSurely,
     onSuccess: (_, _passwords, inView) => {
       showToast(t('password.done'));
       if (inView) navigation.goBack();

@@ -1,7 +1,7 @@
 // Each input's rule, declared once for forms and server. A check takes the typed text and gives
 // the code of its problem, or null.
 import { HIGHEST_NUMBER, LIMITS } from './limits.js';
-import { countCharacters, hasPiledMarks, normalize, tidy } from './text.js';
+import { countCharacters, hasPiledMarks, normalize, tidy, tidyLine } from './text.js';
 import { readFullVin, readNumber } from './vin.js';
 
 /** English for each problem, to follow a field's name. The app has its own translations. */
@@ -38,12 +38,12 @@ const textCheck = (most, forbidden) => (typed) => {
   return hasPiledMarks(typed) || forbidden.test(tidy(typed)) ? 'bad_characters' : null;
 };
 
-// Control characters, halves of surrogate pairs, and overrides that would reverse nearby text.
-const line = (most) => textCheck(most, /[\p{Cc}\p{Cs}\u202d\u202e]/u);
+// Control characters, and halves of surrogate pairs.
+const line = (most) => (typed) => textCheck(most, /[\p{Cc}\p{Cs}]/u)(tidyLine(typed));
 const paragraphs = (most) => textCheck(most, /(?![\t\n\r])[\p{Cc}\p{Cs}]/u);
 
 const shaped = (most, shape, problem) => (typed) =>
-  line(most)(typed) ?? (shape.test(tidy(typed)) ? null : problem);
+  line(most)(typed) ?? (shape.test(tidyLine(typed)) ? null : problem);
 
 export const checkName = line(LIMITS.name);
 export const checkLoginId = line(LIMITS.email);
@@ -76,7 +76,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** A calendar date that keeps its precision: 1981, 1981-03 or 1981-03-17. */
 export const checkDate = (typed) => {
-  const date = tidy(typed);
+  const date = tidyLine(typed);
   if (!/^(19|[2-9]\d)\d\d(-\d\d){0,2}$/.test(date)) return 'invalid_date';
   const [year, month = 1, day = 1] = date.split('-').map(Number);
   const start = new Date(Date.UTC(year, month - 1, day));

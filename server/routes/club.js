@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { checkClubRules, LIMITS } from '#rules';
 import * as club from '../controllers/club.js';
 import * as answers from '../schemas/answers.js';
-import { name, text } from '../schemas/inputs.js';
+import { name, prose } from '../schemas/inputs.js';
 
 export const clubRoutes = [
   {
@@ -25,7 +25,7 @@ export const clubRoutes = [
     summary: 'Sets those of the club’s name, contact and rules that are given',
     access: 'administrator',
     body: z
-      .strictObject({ name, contact: name, rules: text(checkClubRules, LIMITS.clubRules) })
+      .strictObject({ name, contact: name, rules: prose(checkClubRules, LIMITS.clubRules) })
       .partial(),
     answer: answers.club,
     handle: club.edit,

@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { checkEmail, checkProof, LIMITS } from '#rules';
 import * as joining from '../controllers/joining.js';
 import * as answers from '../schemas/answers.js';
-import { clearable, name, newPassword, optionalName, text, vinNumbers } from '../schemas/inputs.js';
+import {
+  clearable,
+  name,
+  newPassword,
+  optionalName,
+  prose,
+  text,
+  vinNumbers,
+} from '../schemas/inputs.js';
 
 export const joiningRoutes = [
   {
@@ -15,7 +23,7 @@ export const joiningRoutes = [
       vins: vinNumbers(1),
       email: text(checkEmail, LIMITS.email),
       password: newPassword,
-      proof: clearable(checkProof, LIMITS.proof),
+      proof: clearable(checkProof, LIMITS.proof, prose),
       invitation: optionalName.meta({ description: 'An invitation’s code' }),
     }),
     retries: true,

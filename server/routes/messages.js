@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { checkMessage, LIMITS } from '#rules';
 import * as messages from '../controllers/messages.js';
 import * as answers from '../schemas/answers.js';
-import { cursor, idParam, name, note, text, vinNumber } from '../schemas/inputs.js';
+import { cursor, idParam, name, note, prose, vinNumber } from '../schemas/inputs.js';
 
 const newMessage = z
   .strictObject({
     target_vin: vinNumber.optional(),
-    body: text(checkMessage, LIMITS.message),
+    body: prose(checkMessage, LIMITS.message),
     sender_vin: vinNumber.nullish(),
     expected_recipient: name.nullish().meta({ description: 'The id of the owner it is meant for' }),
     reply_to: name

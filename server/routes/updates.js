@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { checkUpdate, LIMITS, needsNumber, SUBMITTED_TYPES } from '#rules';
 import * as updates from '../controllers/updates.js';
 import * as answers from '../schemas/answers.js';
-import { text, vinNumber } from '../schemas/inputs.js';
+import { prose, vinNumber } from '../schemas/inputs.js';
 
 export const updateRoutes = [
   {
@@ -12,7 +12,7 @@ export const updateRoutes = [
       .strictObject({
         type: z.enum(SUBMITTED_TYPES),
         vin_number: vinNumber.nullish(),
-        text: text(checkUpdate, LIMITS.update),
+        text: prose(checkUpdate, LIMITS.update),
       })
       .refine(({ type, vin_number }) => !needsNumber(type) || vin_number, {
         error: 'required',

@@ -9,12 +9,18 @@ const obeying = (check) => (typed, context) => {
   if (problem) context.addIssue({ code: 'custom', message: problem });
 };
 
-export const text = (check, maxLength) =>
-  z.string().superRefine(obeying(check)).meta({ maxLength }).overwrite(rules.tidy);
+const textOf = (tidy) => (check, maxLength) =>
+  z.string().superRefine(obeying(check)).meta({ maxLength }).overwrite(tidy);
+
+/** One line of text. */
+export const text = textOf(rules.tidyLine);
+
+/** Text that may have several lines. */
+export const prose = textOf(rules.tidy);
 
 /** Text that may be left out, or cleared with null or "". */
-export const clearable = (check, maxLength) =>
-  text(rules.optional(check), maxLength)
+export const clearable = (check, maxLength, kind = text) =>
+  kind(rules.optional(check), maxLength)
     .transform((value) => value || null)
     .nullish();
 
@@ -24,7 +30,7 @@ export const blankAsAbsent = (schema) =>
 
 export const name = text(rules.checkName, LIMITS.name);
 export const optionalName = clearable(rules.checkName, LIMITS.name);
-export const note = clearable(rules.checkUpdate, LIMITS.update);
+export const note = clearable(rules.checkUpdate, LIMITS.update, prose);
 export const loginId = text(rules.checkLoginId, LIMITS.email).toLowerCase();
 export const typedPassword = z.string().max(1024);
 export const newPassword = z

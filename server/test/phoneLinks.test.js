@@ -20,6 +20,20 @@ const LINKS = {
   '512-555-0142 (9-5)': undefined,
   '+1 555 0100': undefined,
   '1-800-FLOWERS': undefined,
+  '+49 7031/123456': 'tel:+497031123456',
+  '+49 (0)7031 / 12 34 56': 'tel:+497031123456',
+  '+49 (711) 123456-17': 'tel:+4971112345617',
+  '+33 6 12 34 56 78': 'tel:+33612345678',
+  '+7 495 123-45-67': 'tel:+74951234567',
+  '06 12 34 56 78': 'tel:0612345678',
+  '0171 12345678': 'tel:017112345678',
+  '1-512-555-0142': 'tel:15125550142',
+  '+49 711 123456 (9-17)': undefined,
+  '+49 711 123456 9-17 Uhr': undefined,
+  '+49 711 123456, 9-17': undefined,
+  '555-0142 (9-5)': undefined,
+  '32 12 34 56': 'tel:32123456',
+  '0711 123456/57': undefined,
 };
 
 test('a phone is shown as typed, and linked only when it is surely one number', async (t) => {
@@ -41,4 +55,12 @@ test('the link is withheld whenever the phone is', async (t) => {
   assert.deepEqual([await linkFor(blocked), await linkFor(other)], [undefined, 'tel:+15125550142']);
   await owner.showOnly([]);
   assert.equal(await linkFor(other), undefined);
+});
+
+test('the direction marks around pasted text are dropped from a line, and kept in a message', async (t) => {
+  const member = await (await clubFor(t)).addMember();
+  const pasted = { phone: '\u202d+1 512 555 0142\u202c', city: '\u2066Leeds \u2069\u200e' };
+  const { body } = await member.patch('/me', pasted);
+  assert.deepEqual([body.phone, body.city], ['+1 512 555 0142', 'Leeds']);
+  assert.equal((await member.send(7, 'שלום\u200e!')).body.body, 'שלום\u200e!');
 });

@@ -1,5 +1,5 @@
 // From a table's rows to their values, and what is wrong with each.
-import { PROBLEMS, tidy } from '#rules';
+import { PROBLEMS, tidyLine } from '#rules';
 import { meansUnknown } from '../../services/unknown.js';
 import { looksGarbled } from './garbled.js';
 import { unreadable } from './limits.js';
@@ -39,7 +39,7 @@ export const quoted = (text) => JSON.stringify(text.length > 40 ? `${text.slice(
 /** A cell's text, or undefined when it says nothing. */
 export const cleanCell = (cell = '') => {
   // ="00525" is how other programs make Excel keep leading zeros.
-  let text = tidy(cell).replace(/^="([^"]*)"$/, '$1');
+  let text = tidyLine(cell).replace(/^="([^"]*)"$/, '$1');
   if (text.startsWith("'") && FORMULA.test(text)) text = text.slice(1);
   return meansUnknown(text) ? undefined : text.replace(/\s*[\t\n\r]\s*/g, ' ');
 };

@@ -1,6 +1,6 @@
 export const up = ({ schema }) =>
   schema
-    // The random ids of what was deleted, so that a restore can tell it from what it never knew.
+    // A hash of the id of all that was deleted, so that a restore can tell it from what it never knew.
     .createTable('deletions', (table) => {
       table.text('id').primary();
       // For a member: whether they deleted the account themselves.

@@ -1,3 +1,4 @@
+import { digest } from '../tokens.js';
 import { insertAll } from './queries.js';
 
 /** Notes that members, messages or administrators are gone, so that no restore brings them back. */
@@ -5,7 +6,7 @@ export const record = (db, ids, { by_member = false } = {}) =>
   insertAll(
     db,
     'deletions',
-    ids.map((id) => ({ id, by_member })),
+    ids.map((id) => ({ id: digest(id), by_member })),
     'id',
   );
 
@@ -13,4 +14,15 @@ export const record = (db, ids, { by_member = false } = {}) =>
 export const deleteRows = async (db, query) => {
   await record(db, await query.clone().pluck('id'));
   return query.delete();
+};
+
+export const forget = (db, id) =>
+  db('deletions')
+    .where({ id: digest(id) })
+    .delete();
+
+/** Gives a function from an id to the record of its deletion, if there is one. */
+export const loadAll = async (db) => {
+  const rows = new Map((await db('deletions')).map((row) => [row.id, row]));
+  return (id) => rows.get(digest(id));
 };

@@ -53,7 +53,7 @@ export const readAccess = async (db) => {
     invitations: byId(await invitations.all(db)),
     declined: byId(await db('declined_requests').select('id')),
     administrators: byId(await db('administrators')),
-    deletions: byId(await db('deletions')),
+    deletions: await db('deletions'),
   };
 };
 
@@ -65,8 +65,6 @@ export const wentOnFrom = async (later, earlier) => {
 };
 
 export const keepDeletions = (db, rows) => insertAll(db, 'deletions', rows, 'id');
-
-export const forgetDeletion = (db, id) => db('deletions').where({ id }).delete();
 
 export const deleteMessages = (db, ids) =>
   inBatches(ids, (batch) => deleteRows(db, db('messages').whereIn('id', batch)));

@@ -4,6 +4,7 @@
 import * as administrators from '../../models/administrators.js';
 import * as blocks from '../../models/blocks.js';
 import * as declinedRequests from '../../models/declinedRequests.js';
+import * as deletions from '../../models/deletions.js';
 import * as invitations from '../../models/invitations.js';
 import { keepDeletions, readAccess } from '../../models/restoring.js';
 import { carryMembers } from './members.js';
@@ -18,7 +19,7 @@ const NOTHING = {
   invitations: new Map(),
   declined: new Map(),
   administrators: new Map(),
-  deletions: new Map(),
+  deletions: [],
 };
 
 const missingFrom = (other, records) => [...records.values()].filter(({ id }) => !other.has(id));
@@ -27,7 +28,7 @@ const missingFrom = (other, records) => [...records.values()].filter(({ id }) =>
 const inferDeletions = (backup, since) =>
   ['members', 'messages', 'administrators']
     .flatMap((kind) => missingFrom(since[kind], backup[kind]))
-    .map(({ id }) => [id, { id, by_member: false }]);
+    .map(({ id }) => id);
 
 const carryBlocks = async ({ trx, backup, since, restored, tally }) => {
   const key = ({ blocker_id, blocked_id }) => `${blocker_id} ${blocked_id}`;
@@ -42,7 +43,7 @@ const carryBlocks = async ({ trx, backup, since, restored, tally }) => {
 const carryAdministrators = async ({ trx, backup, since, tally }) => {
   for (const { id, password_hash } of backup.administrators.values()) {
     const later = since.administrators.get(id);
-    if (since.deletions.has(id)) {
+    if (since.deletionOf(id)) {
       await administrators.remove(trx, id);
       tally('removed_administrators');
     } else if (later && later.password_hash !== password_hash) {
@@ -96,13 +97,13 @@ export const carryForward = async (
   { replaced = NOTHING, wentOn, recordsDeletions },
 ) => {
   const backup = await readAccess(trx);
-  const inferred = wentOn && !recordsDeletions ? inferDeletions(backup, replaced) : [];
-  const since = { ...replaced, deletions: new Map([...inferred, ...replaced.deletions]) };
+  if (wentOn && !recordsDeletions) await deletions.record(trx, inferDeletions(backup, replaced));
+  await keepDeletions(trx, replaced.deletions);
+  const since = { ...replaced, deletionOf: await deletions.loadAll(trx) };
   const counts = {};
   const tally = (kind, count = 1) => count > 0 && (counts[kind] = (counts[kind] ?? 0) + count);
   const step = { trx, actor, backup, since, wentOn, tally };
 
-  await keepDeletions(trx, [...since.deletions.values()]);
   await carryInvitations(step);
   const restored = await carryMembers(step);
   for (const carry of [carryMessages, carryBlocks, carryAdministrators]) {

@@ -1,11 +1,11 @@
 // Who each member of a backup is after the restore: see carryForward.js.
 import { RELEASABLE_FIELDS } from '#rules';
 import * as credentials from '../../models/credentials.js';
+import * as deletions from '../../models/deletions.js';
 import * as history from '../../models/history.js';
 import * as holdings from '../../models/holdings.js';
 import * as members from '../../models/members.js';
 import { dropSenderCar } from '../../models/messages.js';
-import { forgetDeletion } from '../../models/restoring.js';
 import { eraseMember } from '../erasure.js';
 
 const groupBy = (records, key) => {
@@ -54,7 +54,7 @@ const save = async ({ trx, actor, tally }, member, changes) => {
 const carryMember = async (step, { password_hash, ...member }, { ofMember, ofCar }) => {
   const { trx, since, tally } = step;
   const later = since.members.get(member.id);
-  const deletion = since.deletions.get(member.id);
+  const deletion = since.deletionOf(member.id);
   if (later) {
     const standing = presentStanding(member, later, ofMember(member.id));
     if (standing.status !== member.status) tally(standing.status);
@@ -75,7 +75,7 @@ const carryMember = async (step, { password_hash, ...member }, { ofMember, ofCar
     return null;
   }
   // The office may have deleted them by mistake, so they return, with the cars nobody has had since.
-  await forgetDeletion(trx, member.id);
+  await deletions.forget(trx, member.id);
   tally('returned');
   const vins = [];
   for (const holding of await holdings.present(trx, member.vins)) {

@@ -30,9 +30,9 @@ export const carryMessages = async (step) => {
     const later = since.messages.get(message.id);
     if (later) {
       if (hasMoved(step, message, later)) await follow(step, later);
-    } else if (since.deletions.has(message.sender_member_id)) {
+    } else if (since.deletionOf(message.sender_member_id)) {
       gone.push(message.id);
-    } else if (since.deletions.has(message.id)) {
+    } else if (since.deletionOf(message.id)) {
       gone.push(message.id);
       tally('withdrawn_messages');
     }

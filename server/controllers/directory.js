@@ -5,8 +5,8 @@ import { orNotFound, Refusal } from '../refusal.js';
 import { writeCursor } from '../schemas/inputs.js';
 import { phoneLink } from '../services/phoneLinks.js';
 
-const pageJson = ({ itemsJson, total, next, suggestions }) => {
-  const rest = JSON.stringify({ total, next: next && writeCursor(next), suggestions });
+const pageJson = ({ itemsJson, total, next, suggestions, town_total }) => {
+  const rest = JSON.stringify({ total, next: next && writeCursor(next), suggestions, town_total });
   return `{"items":${itemsJson},${rest.slice(1)}`;
 };
 

@@ -1,5 +1,5 @@
 import { LIMITS, releasedView } from '#rules';
-import { Listing, NameIndex } from '../search/nameIndex.js';
+import { Listing, NameIndex, slicesOf } from '../search/nameIndex.js';
 import { pageOf, readCursor } from '../search/paging.js';
 import { Suggestions } from '../search/suggestions.js';
 import { Filters } from './filters.js';
@@ -85,8 +85,12 @@ export class Directory {
       ? this.#byName(name, filters)
       : this.#byFilters(filters, after);
     const { page, next } = pageOf(matches, after);
-    const itemsJson = `[${page.map((match) => match.listing.resultJson(match))}]`;
-    return { itemsJson, total, next, suggestions };
+    const itemsJson = `[${page.map((match) => match.listing.resultJson(slicesOf(match)))}]`;
+    const asTown = name && total === 0 && !city && { place, city: name, preference };
+    const town_total = asTown
+      ? this.#byFilters(this.#filters.choose(asTown), after).total
+      : undefined;
+    return { itemsJson, total, next, suggestions, town_total };
   }
 
   #byName(name, filters) {

@@ -1,5 +1,5 @@
 import { PLACE_LEVELS, UNKNOWN } from '#rules';
-import { spellingsOfText } from '../search/fold.js';
+import { townForms, townQueries } from '../services/placeNames.js';
 import { Groups, sizeOf } from './groups.js';
 
 // No name has a line break.
@@ -8,7 +8,7 @@ const placeKey = (path) => path.join('\n');
 /** The listed owners, grouped by where their cars are, by their city and by their preferences. */
 export class Filters {
   #places = new Groups();
-  #cities = new Groups((city) => ({ spellings: spellingsOfText(city) }));
+  #cities = new Groups((city) => ({ spellings: townForms(city) }));
   #preferences = new Groups();
   #findCar;
 
@@ -44,7 +44,7 @@ export class Filters {
   choose({ place = [], city, preference }) {
     return [
       place.length > 0 && this.#inPlace(this.#places.get(placeKey(place))),
-      city && this.#livingIn(spellingsOfText(city)),
+      city && this.#livingIn(townQueries(city)),
       preference && this.#preferring(this.#preferences.get(preference)),
     ]
       .filter(Boolean)

@@ -27,7 +27,9 @@ export const directoryRoutes = [
         country: part,
         region: part,
         city: part,
-        lives_in: blankAsAbsent(name).meta({ description: 'The start of their released city' }),
+        lives_in: blankAsAbsent(name).meta({
+          description: 'The start of a word of their released city',
+        }),
         preference: blankAsAbsent(z.enum(PREFERENCES)),
         vin: vinNumber.optional(),
         cursor: cursor(z.string()),

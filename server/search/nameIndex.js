@@ -1,5 +1,6 @@
 import { sortKey, spellingsOfText } from './fold.js';
 import { endOf, formsOf, rankOf, RANKS } from './forms.js';
+import { partnerIn, withoutGeneration } from './names.js';
 import { seek } from './seek.js';
 import { fit, readingsOf, readWords } from './wholeName.js';
 
@@ -13,42 +14,75 @@ const isBetter = (match, known) =>
 const initialsOf = (texts) =>
   texts.reduce((bits, text) => bits | (1 << (text.charCodeAt(0) % 30)), 0);
 
+/** "Brandt Jr." is filed as Brandt too, and not as Jr. */
+const formsOfLastName = (name) => {
+  const bare = withoutGeneration(name);
+  if (bare === name) return formsOf(name);
+  return formsOf(bare).concat(formsOf(name).filter(({ start }) => start < bare.length));
+};
+
 /** A member as the index holds them: their `row`, their place in the order, and their names' forms. */
 export class Listing {
   constructor(row) {
     this.row = row;
     this.order = sortKey(row);
+    const partner = partnerIn(row.first_name);
+    this.#file(this, row);
+    if (partner) this.partner = this.#file({ start: partner.start }, partner);
+  }
+
+  /** The forms of every last name that finds this listing. */
+  get forms() {
+    return this.partner ? this.last.concat(this.partner.last) : this.last;
+  }
+
+  get lastNames() {
+    const names = [this.row, partnerIn(this.row.first_name)].filter(Boolean);
+    return new Set(names.map(({ last_name }) => withoutGeneration(last_name)));
+  }
+
+  #file(person, { first_name, last_name }) {
     // A copy has no room to grow, which is most of the size of so short a list.
-    this.first = formsOf(row.first_name).slice();
-    const firstInitials = initialsOf(this.first.map(({ key }) => key));
+    person.first = formsOf(first_name).slice();
+    const firstInitials = initialsOf(person.first.map(({ key }) => key));
+    const isOnly = !partnerIn(this.row.first_name);
     // A search goes through thousands of these, and each holds enough to spare it the listing.
-    this.last = formsOf(row.last_name).map(({ key, part, start, ends }, _, { length }) => ({
+    person.last = formsOfLastName(last_name).map(({ key, part, start, ends }, _, { length }) => ({
       key,
       part,
       start,
       ends,
+      person,
       listing: this,
       order: this.order,
-      alone: length === 1,
+      alone: isOnly && length === 1,
       firstInitials,
     }));
+    return person;
   }
 }
+
+/** The slices of `last_name` and `first_name` that a match covers. A partner is all in the first. */
+export const slicesOf = ({ listing, person, last, first }) => {
+  if (person !== listing.partner || !last) return { last, first };
+  const [start, end] = last.map((at) => person.start + at);
+  return { first: [first?.[0] ?? start, end] };
+};
 
 /** Listings by prefix of their last name: a sorted list of its forms, searched by halving. */
 export class NameIndex {
   #forms;
 
   constructor(listings) {
-    this.#forms = listings.flatMap(({ last }) => last).sort(compareForms);
+    this.#forms = listings.flatMap(({ forms }) => forms).sort(compareForms);
   }
 
-  add({ last }) {
-    for (const form of last) this.#forms.splice(this.#seek(form), 0, form);
+  add({ forms }) {
+    for (const form of forms) this.#forms.splice(this.#seek(form), 0, form);
   }
 
-  remove({ last }) {
-    for (const form of last) this.#forms.splice(this.#seek(form), 1);
+  remove({ forms }) {
+    for (const form of forms) this.#forms.splice(this.#seek(form), 1);
   }
 
   /**
@@ -85,9 +119,9 @@ export class NameIndex {
     const best = new Map();
     for (const prefix of prefixes) {
       for (const form of this.#startingWith(prefix)) {
-        const { listing, order, alone, part, key, start } = form;
+        const { listing, person, order, alone, part, key, start } = form;
         const rank = rankOf(part, key.length === prefix.length);
-        const match = { listing, rank, order, last: [start, endOf(form, prefix.length)] };
+        const match = { listing, person, rank, order, last: [start, endOf(form, prefix.length)] };
         // Only a name or a query with several spellings or parts can match twice.
         if (alone && prefixes.length === 1) matches.push(match);
         else if (isBetter(match, best.get(listing))) best.set(listing, match);
@@ -102,12 +136,12 @@ export class NameIndex {
     for (const reading of readingsOf(query)) {
       const initials = initialsOf(reading.first[0].spellings);
       for (const prefix of reading.last[0].spellings) {
-        for (const { listing, order, firstInitials } of this.#startingWith(prefix)) {
-          const first = firstInitials & initials && fit(reading.first, listing.first);
-          const last = first && fit(reading.last, listing.last);
+        for (const { listing, person, order, firstInitials } of this.#startingWith(prefix)) {
+          const first = firstInitials & initials && fit(reading.first, person.first);
+          const last = first && fit(reading.last, person.last);
           if (!last) continue;
           const rank = RANKS + last.rank;
-          const match = { listing, rank, order, last: last.slice, first: first.slice };
+          const match = { listing, person, rank, order, last: last.slice, first: first.slice };
           if (isBetter(match, best.get(listing))) best.set(listing, match);
         }
       }

@@ -30,7 +30,14 @@ export class Suggestions {
   #inOtherScripts = new Set();
 
   add(listing) {
-    const name = listing.row.last_name;
+    for (const name of listing.lastNames) this.#addBearer(name, listing);
+  }
+
+  remove(listing) {
+    for (const name of listing.lastNames) this.#removeBearer(name, listing);
+  }
+
+  #addBearer(name, listing) {
     if (this.#names.has(name)) return void this.#names.get(name).bearers.push(listing);
     const entry = { name, bearers: [listing], shapes: shapesOfName(name) };
     const family = familyOf(name);
@@ -39,8 +46,8 @@ export class Suggestions {
     if (romanize(name)) this.#inOtherScripts.add(entry);
   }
 
-  remove(listing) {
-    const entry = this.#names.get(listing.row.last_name);
+  #removeBearer(name, listing) {
+    const entry = this.#names.get(name);
     entry.bearers.splice(entry.bearers.indexOf(listing), 1);
     if (entry.bearers.length > 0) return;
     const family = familyOf(entry.name);

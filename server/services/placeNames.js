@@ -2,7 +2,8 @@
 import { createRequire } from 'node:module';
 import countries from 'i18n-iso-countries/index.js';
 import { iso31662 as subdivisions } from 'iso-3166/2.js';
-import { fold } from '../search/fold.js';
+import { fold, spellingsOfText } from '../search/fold.js';
+import { formsOf } from '../search/forms.js';
 import { meansUnknown } from './unknown.js';
 
 const LANGUAGES = ['en', 'de', 'fr'];
@@ -84,14 +85,29 @@ export const placeName = (level, typed, country) => {
 
 const SHORT_FORMS = { saint: 'st', sankt: 'st', sainte: 'ste', fort: 'ft', mount: 'mt' };
 
+const shorten = (name) =>
+  name.replace(
+    /\b(saint|sankt|sainte|fort|mount)(?=[\s-])/gi,
+    (word) => SHORT_FORMS[word.toLowerCase()],
+  );
+
 /** The same for every spelling of one place. Accents count: Münster and Munster are two towns. */
 export const placeKey = (level, name, country) =>
-  (listedName(level, name, country) || name)
+  shorten(listedName(level, name, country) || name)
     // Through upper case, so that ß and SS agree.
     .toUpperCase()
     .toLowerCase()
-    .replace(/\b(saint|sankt|sainte|fort|mount)(?=[\s-])/g, (word) => SHORT_FORMS[word])
     .replace(/[\s\p{Pd}.,'’]/gu, '');
+
+/** The folded spellings of a town from each of its words on, so that "London" finds North London. */
+export const townForms = (town) =>
+  [...new Set([town, shorten(town)])].flatMap(formsOf).map(({ key }) => key);
+
+/** What to look for among those forms. A postcode, or a state after a comma, may be left out. */
+export const townQueries = (typed) => {
+  const town = typed.split(',')[0].replace(/(^|\s)\S*\d\S*/g, '');
+  return [...new Set([typed, town, shorten(town)])].flatMap(spellingsOfText);
+};
 
 /** The same for places that are probably one, such as München, Muenchen and Munchen. */
 export const twinKey = (level, name, country) =>

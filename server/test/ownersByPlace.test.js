@@ -50,7 +50,7 @@ test('a place lists each owner of its cars once, and filters combine', async (t)
     [{ lives_in: 'koeln d' }, 'Harper'],
     [{ lives_in: 'köl' }, 'Harper'],
     [{ lives_in: "st john's" }, 'Hart'],
-    [{ lives_in: 'deutz' }],
+    [{ lives_in: 'eutz' }],
     [{ lives_in: '--' }],
     [{ preference: 'parts_swap' }, 'Hart', 'Young'],
     [{ ...AUSTIN, preference: 'parts_swap' }, 'Young'],

@@ -32,8 +32,13 @@ const NoOwner = ({ vin, onMessage }) => {
   );
 };
 
-const NobodyFound = ({ filters, suggestions, onSuggestion }) => {
+const NobodyFound = ({ filters, text, answer, onSuggestion }) => {
   const { t } = useTranslation();
+  const { suggestions, town_total } = answer;
+  const searchTown = () => {
+    filters.setLivesIn(text);
+    onSuggestion('');
+  };
   const narrowed = filters.summary.length > 0;
   return (
     <Empty
@@ -41,6 +46,12 @@ const NobodyFound = ({ filters, suggestions, onSuggestion }) => {
       title={t(narrowed ? 'directory.nobodyFits' : 'directory.nobody')}
       text={t(narrowed ? 'directory.onlyReleased' : 'directory.checkSpelling')}
     >
+      {town_total > 0 && (
+        <Button
+          label={t('directory.inTown', { count: town_total, town: text })}
+          onPress={searchTown}
+        />
+      )}
       {suggestions.length > 0 && (
         <Announced as={AppText} weight="bold" centred>
           {t('directory.didYouMean')}
@@ -101,9 +112,7 @@ export const DirectorySearch = ({ navigation }) => {
     }
     if (vin)
       return <NoOwner vin={vin} onMessage={() => navigation.navigate('Compose', { to: vin })} />;
-    return (
-      <NobodyFound filters={filters} suggestions={answer?.suggestions} onSuggestion={setTyped} />
-    );
+    return <NobodyFound filters={filters} text={text} answer={answer} onSuggestion={setTyped} />;
   };
 
   return (

@@ -61,6 +61,9 @@ export const VEHICLE_FIELDS = Object.keys(VEHICLE);
 export const PLACE_LEVELS = fieldsOfKind(VEHICLE, 'place');
 export const RELEASABLE_FIELDS = Object.keys(CONTACT);
 
+/** The contact details that an invitation can bring, for its owner to check. */
+export const KNOWN_FIELDS = fieldsOfKind(CONTACT, 'phone', 'text');
+
 /** Stands for a missing country, region or city, in location rows and in queries. */
 export const UNKNOWN = 'Unknown';
 

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import * as credentials from '../models/credentials.js';
+import { DETAILS } from '../models/invitations.js';
 import * as members from '../models/members.js';
 import { Refusal } from '../refusal.js';
 import { hashCode } from '../services/codes.js';
@@ -20,12 +21,10 @@ const requireInvitation = async ({ db, throttles }, code, address) => {
 };
 
 export const showInvitation = async (context, { body, address }) => {
-  const { first_name, last_name, email, vins, vouches_for } = await requireInvitation(
-    context,
-    body.code,
-    address,
+  const invitation = await requireInvitation(context, body.code, address);
+  return Object.fromEntries(
+    [...DETAILS, 'vins', 'vouches_for'].map((field) => [field, invitation[field]]),
   );
-  return { first_name, last_name, email, vins, vouches_for };
 };
 
 const store = async (context, retry, { password, address }) => {
@@ -36,8 +35,10 @@ const store = async (context, retry, { password, address }) => {
   // The answer tells whether the password fitted one of them, so a miss counts as a wrong password.
   const earlier =
     requests.length > 0 &&
-    (await context.throttles.passwords.attempt(details.email.toLowerCase(), address, () =>
-      findByPassword(requests, password),
+    (await context.throttles.passwords.attempt(
+      details.email?.toLowerCase() ?? invitation.id,
+      address,
+      () => findByPassword(requests, password),
     ));
   return context.write((trx, notify) =>
     runIdempotently(trx, retry, async () => {

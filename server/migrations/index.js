@@ -10,6 +10,7 @@ import * as erasedPeople from './009-erased-people.js';
 import * as withdrawals from './010-withdrawals.js';
 import * as dailyRewrite from './011-daily-rewrite.js';
 import * as restores from './012-restores.js';
+import * as invitationDetails from './013-invitation-details.js';
 
 // Knex insists on a way down, and the first migration's refuses.
 const { down } = firstRelease;
@@ -28,4 +29,5 @@ export const MIGRATIONS = Object.entries({
   '010-withdrawals.js': withdrawals,
   '011-daily-rewrite.js': dailyRewrite,
   '012-restores.js': restores,
+  '013-invitation-details.js': invitationDetails,
 }).map(([name, { up }]) => ({ name, up, down }));

@@ -1,10 +1,13 @@
-import { LIMITS } from '#rules';
+import { KNOWN_FIELDS, LIMITS } from '#rules';
 import { DAY, fromNow, now } from '../clock.js';
 import { fold, spellingsOfText } from '../search/fold.js';
 import { countRows, inBatches, insertAll, readPage } from './queries.js';
 import { eraseRows } from './scrubbing.js';
 
-const SHOWN = ['id', 'first_name', 'last_name', 'email', 'member_id', 'created_at', 'expires_at'];
+/** All that an invitation says of its person, besides their cars. */
+export const DETAILS = ['first_name', 'last_name', 'email', 'second_email', ...KNOWN_FIELDS];
+
+const SHOWN = ['id', ...DETAILS, 'member_id', 'created_at', 'expires_at'];
 
 /** Invitations from their rows, each with the cars that it still `vouches_for`. */
 const withVouching = async (db, rows) => {
@@ -30,7 +33,13 @@ const toRow = ({ vins, ...invitation }) => ({
   ...invitation,
   vins: JSON.stringify(vins),
   state: 'open',
-  search_text: [invitation.first_name, invitation.last_name, invitation.email ?? '']
+  search_text: [
+    invitation.first_name,
+    invitation.last_name,
+    invitation.email,
+    invitation.second_email,
+  ]
+    .filter(Boolean)
     .flatMap(spellingsOfText)
     .concat(vins.map(carWord))
     .join(' '),
@@ -108,8 +117,11 @@ export const stopVouching = (db, numbers) =>
 
 /** Ends one for good. It stays with the member whom it turned out to be for, and goes with them. */
 export const end = async (db, id, state, member_id) => {
+  const unknown = Object.fromEntries(KNOWN_FIELDS.map((field) => [field, null]));
   await db('invited_cars').where({ invitation_id: id }).delete();
-  await db('invitations').where({ id }).update({ state, member_id, expires_at: now() });
+  await db('invitations')
+    .where({ id })
+    .update({ ...unknown, state, member_id, expires_at: now() });
 };
 
 export const revoke = (db, id) =>

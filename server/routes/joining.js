@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { checkEmail, checkProof, LIMITS } from '#rules';
+import { checkProof, LIMITS } from '#rules';
 import * as joining from '../controllers/joining.js';
 import * as answers from '../schemas/answers.js';
 import {
@@ -7,9 +7,8 @@ import {
   name,
   newPassword,
   optionalName,
+  personSchema,
   prose,
-  text,
-  vinNumbers,
 } from '../schemas/inputs.js';
 
 export const joiningRoutes = [
@@ -17,14 +16,15 @@ export const joiningRoutes = [
     call: 'POST /members/join-requests',
     summary: 'Asks to join. Without a good invitation, the account is pending until it is verified',
     access: 'open',
-    body: z.strictObject({
-      first_name: name,
-      last_name: name,
-      vins: vinNumbers(1),
-      email: text(checkEmail, LIMITS.email),
+    body: personSchema({
       password: newPassword,
       proof: clearable(checkProof, LIMITS.proof, prose),
-      invitation: optionalName.meta({ description: 'An invitation’s code' }),
+      invitation: optionalName.meta({
+        description: 'An invitation’s code. With one, email is optional',
+      }),
+    }).refine(({ email, invitation }) => email || invitation, {
+      error: 'required',
+      path: ['email'],
     }),
     retries: true,
     status: 201,

@@ -3,10 +3,20 @@ import { checkEmail, INVITATION_STATUSES, LIMITS } from '#rules';
 import * as invitations from '../controllers/officeInvitations.js';
 import * as answers from '../schemas/answers.js';
 import { importChoices, importReading } from '../schemas/importing.js';
-import { blankAsAbsent, clearable, cursor, idParam, name, vinNumbers } from '../schemas/inputs.js';
+import {
+  blankAsAbsent,
+  clearable,
+  cursor,
+  idParam,
+  name,
+  personSchema,
+} from '../schemas/inputs.js';
 
 const { count, shape, string } = answers;
-const person = answers.invitee.extend({ line: count });
+const person = answers.invitee.extend({
+  line: count,
+  unsure: z.boolean().meta({ description: 'Whether the name could be read another way' }),
+});
 
 const listReport = importReading.extend({
   counts: shape({ invited: count, skipped: count, bad: count }),
@@ -35,12 +45,7 @@ export const officeInvitationRoutes = [
   {
     call: 'POST /admin/invitations',
     summary: `Vouches for an owner. The code works once, for ${LIMITS.invitationDays} days, and is not shown again`,
-    body: z.strictObject({
-      first_name: name,
-      last_name: name,
-      email: clearable(checkEmail, LIMITS.email),
-      vins: vinNumbers(1),
-    }),
+    body: personSchema({ second_email: clearable(checkEmail, LIMITS.email) }),
     status: 201,
     answer: answers.issuedInvitation,
     handle: invitations.invite,

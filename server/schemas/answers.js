@@ -45,6 +45,9 @@ const match = directoryRow.extend({
 export const directory = page(match, {
   total: count,
   suggestions: z.array(string),
+  town_total: count
+    .optional()
+    .meta({ description: 'If a name finds nobody: how many it finds as lives_in' }),
   has_record: z.boolean().optional(),
 });
 
@@ -147,6 +150,8 @@ export const invitee = shape({
   first_name: string,
   last_name: string,
   email: maybe,
+  second_email: maybe.meta({ description: 'A partner’s address, which gets the same link' }),
+  ...Object.fromEntries(rules.KNOWN_FIELDS.map((field) => [field, maybe])),
   vins: numbers,
 });
 export const issuedInvitation = invitee.extend({ id: string, code: string, expires_at: time });

@@ -1,6 +1,7 @@
 // The pieces that request schemas are made of. An issue's message is the code of its problem.
 import { z } from 'zod';
 import * as rules from '#rules';
+import { arrangeCouple } from '../search/names.js';
 
 const { LIMITS } = rules;
 
@@ -117,3 +118,20 @@ export const withoutGaps = (place, context) =>
       context.addIssue({ code: 'custom', message: 'required', path: [level] });
     }
   });
+
+/** A person as an invitation or a join request names them. */
+export const personSchema = (more) =>
+  z
+    .strictObject({
+      first_name: name,
+      last_name: name,
+      vins: vinNumbers(1),
+      ...Object.fromEntries(
+        ['email', ...rules.KNOWN_FIELDS].map((field) => [
+          field,
+          fieldSchemas(rules.CONTACT)[field],
+        ]),
+      ),
+      ...more,
+    })
+    .overwrite((person) => ({ ...person, ...arrangeCouple(person) }));

@@ -18,11 +18,9 @@ const CODE_GROUPS = 4;
 const issue = async (trx, actor, people, action) => {
   if (people.length === 0) return [];
   const expires_at = fromNow(LIMITS.invitationDays * DAY);
-  const issued = people.map(({ id = randomId(), first_name, last_name, email = null, vins }) => ({
+  const issued = people.map(({ id = randomId(), vins, ...person }) => ({
     id,
-    first_name,
-    last_name,
-    email,
+    ...Object.fromEntries(invitations.DETAILS.map((field) => [field, person[field] ?? null])),
     vins,
     expires_at,
     code: randomCode(CODE_GROUPS),

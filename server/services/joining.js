@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { ADD_CAR, blankRecord, CONTACT, fullName } from '#rules';
+import { ADD_CAR, blankRecord, CONTACT, fullName, KNOWN_FIELDS } from '#rules';
 import { now } from '../clock.js';
 import * as credentials from '../models/credentials.js';
 import * as declinedRequests from '../models/declinedRequests.js';
@@ -9,6 +9,7 @@ import * as invitations from '../models/invitations.js';
 import * as members from '../models/members.js';
 import { Refusal } from '../refusal.js';
 import { fold } from '../search/fold.js';
+import { withoutGeneration } from '../search/names.js';
 import { randomId } from '../tokens.js';
 import { eraseAccount } from './erasure.js';
 import { carsVouchedFor, findByCode } from './invitations.js';
@@ -19,7 +20,7 @@ import { verify } from './vetting.js';
 /** Short and memorable, such as harper4821. */
 const issueLoginId = async (trx, lastName) => {
   const stem =
-    fold(lastName)
+    fold(withoutGeneration(lastName))
       .replace(/[^a-z]/g, '')
       .slice(0, 10) || 'owner';
   for (let tries = 0; ; tries++) {
@@ -65,8 +66,12 @@ const saveApplicant = async (trx, details, earlier) => {
   // The administrator may have decided on it since the password was checked.
   if (same && same.status !== 'pending') return same;
   if (same) {
-    const { password_hash, proof, ...typed } = details;
-    return members.update(trx, same, { ...typed, proof: proof ?? same.proof });
+    const { first_name, last_name, vins, password_hash, ...optional } = details;
+    // What they have entered since stands, since they may have released it.
+    const added = Object.entries(optional).filter(
+      ([field, value]) => value && (field === 'proof' || !same[field]),
+    );
+    return members.update(trx, same, { first_name, last_name, vins, ...Object.fromEntries(added) });
   }
   const member = newMember({ ...details, login_id: await issueLoginId(trx, details.last_name) });
   await members.addAll(trx, [member]);
@@ -111,7 +116,11 @@ const accept = async (scope, applicant, invitation) => {
 export const join = async (trx, notify, details, { code, earlier }) => {
   const invitation = code && (await findByCode(trx, code));
   if (code && !invitation) throw new Refusal('wrong_code');
-  const applicant = await saveApplicant(trx, details, earlier);
+  const known = KNOWN_FIELDS.filter((field) => invitation?.[field]).map((field) => [
+    field,
+    invitation[field],
+  ]);
+  const applicant = await saveApplicant(trx, { ...Object.fromEntries(known), ...details }, earlier);
   if (invitation) await accept({ trx, notify, actor: history.THE_MEMBER }, applicant, invitation);
   return applicant.id;
 };

@@ -2,7 +2,8 @@ import { fold } from '../search/fold.js';
 
 export const nameKey = ({ first_name, last_name }) => `${fold(last_name)} ${fold(first_name)}`;
 
-const addressOf = ({ email }) => email?.toLowerCase();
+const addressesOf = ({ email, second_email }) =>
+  [email, second_email].filter(Boolean).map((address) => address.toLowerCase());
 
 export const shareACar = (a, b) => a.vins.some((number) => b.vins.includes(number));
 
@@ -11,7 +12,7 @@ export const shareACar = (a, b) => a.vins.some((number) => b.vins.includes(numbe
  * address and strangers share a name, so two of name, address and car must agree.
  */
 export const isSamePerson = (a, b) => {
-  const sameAddress = Boolean(a.email) && addressOf(a) === addressOf(b);
+  const sameAddress = addressesOf(a).some((address) => addressesOf(b).includes(address));
   return [nameKey(a) === nameKey(b), sameAddress, shareACar(a, b)].filter(Boolean).length >= 2;
 };
 
@@ -19,7 +20,7 @@ export const isSamePerson = (a, b) => {
 export const indexPeople = (records) => {
   const index = new Map();
   // Whichever two things agree, one of them is the address or a car.
-  const keysOf = (record) => [addressOf(record), ...record.vins].filter(Boolean);
+  const keysOf = (record) => [...addressesOf(record), ...record.vins];
   for (const record of records) {
     for (const key of keysOf(record)) index.get(key)?.push(record) ?? index.set(key, [record]);
   }

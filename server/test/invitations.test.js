@@ -41,6 +41,7 @@ test('an invitation does nothing until it is used, and then verifies and deliver
   const code = invitation.code.toLowerCase().replaceAll('-', ' ');
   assert.deepEqual((await visitor.post('/invitations/lookup', { code })).body, {
     ...ROBIN,
+    ...{ second_email: null, phone: null, city: null, club: null },
     vouches_for: [4300],
   });
   const { body: joined } = await join({ code }, { first_name: 'Rob' });

@@ -1,19 +1,24 @@
 // From the rows of a club's member list to the people in it, each with all their cars.
 import * as rules from '#rules';
 import { fold } from '../../search/fold.js';
+import { arrangeCouple, nameOfCouple } from '../../search/names.js';
 import { nameKey } from '../../services/people.js';
-import { BadCell, checked, isLost, readRows } from '../reading/rows.js';
+import { checked, isLost, readRows } from '../reading/rows.js';
+import { readFirstName, readLastName, readWholeName } from './names.js';
 
 const CAR_COLUMNS = ['vins', 'second_car', 'third_car'];
 
 export const MEMBER_LIST_LAYOUT = {
-  fields: ['first_name', 'last_name', 'name', 'email', ...CAR_COLUMNS],
+  fields: ['first_name', 'last_name', 'name', 'email', ...rules.KNOWN_FIELDS, ...CAR_COLUMNS],
   // Not "No." or "Number": in a member list those are the membership's.
   headings: {
     first_name: 'first, first names, given name, forename, christian name, vorname, prénom',
     last_name: 'last, surname, family name, nachname, familienname, nom de famille',
     name: 'full name, member, member name, owner, owner name, nom, mitglied',
     email: 'e-mail address, mail, e-mail-adresse, courriel, adresse e-mail',
+    phone: 'phone number, telephone, tel, telefon, téléphone',
+    city: 'town, city/town, stadt, ort, wohnort, ville',
+    club: 'chapter, local club, verein, section',
     vins: 'vin, vin 1, vin number, vin numbers, vin no, vin #, full vin, car, cars, car 1, car number, car numbers, car no, car #, vehicle, vehicles, vehicle number, chassis, chassis number, chassis no, fin, fahrzeug, fahrzeuge, fahrgestellnummer, voiture, voitures',
     second_car: 'vin 2, car 2, vehicle 2',
     third_car: 'vin 3, car 3, vehicle 3',
@@ -39,24 +44,6 @@ export const MEMBER_LIST_LAYOUT = {
   },
 };
 
-const readName = (text) => checked(rules.checkName, text);
-
-/** "Harper, Alex" or "Alex Harper". A particle, as in "Anna van der Berg", starts the last name. */
-const readWholeName = (text) => {
-  const [last, ...first] = readName(text).split(/\s*,\s*/);
-  const words = text.split(/\s+/);
-  const particle = words.findIndex(
-    (word, at) => at > 0 && /^(van|von|de[lnr]?|d[aiu]|l[ae]|te[nr]?|zu)$/i.test(word),
-  );
-  const at = particle > 0 ? particle : words.length - 1;
-  const parts =
-    first.length > 0
-      ? [first.join(' '), last]
-      : [words.slice(0, at).join(' '), words.slice(at).join(' ')];
-  if (!parts.every(Boolean)) throw new BadCell('needs a first and a last name');
-  return { first_name: parts[0], last_name: parts[1] };
-};
-
 // The first, where a cell has several, or has it as "Alex <alex@example.org>".
 const readEmail = (text) =>
   checked(rules.checkEmail, text.match(/(?:^|[\s<:])([^\s<>:;,/@]+@[^\s<>;,/]+)/)?.[1] ?? text);
@@ -64,24 +51,40 @@ const readEmail = (text) =>
 const readCars = (text) =>
   rules.readNumbers(checked(rules.checkNumbers, text.replace(/^(\d+)[.,]00?$/, '$1')));
 
+// These are people's names, and not only ways to write that something is not known.
+const takingNames = (read) =>
+  Object.assign((text) => read(text), { literal: /^(Nan?|None|Null)$/ });
+
+const OPTIONAL = ['email', ...rules.KNOWN_FIELDS];
+
 const READERS = {
-  first_name: readName,
-  last_name: readName,
+  first_name: takingNames(readFirstName),
+  last_name: takingNames(readLastName),
   name: readWholeName,
   email: readEmail,
+  ...Object.fromEntries(
+    rules.KNOWN_FIELDS.map((field) => [field, (text) => checked(rules.CONTACT[field].check, text)]),
+  ),
   ...Object.fromEntries(CAR_COLUMNS.map((column) => [column, readCars])),
 };
 
 const readPerson = (row) => {
   const { values, problems } = row;
-  // Only the address can be left out. Anything else is who is vouched for, or for what.
-  for (const problem of problems) if (problem.field !== 'email') delete problem.field;
-  const { first_name, last_name, email = null } = { ...values.name, ...values };
+  // Only contact details can be left out. Anything else is who is vouched for, or for what.
+  for (const problem of problems) if (!OPTIONAL.includes(problem.field)) delete problem.field;
+  const { first_name, last_name, unsure = false } = { ...values.name, ...values };
   if (!isLost(row) && !(first_name && last_name)) {
     problems.push({ cause: 'it needs a first and a last name, also for an owner’s further car' });
   }
-  const vins = CAR_COLUMNS.flatMap((column) => values[column] ?? []);
-  return isLost(row) ? [] : { first_name, last_name, email, vins, rows: [row] };
+  if (isLost(row)) return [];
+  return {
+    ...arrangeCouple({ first_name, last_name }),
+    ...Object.fromEntries(OPTIONAL.map((field) => [field, values[field] ?? null])),
+    second_email: null,
+    vins: CAR_COLUMNS.flatMap((column) => values[column] ?? []),
+    unsure,
+    rows: [row],
+  };
 };
 
 /** Without an address, only a row right below that contradicts nothing is the same person's. */
@@ -91,12 +94,18 @@ const continues = (table, person, above) =>
   nameKey(person) === nameKey(above) &&
   person.rows[0].line === above.rows.at(-1).line + 1 &&
   person.rows[0].cells.every(
-    (cell, at) => table.fields[at] || !cell.trim() || cell === above.rows[0].cells[at],
+    (cell, at) =>
+      CAR_COLUMNS.includes(table.fields[at]) ||
+      !cell.trim() ||
+      fold(cell) === fold(above.rows[0].cells[at] ?? ''),
   );
 
 const absorb = (person, other) => {
   person.vins.push(...other.vins);
   person.rows.push(...other.rows);
+  for (const field of OPTIONAL) person[field] ??= other[field];
+  if (other.email && other.email.toLowerCase() !== person.email.toLowerCase())
+    person.second_email ??= other.email;
 };
 
 const joinRows = (table, rowPeople) => {
@@ -112,21 +121,21 @@ const joinRows = (table, rowPeople) => {
   return [...people.values()];
 };
 
-/** A car has one listed owner, so two who share it and an address share a listing. */
+/** A car has one listed owner, so two who share it, and an address or a last name, share a listing. */
 const joinCouples = (people) => {
-  const byCarAndAddress = new Map();
+  const byCarAndTie = new Map();
   return people.filter((person) => {
-    const keys = person.email
-      ? person.vins.map((number) => `${number} ${person.email.toLowerCase()}`)
-      : [];
-    const partner = keys.map((key) => byCarAndAddress.get(key)).find(Boolean);
+    const ties = [person.email?.toLowerCase(), fold(person.last_name)].filter(Boolean);
+    const keys = person.vins.flatMap((number) => ties.map((tie) => `${number} ${tie}`));
+    const partner = keys.map((key) => byCarAndTie.get(key)).find((one) => one && !one.isCouple);
     if (partner) {
-      const sameLastName = fold(partner.last_name) === fold(person.last_name);
-      partner.first_name = `${sameLastName ? partner.first_name : rules.fullName(partner)} & ${person.first_name}`;
-      partner.last_name = person.last_name;
+      const isCouple = nameKey(partner) !== nameKey(person);
+      // With an address each, they could also be a seller and a buyer from one family.
+      partner.unsure ||= isCouple && partner.email !== person.email;
+      if (isCouple) Object.assign(partner, nameOfCouple(partner, person), { isCouple });
       absorb(partner, person);
     }
-    for (const key of keys) byCarAndAddress.set(key, partner ?? person);
+    for (const key of keys) byCarAndTie.set(key, partner ?? person);
     return !partner;
   });
 };
@@ -146,7 +155,7 @@ const refuseUnclear = (people) => {
       (rival &&
         `No. ${shared} is also given to ${rules.fullName(rival)} on line ${rival.rows[0].line}`) ||
       (person.vins.length > rules.LIMITS.vinsPerMember && 'it gives one person too many cars') ||
-      (rules.checkName(person.first_name) && 'too many people share this address and car');
+      (rules.checkName(person.first_name) && 'the couple’s names are too long together');
     if (cause) for (const { problems } of person.rows) problems.push({ cause });
     return !cause;
   });
@@ -156,5 +165,8 @@ const refuseUnclear = (people) => {
 export const readPeople = (table) => {
   const rows = table.question ? [] : readRows(table, READERS);
   const people = refuseUnclear(joinCouples(joinRows(table, rows.flatMap(readPerson))));
-  return { rows, people: people.map(({ rows: [{ line }], ...person }) => ({ ...person, line })) };
+  return {
+    rows,
+    people: people.map(({ rows: [{ line }], isCouple, ...person }) => ({ ...person, line })),
+  };
 };

@@ -38,7 +38,7 @@ export const runImport = async ({ file, bytes, actor, choices }, onStep) => {
       saved,
       counts: { invited: toInvite.length, skipped: skipped.length, bad: bad.length },
       reissuable: standing.size,
-      people: toInvite.slice(0, SHOWN),
+      people: toInvite.toSorted((a, b) => b.unsure - a.unsure).slice(0, SHOWN),
       skipped: skipped.slice(0, SHOWN),
       bad: bad.slice(0, SHOWN),
       invitations: saved

@@ -37,11 +37,13 @@ export const checked = (check, text) => {
 export const quoted = (text) => JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text);
 
 /** A cell's text, or undefined when it says nothing. */
-export const cleanCell = (cell = '') => {
+export const cleanCell = (cell = '', literal = undefined) => {
   // ="00525" is how other programs make Excel keep leading zeros.
   let text = tidyLine(cell).replace(/^="([^"]*)"$/, '$1');
   if (text.startsWith("'") && FORMULA.test(text)) text = text.slice(1);
-  return meansUnknown(text) ? undefined : text.replace(/\s*[\t\n\r]\s*/g, ' ');
+  return meansUnknown(text) && !literal?.test(text)
+    ? undefined
+    : text.replace(/\s*[\t\n\r]\s*/g, ' ');
 };
 
 const readCell = (text, read) => {
@@ -56,7 +58,7 @@ const readCell = (text, read) => {
 
 const columnReader = (read, label, codePage) =>
   memoize((cell) => {
-    const text = cleanCell(cell);
+    const text = cleanCell(cell, read.literal);
     if (!text) return {};
     const { value, cause: own } = readCell(text, read);
     const garbled = looksGarbled(text, codePage);

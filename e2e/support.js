@@ -25,9 +25,13 @@ export const test = base.extend({
   /** Puts the club's database in a file, which imports and backups need. */
   onDisk: [false, { option: true }],
 
+  /** The settings of the club's server. */
+  environment: [{}, { option: true }],
+
   /** A stand-in with three cars, two members and an administrator, for this test alone. */
-  club: async ({ onDisk }, provide) => {
-    const club = await startStandIn(onDisk ? { file: join(temporaryFolder(), 'club.sqlite') } : {});
+  club: async ({ onDisk, environment }, provide) => {
+    const file = onDisk ? join(temporaryFolder(), 'club.sqlite') : undefined;
+    const club = await startStandIn({ file, environment });
     const place = { country: 'United States', region: 'Texas', city: 'Austin' };
     await club.addCars([
       { vin_number: 525, full_vin: 'SCEDT26T2BD000525', build_date: '1981-03-01', ...place },

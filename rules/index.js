@@ -1,6 +1,7 @@
 export * from './checks.js';
 export * from './club.js';
 export * from './fields.js';
+export * from './invitations.js';
 export * from './limits.js';
 export * from './locations.js';
 export * from './members.js';

@@ -1,27 +1,25 @@
 import { z } from 'zod';
-import { checkProof, LIMITS } from '#rules';
+import { checkProof, LIMITS, readInvitationCode } from '#rules';
 import * as joining from '../controllers/joining.js';
 import * as answers from '../schemas/answers.js';
-import {
-  clearable,
-  name,
-  newPassword,
-  optionalName,
-  personSchema,
-  prose,
-} from '../schemas/inputs.js';
+import { clearable, newPassword, personSchema, prose } from '../schemas/inputs.js';
+
+const code = z
+  .string()
+  .max(2000)
+  .overwrite(readInvitationCode)
+  .meta({ description: 'An invitation’s code, or its link' });
 
 export const joiningRoutes = [
   {
     call: 'POST /members/join-requests',
-    summary: 'Asks to join. Without a good invitation, the account is pending until it is verified',
+    summary:
+      'Asks to join. Without a good invitation, it needs an email and is pending until verified',
     access: 'open',
     body: personSchema({
       password: newPassword,
       proof: clearable(checkProof, LIMITS.proof, prose),
-      invitation: optionalName.meta({
-        description: 'An invitation’s code. With one, email is optional',
-      }),
+      invitation: code.nullish(),
     }).refine(({ email, invitation }) => email || invitation, {
       error: 'required',
       path: ['email'],
@@ -38,7 +36,7 @@ export const joiningRoutes = [
     summary:
       'Whom an open invitation is for, to fill the join form in. It does not use the code up',
     access: 'open',
-    body: z.strictObject({ code: name }),
+    body: z.strictObject({ code }),
     answer: answers.invitationLookup,
     refusals: ['wrong_code'],
     handle: joining.showInvitation,

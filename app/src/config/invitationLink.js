@@ -1,3 +1,3 @@
-// An invitation's link opens the web app. In the phone app, its code is typed.
-export const codeInLink = () => '';
+// On a phone, a link comes to the navigator whole, with the code after its #.
+export const watchAddress = () => {};
 export const forgetLink = () => {};

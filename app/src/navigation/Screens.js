@@ -1,5 +1,6 @@
 import {
   DefaultTheme,
+  getStateFromPath,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
@@ -7,16 +8,21 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { watchAddress } from '../config/invitationLink';
 import { takeOverPage } from '../config/servedPage';
 import { palette } from '../constants/theme';
+import { noteLink } from '../stores/invitationLink';
 import { Background } from './Background';
 import { Guard } from './Guard';
 import { SCREENS } from './screenMap';
 
 const Stack = createNativeStackNavigator();
 
+watchAddress(noteLink);
+
 const linking = {
   prefixes: ['ownersdirectory://'],
+  getStateFromPath: (path, config) => getStateFromPath(noteLink(path) ? 'join' : path, config),
   config: {
     initialRouteName: 'Home',
     screens: Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path])),

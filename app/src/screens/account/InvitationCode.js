@@ -1,45 +1,52 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { fetchInvitation } from '../../api/calls';
 import { ContactNotice } from '../../components/AwaitingVerification';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Field, verbatim } from '../../components/Field';
 import { Failure, Notice } from '../../components/Notice';
-import { codeInLink } from '../../config/invitationLink';
+import { useClub } from '../../hooks/usePublicData';
+import { useStatus } from '../../stores/session';
 
-/** Takes an invitation's code, from the link or typed, and gives `onChange` whom it is for. */
-export const InvitationCode = ({ invitation, onChange }) => {
+/** The ways on from a code that is wrong, used or expired. */
+export const WrongCode = ({ invitation }) => {
   const { t } = useTranslation();
-  const [linked] = useState(codeInLink);
-  const [typed, setTyped] = useState(linked || null);
-  const { mutate, isPending, error, variables } = useMutation({
-    mutationFn: fetchInvitation,
-    onSuccess: (invitee, code) => onChange({ ...invitee, code }),
-  });
-  useEffect(() => {
-    if (linked) mutate(linked);
-  }, [linked, mutate]);
-
-  if (invitation) {
-    return (
-      <Notice
-        tone="good"
-        title={t('invitation.welcome')}
-        text={t(
-          invitation.vouches_for.length === invitation.vins.length
-            ? 'invitation.vouches'
-            : 'invitation.checks',
-          { numbers: invitation.vins.join(', ') },
-        )}
+  const navigation = useNavigation();
+  return (
+    <ContactNotice tone="bad" text={t('invitation.wrong')}>
+      {useStatus() === 'visitor' && (
+        <Button label={t('signIn.submit')} onPress={() => navigation.replace('SignIn')} />
+      )}
+      <Button
+        kind="outline"
+        label={t('invitation.goOnWithout')}
+        onPress={() => invitation.setTyped(null)}
       />
-    );
-  }
+    </ContactNotice>
+  );
+};
+
+const Welcome = ({ vins, vouches_for }) => {
+  const { t } = useTranslation();
+  const club = useClub().data?.name ?? t('club.name');
+  const about = vouches_for.length === vins.length ? 'invitation.vouches' : 'invitation.checks';
+  return (
+    <Notice
+      tone="good"
+      title={t('invitation.welcome', { club })}
+      text={`${t(about, { numbers: vins.join(', ') })}\n\n${t('invitation.listed')}`}
+    />
+  );
+};
+
+/** Shows whom a `useInvitation` is for, or takes its code. */
+export const InvitationCode = ({ invitation, autoFocus }) => {
+  const { t } = useTranslation();
+  const { typed, setTyped, confirmed, error, busy, lookUp } = invitation;
+  if (confirmed) return <Welcome {...confirmed} />;
   if (typed === null) {
     return <Button kind="outline" label={t('invitation.haveCode')} onPress={() => setTyped('')} />;
   }
-  const lookUp = () => typed.trim() && !isPending && mutate(typed);
   return (
     <Card>
       <Field
@@ -47,20 +54,19 @@ export const InvitationCode = ({ invitation, onChange }) => {
         label={t('invitation.code')}
         autoCapitalize="characters"
         autoComplete="off"
-        autoFocus={!linked}
+        autoFocus={autoFocus}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={lookUp}
-        // A code that was typed but not confirmed must not be left out of the request.
-        onBlur={() => variables !== typed && lookUp()}
-        readOnly={isPending}
       />
       {error?.code === 'wrong_code' ? (
-        variables === typed && <ContactNotice tone="bad" text={t('invitation.wrong')} />
+        <WrongCode invitation={invitation} />
       ) : (
-        <Failure error={error} onRetry={lookUp} />
+        <>
+          <Failure error={error} onRetry={lookUp} />
+          <Button kind="outline" label={t('invitation.use')} busy={busy} onPress={lookUp} />
+        </>
       )}
-      <Button kind="outline" label={t('invitation.use')} busy={isPending} onPress={lookUp} />
     </Card>
   );
 };

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as rules from '@owners/rules';
 import { AppText } from '../../components/AppText';
-import { ContactNotice } from '../../components/AwaitingVerification';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Choice } from '../../components/Choice';
@@ -18,8 +18,10 @@ import {
 import { Screen } from '../../components/Screen';
 import { Submit } from '../../components/Submit';
 import { Plus } from '../../constants/icons';
+import { useInvitation } from '../../hooks/useInvitation';
 import { useJoinForm } from '../../hooks/useJoining';
-import { InvitationCode } from './InvitationCode';
+import { useLinkedCode } from '../../stores/invitationLink';
+import { InvitationCode, WrongCode } from './InvitationCode';
 import { Joined } from './Joined';
 
 const VinFields = ({ form }) => {
@@ -58,17 +60,18 @@ const VinFields = ({ form }) => {
   );
 };
 
-export const JoinRequest = ({ route, navigation }) => {
+const JoinForm = ({ linked, number }) => {
   const { t } = useTranslation();
-  const [invitation, setInvitation] = useState(null);
-  const form = useJoinForm(invitation, rules.readNumber(route.params?.number));
+  const navigation = useNavigation();
+  const invitation = useInvitation(linked);
+  const { code, confirmed, invitee } = invitation;
+  const form = useJoinForm(invitation, number);
   const { agreed, vins } = form.values;
   if (form.result) return <Joined joined={form.result} />;
 
-  const vouchedFor = (number) => invitation.vouches_for.includes(number);
-  const needsProof = !invitation?.code || !rules.readNumbers(vins.join(';')).every(vouchedFor);
-  // It was used or revoked while the form was open.
-  const codeEnded = form.error?.code === 'wrong_code';
+  const vouchedFor = (one) => confirmed.vouches_for.includes(one);
+  const needsProof = !confirmed || !rules.readNumbers(vins.join(';')).every(vouchedFor);
+  const codeRefused = form.error?.code === 'wrong_code';
   const nameField = (name, autoComplete) => (
     <Field
       {...verbatim}
@@ -79,14 +82,21 @@ export const JoinRequest = ({ route, navigation }) => {
     />
   );
   return (
-    <Screen>
-      {!invitation?.code && <AppText>{t('join.intro')}</AppText>}
-      <InvitationCode invitation={invitation?.code && invitation} onChange={setInvitation} />
+    <Screen title={confirmed && t('invitation.title')}>
+      {!code && <AppText>{t('join.intro')}</AppText>}
+      <InvitationCode invitation={invitation} autoFocus={!linked} />
       <Card>
         {nameField('first_name', 'given-name')}
         {nameField('last_name', 'family-name')}
         <VinFields form={form} />
-        <ContactField name="email" {...form.field('email')} />
+        <ContactField
+          name="email"
+          hint={code && t('invitation.emailOptional')}
+          {...form.field('email')}
+        />
+        {rules.KNOWN_FIELDS.filter((field) => invitee?.[field]).map((field) => (
+          <ContactField key={field} name={field} {...form.field(field)} />
+        ))}
         <PasswordField isNew label={t('fields.password')} {...form.field('password')} />
         {needsProof && (
           <Field
@@ -113,20 +123,19 @@ export const JoinRequest = ({ route, navigation }) => {
         />
         {form.problemOf('agreed') && <Problem code="must_agree" />}
       </Card>
-      {codeEnded && invitation.code && (
-        <ContactNotice tone="bad" text={t('invitation.wrong')}>
-          <Button
-            kind="outline"
-            label={t('invitation.goOnWithout')}
-            onPress={() => setInvitation({ ...invitation, code: undefined })}
-          />
-        </ContactNotice>
-      )}
+      {codeRefused && Boolean(code) && <WrongCode invitation={invitation} />}
       <Submit
-        form={codeEnded ? { ...form, error: null } : form}
-        label={t(invitation?.code ? 'invitation.submit' : 'join.submit')}
+        form={codeRefused ? { ...form, error: null } : form}
+        label={t(code ? 'invitation.submit' : 'join.submit')}
       />
       <AskBeforeLeaving when={form.edited} />
     </Screen>
   );
+};
+
+/** Another invitation's link starts the form afresh. */
+export const JoinRequest = ({ route }) => {
+  const linked = useLinkedCode();
+  useEffect(() => () => useLinkedCode.setState('', true), []);
+  return <JoinForm key={linked} linked={linked} number={rules.readNumber(route.params?.number)} />;
 };

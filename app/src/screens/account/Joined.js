@@ -15,6 +15,7 @@ import { useMessageBox } from '../../hooks/useMessages';
 import { useMemberId } from '../../stores/session';
 import { ReleaseSwitches } from '../settings/ReleaseSwitches';
 import { SignOut } from '../settings/SignOut';
+import { CopyId } from './CopyId';
 
 const FirstSteps = () => {
   const { t } = useTranslation();
@@ -40,7 +41,7 @@ const FirstSteps = () => {
 };
 
 /** What follows a join request: `joined` is the server's answer to it. */
-export const Joined = ({ joined: { member_id, login_id, status } }) => {
+export const Joined = ({ joined: { member_id, login_id, status, hasEmail } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewerId = useMemberId();
@@ -48,7 +49,7 @@ export const Joined = ({ joined: { member_id, login_id, status } }) => {
   const signIn = () => navigation.replace('ContactDetails');
   const verified = status === 'verified';
   return (
-    <Screen hasSwitches>
+    <Screen hasSwitches title={verified ? t('invitation.title') : undefined}>
       <Card>
         <Announced as={Heading} centred>
           {t(verified ? 'join.listed' : 'join.sent')}
@@ -59,7 +60,8 @@ export const Joined = ({ joined: { member_id, login_id, status } }) => {
             {login_id}
           </AppText>
         </View>
-        <AppText centred>{t('join.keepId')}</AppText>
+        <AppText centred>{t(hasEmail ? 'join.keepId' : 'join.keepIdOnly')}</AppText>
+        <CopyId loginId={login_id} />
       </Card>
       {!verified && <AwaitingVerification />}
       {signedIn && <FirstSteps />}

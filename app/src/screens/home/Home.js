@@ -75,6 +75,13 @@ export const Home = ({ navigation }) => {
             <Tile screen="Messages" icon={Mail} locked={locked} badge={inbox.data?.unread} />
             <Tile screen="SendUpdate" icon={FilePen} locked={locked} red />
           </View>
+          {status === 'visitor' && (
+            <Button
+              kind="link"
+              label={t('home.join')}
+              onPress={() => navigation.navigate('JoinRequest')}
+            />
+          )}
           {club.data?.demo && <Notice text={t('home.demo')} />}
           <OnDevice />
         </View>

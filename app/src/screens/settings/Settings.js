@@ -12,6 +12,7 @@ import { useMe } from '../../hooks/useMe';
 import { LANGUAGES } from '../../locales';
 import { chooseLanguage, useLanguage } from '../../stores/language';
 import { useStatus } from '../../stores/session';
+import { CopyId } from '../account/CopyId';
 import { ReleaseSwitches } from './ReleaseSwitches';
 import { SignOut } from './SignOut';
 import { YourCars } from './YourCars';
@@ -34,6 +35,7 @@ const Membership = () => {
             <RowCard>
               <PersonRow member={me} detail={t(`settings.status.${me.status}`)} />
               <RecordRow label={t('settings.memberId')} value={me.login_id} />
+              {!me.email && <CopyId loginId={me.login_id} />}
               <LinkRow
                 label={t('titles.ContactDetails')}
                 onPress={() => navigation.navigate('ContactDetails')}

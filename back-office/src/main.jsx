@@ -10,6 +10,7 @@ import { Office } from './Office.jsx';
 import './styles/base.css';
 import './styles/layout.css';
 import './styles/phone.css';
+import './styles/print.css';
 
 ignoreDoubleClicks();
 createRoot(document.getElementById('root')).render(

@@ -1,71 +1,138 @@
 // The ways to get an invitation to its owner. The server keeps no code, so each is shown only once.
 import dayjs from 'dayjs';
-import Papa from 'papaparse';
+import { QRCodeSVG } from 'qrcode.react';
+import { createPortal } from 'react-dom';
 import { fullName } from '@owners/rules';
-import { saveFile } from '../api/client.js';
 import { useData } from '../api/data.js';
 import { pluralize } from '../format.js';
 import { mailto } from './MailLink.jsx';
+import { LetterText, placeholders, saveMergeFile } from './MailMerge.jsx';
 import { Notice } from './Page.jsx';
 
-// After the #, so that it reaches no log and no referrer.
-const linkFor = ({ code }) => `${location.origin}/join#${code}`;
-const lastDay = ({ expires_at }) => dayjs(expires_at).format('D MMMM YYYY');
+const LISTING =
+  'Being listed lets other verified owners find you by name or car, and write to you. They see no contact detail unless you release it.';
 
-const letter = (invitation, clubName) =>
-  [
-    `Dear ${fullName(invitation)},`,
-    `You are invited to join ${clubName} as the owner of No. ${invitation.vins.join(', ')}:`,
-    linkFor(invitation),
-    `In the app, you can type this code instead: ${invitation.code}`,
-    `It works once, until ${lastDay(invitation)}. Please do not pass it on.`,
-  ].join('\r\n\r\n');
+/** An invitation as a row of the mail-merge file. */
+const rowFor = ({ first_name, last_name, email, vins, code, expires_at }) => ({
+  first_name,
+  last_name,
+  email,
+  cars: vins.join('; '),
+  // After the #, so that it reaches no log and no referrer.
+  link: `${location.origin}/join#${code}`,
+  code,
+  valid_until: dayjs(expires_at).format('D MMMM YYYY'),
+});
 
-export const OneLink = ({ invitation }) => {
-  const clubName = useData('/club').data?.name ?? 'the owners directory';
-  const mail = { subject: `Your invitation to ${clubName}`, body: letter(invitation, clubName) };
+const useClub = () => useData('/club').data ?? { name: 'the owners directory' };
+
+const mailFor = (row, club) => ({
+  subject: `Your invitation to ${club.name}`,
+  body: [
+    `Dear ${fullName(row)},`,
+    `You are invited to join ${club.name} as the owner of No. ${row.cars}. Open this link, check your details and choose a password:`,
+    row.link,
+    `In the app, you can type this code instead: ${row.code}`,
+    LISTING,
+    `The invitation works once, until ${row.valid_until}. Please do not pass it on.`,
+  ].join('\r\n\r\n'),
+});
+
+const Letter = ({ row, club }) => (
+  <article>
+    <h1>{club.name}</h1>
+    <p>Dear {fullName(row)},</p>
+    <p>
+      You are invited to join the club’s directory as the owner of No. {row.cars}. {LISTING}
+    </p>
+    <ol>
+      <li>
+        Point your phone’s camera at the square, and open the link. Or go to{' '}
+        <b>{row.link.split('#')[0]}</b>, choose “I have an invitation code”, and type the code.
+      </li>
+      <li>Check your details and choose a password. You need no e-mail address.</li>
+      <li>Write down the member ID that you are shown. You sign in with it.</li>
+    </ol>
+    <QRCodeSVG value={row.link} size={180} marginSize={4} level="M" title="The link" />
+    <p className="code">{row.code}</p>
+    <p>
+      The code works once, until {row.valid_until}. Please do not pass it on. If you need help, ask:{' '}
+      {club.contact}
+    </p>
+  </article>
+);
+
+/** The letters are in the page, but only a printer shows them. */
+const PrintLetters = ({ invitations }) => {
+  const club = useClub();
   return (
     <>
-      <p className="text">
-        <b>{linkFor(invitation)}</b>
-      </p>
-      <p>
-        Send this link to {fullName(invitation)}, or give them the code{' '}
-        <b className="date">{invitation.code}</b>. It works once, until {lastDay(invitation)}, and
-        is not shown again.
-      </p>
-      {invitation.email && (
-        <p>
-          <a href={mailto(invitation.email, mail)}>Write the e-mail to {invitation.email}</a>
-        </p>
+      <button onClick={() => print()}>Print {pluralize(invitations.length, 'letter')}</button>
+      {createPortal(
+        <div className="letters">
+          {invitations.map((one) => (
+            <Letter key={one.id} row={rowFor(one)} club={club} />
+          ))}
+        </div>,
+        document.body,
       )}
     </>
   );
 };
 
-export const saveMailMerge = (invitations) => {
-  const rows = invitations.map((one) => ({
-    first_name: one.first_name,
-    last_name: one.last_name,
-    email: one.email,
-    cars: one.vins.join('; '),
-    link: linkFor(one),
-    code: one.code,
-    valid_until: lastDay(one),
-  }));
-  // Without the byte order mark, Excel reads UTF-8 as the local code page.
-  const csv = `\ufeff${Papa.unparse(rows, { escapeFormulae: true })}\r\n`;
-  saveFile(
-    new Blob([csv], { type: 'text/csv' }),
-    `invitations-${dayjs().format('YYYY-MM-DD')}.csv`,
+const addressesOf = ({ email, second_email }) => [email, second_email].filter(Boolean);
+
+export const OneLink = ({ invitation }) => {
+  const row = rowFor(invitation);
+  const mail = mailFor(row, useClub());
+  return (
+    <>
+      <p className="text">
+        <b>{row.link}</b>
+      </p>
+      <p>
+        Send this link to {fullName(row)}, or give them the code <b className="date">{row.code}</b>.
+        It works once, until {row.valid_until}, and is not shown again.
+      </p>
+      {addressesOf(invitation).map((address) => (
+        <p key={address}>
+          <a href={mailto(address, mail)}>Write the e-mail to {address}</a>
+        </p>
+      ))}
+      <div className="tools">
+        <PrintLetters invitations={[invitation]} />
+      </div>
+    </>
   );
 };
 
+/** One row for each address. Whoever has none gets a row too, so that their code is on file. */
+export const saveMailMerge = (invitations) =>
+  saveMergeFile(
+    'invitations',
+    invitations.flatMap((one) =>
+      (one.email ? addressesOf(one) : [null]).map((email) => rowFor({ ...one, email })),
+    ),
+  );
+
 /** The file is saved as soon as it is made. This says so, and offers it again. */
-export const MailMerge = ({ invitations }) => (
-  <Notice tone="good">
-    The links for {pluralize(invitations.length, 'invitation')} are in the file that has just been
-    downloaded. Send them with your mail program’s mail merge, then delete the file.{' '}
-    <button onClick={() => saveMailMerge(invitations)}>Download it again</button>
-  </Notice>
-);
+export const MailMerge = ({ invitations }) => {
+  const byPost = invitations.filter(({ email }) => !email);
+  const columns = placeholders(...Object.keys(rowFor(invitations[0])));
+  return (
+    <>
+      <Notice tone="good">
+        The links for {pluralize(invitations.length, 'invitation')} are in the file that has just
+        been downloaded. Send them with your mail program’s mail merge, then delete the file.{' '}
+        <button onClick={() => saveMailMerge(invitations)}>Download it again</button>
+      </Notice>
+      {byPost.length > 0 && (
+        <Notice tone="waiting">
+          Print a letter for each owner with no e-mail address before you leave this page.{' '}
+          <PrintLetters invitations={byPost} />
+        </Notice>
+      )}
+      <LetterText {...mailFor(columns, useClub())} />
+    </>
+  );
+};

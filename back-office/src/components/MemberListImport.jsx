@@ -1,15 +1,17 @@
-import { fullName } from '@owners/rules';
+import { fullName, KNOWN_FIELDS } from '@owners/rules';
 import { useImport } from '../api/useImport.js';
 import { FIELD_LABELS, formatCount, formatValue, pluralize } from '../format.js';
 import { Checkbox } from './Form.jsx';
 import { BadLines, FileChooser, ReadingChoices, ReportList } from './ImportSteps.jsx';
 import { MailMerge, saveMailMerge } from './InvitationLinks.jsx';
+import { Pill } from './Page.jsx';
 
 const COLUMN_LABELS = {
   first_name: FIELD_LABELS.first_name,
   last_name: FIELD_LABELS.last_name,
   name: 'Whole name',
   email: FIELD_LABELS.email,
+  ...Object.fromEntries(KNOWN_FIELDS.map((field) => [field, FIELD_LABELS[field]])),
   vins: FIELD_LABELS.vins,
   second_car: 'Second car',
   third_car: 'Third car',
@@ -17,9 +19,16 @@ const COLUMN_LABELS = {
 
 const PERSON = { Line: ({ line }) => line, Name: fullName };
 const INVITED = {
-  ...PERSON,
-  'E-mail': ({ email }) => formatValue(email),
+  Line: ({ line, unsure }) => (
+    <>
+      {line} {unsure && <Pill tone="waiting">Check the name</Pill>}
+    </>
+  ),
+  'First name': ({ first_name }) => first_name,
+  'Last name': ({ last_name }) => <b>{last_name}</b>,
+  'E-mail': ({ email, second_email }) => formatValue([email, second_email].filter(Boolean)),
   Cars: ({ vins }) => vins.join(', '),
+  'Other details': (person) => formatValue(KNOWN_FIELDS.flatMap((field) => person[field] ?? [])),
 };
 const SKIPPED = { ...PERSON, Why: ({ reason }) => reason };
 
@@ -60,7 +69,15 @@ const Preview = ({ importing }) => {
       <ReadingChoices importing={importing} labels={COLUMN_LABELS} />
       {isRead && (
         <>
-          <ReportList title="To invite" total={counts.invited} items={people} columns={INVITED} />
+          <ReportList title="To invite" total={counts.invited} items={people} columns={INVITED}>
+            {people[0]?.unsure && (
+              <p>
+                The names that could be read another way come first. To correct one, write it as
+                “Last name, First name” in your file. Owners can also correct their name when they
+                join.
+              </p>
+            )}
+          </ReportList>
           <ReportList
             title="To pass over"
             total={counts.skipped}
@@ -91,7 +108,7 @@ export const MemberListImport = () => {
         importing={importing}
         ifLost="The server’s answer was lost, so the invitations may have been made without your getting their links. Press Retry: if they were made, the preview offers new links for them."
       />
-      {lastReport?.saved && <MailMerge invitations={lastReport.invitations} />}
+      {lastReport?.invitations.length > 0 && <MailMerge invitations={lastReport.invitations} />}
       {lastReport && !lastReport.saved && <Preview importing={importing} />}
     </section>
   );

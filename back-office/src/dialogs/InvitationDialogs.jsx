@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { checkNumbers, fullName, LIMITS, readNumbers } from '@owners/rules';
+import { checkNumbers, fullName, KNOWN_FIELDS, LIMITS, readNumbers } from '@owners/rules';
 import { client } from '../api/client.js';
 import { FormDialog, ResultDialog } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
 import { MailMerge, OneLink, saveMailMerge } from '../components/InvitationLinks.jsx';
 import { CarsInQuestion } from '../components/MemberCars.jsx';
 import { Notice } from '../components/Page.jsx';
-import { pluralize } from '../format.js';
+import { FIELD_LABELS, pluralize } from '../format.js';
 import { useCars } from './CarChoices.jsx';
 
 const showLink = (invitation) => <OneLink invitation={invitation} />;
@@ -38,6 +38,9 @@ export const Invite = ({ number = '', ...dialog }) => {
           onChange={({ target }) => setTyped(target.value)}
           required
         />
+        {KNOWN_FIELDS.map((field) => (
+          <Field key={field} name={field} label={`${FIELD_LABELS[field]} (optional)`} />
+        ))}
       </div>
       {cars && <CarsInQuestion label="These cars" cars={cars} />}
       {cars?.some(({ invited }) => invited) && (
@@ -71,6 +74,7 @@ export const Reissue = ({ invitation, ...dialog }) => (
 
 export const ReissueAll = ({ status, search, count, ...dialog }) => (
   <ResultDialog
+    wide
     title={`Reissue ${pluralize(count, `${status} invitation`)}`}
     submitLabel="Reissue all"
     perform={async () => {

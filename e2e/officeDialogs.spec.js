@@ -121,3 +121,30 @@ test('a double click acts once, and not on what has come under the pointer', asy
   await expect.soft(text(page, 'is not shown again')).toBeVisible();
   expect((await club.office.read('/admin/invitations')).items).toHaveLength(1);
 });
+
+test('the register’s forms keep what is typed, name a limit, and take a whole VIN', async ({
+  open,
+  club,
+}) => {
+  await club.addCars([{ vin_number: 9, region: 'Ontario', city: 'Ottawa' }]);
+  const page = await openOffice(open, club, 'club', /400/);
+  await field(page, 'Name').fill('Stainless');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Saved.')).toBeVisible();
+  await field(page, 'Name').fill('x'.repeat(101));
+  await expect(text(page, 'Saved.')).toBeHidden();
+  await button(page, 'Save').click();
+  await expect(text(page, 'the limit is 100 characters')).toBeVisible();
+  for (const answer of ['dismiss', 'accept']) {
+    await expect(field(page, 'Name')).toHaveValue('x'.repeat(101));
+    const asked = page.waitForEvent('dialog').then((question) => question[answer]());
+    await Promise.all([asked, page.getByRole('link', { name: 'Vehicles' }).click()]);
+  }
+  await inDialog(page, button(page, 'Add a car'), 'Save', { Number: 'SCEDT26T6CD010235' });
+  await expect(row(page, '10235')).toContainText('SCEDT26T6CD010235');
+
+  await page.goto('/office/places?country=Unknown');
+  await inspect(page, 'office-no-country');
+  await inDialog(page, button(page, 'Move to a country'), 'Move', { Country: 'Canada' });
+  await expect(text(page, '1 car now in Ontario')).toBeVisible();
+});

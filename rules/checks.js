@@ -27,10 +27,18 @@ export const PROBLEMS = {
   taken: 'is already in use',
 };
 
+export const describeProblem = (code, most) =>
+  code === 'too_long' && most
+    ? `is too long: the limit is ${most.toLocaleString('en')} characters`
+    : PROBLEMS[code];
+
 // Before NFC, one character can be four code points of two UTF-16 units each.
 const surelyOver = (most, typed) => typed.length > most * 8;
 
-const textCheck = (most, forbidden) => (typed) => {
+/** A check knows the `most` characters that it allows, so that a message can name the limit. */
+const withLimit = (most, check) => Object.assign(check, { most });
+
+const textProblem = (most, forbidden, typed) => {
   if (surelyOver(most, typed.trim())) return 'too_long';
   const length = countCharacters(typed);
   if (length === 0) return 'required';
@@ -39,11 +47,13 @@ const textCheck = (most, forbidden) => (typed) => {
 };
 
 // Control characters, and halves of surrogate pairs.
-const line = (most) => (typed) => textCheck(most, /[\p{Cc}\p{Cs}]/u)(tidyLine(typed));
-const paragraphs = (most) => textCheck(most, /(?![\t\n\r])[\p{Cc}\p{Cs}]/u);
+const line = (most) =>
+  withLimit(most, (typed) => textProblem(most, /[\p{Cc}\p{Cs}]/u, tidyLine(typed)));
+const paragraphs = (most) =>
+  withLimit(most, (typed) => textProblem(most, /(?![\t\n\r])[\p{Cc}\p{Cs}]/u, typed));
 
-const shaped = (most, shape, problem) => (typed) =>
-  line(most)(typed) ?? (shape.test(tidyLine(typed)) ? null : problem);
+const shaped = (most, shape, problem) =>
+  withLimit(most, (typed) => line(most)(typed) ?? (shape.test(tidyLine(typed)) ? null : problem));
 
 export const checkName = line(LIMITS.name);
 export const checkLoginId = line(LIMITS.email);
@@ -54,12 +64,12 @@ export const checkClubRules = paragraphs(LIMITS.clubRules);
 export const checkEmail = shaped(LIMITS.email, /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'invalid_email');
 export const checkPhone = shaped(LIMITS.phone, /^(\D*\d){3}/, 'invalid_phone');
 
-export const checkPassword = (typed) => {
+export const checkPassword = withLimit(LIMITS.passwordMax, (typed) => {
   if (surelyOver(LIMITS.passwordMax, typed)) return 'too_long';
   const { length } = [...normalize(typed)];
   if (length < LIMITS.passwordMin) return 'password_too_short';
   return length > LIMITS.passwordMax ? 'too_long' : null;
-};
+});
 
 export const checkNumber = (typed) => (readNumber(typed) ? null : 'invalid_number');
 export const checkFullVin = (typed) => (readFullVin(typed) ? null : 'invalid_vin');
@@ -86,7 +96,8 @@ export const checkDate = (typed) => {
 };
 
 /** The same check for a field that may be left empty. */
-export const optional = (check) => (typed) => (tidy(typed) === '' ? null : check(typed));
+export const optional = (check) =>
+  withLimit(check.most, (typed) => (tidy(typed) === '' ? null : check(typed)));
 
 /** A car's options from one line of text. */
 export const splitOptions = (text) => [...new Set(text.split(/[;,]/).map(tidy).filter(Boolean))];

@@ -1,4 +1,4 @@
-import { PROBLEMS } from '#rules';
+import { describeProblem } from '#rules';
 
 /** Every way the server says no: code, HTTP status and default sentence. */
 export const REFUSALS = {
@@ -43,16 +43,19 @@ export const REFUSALS = {
 
 export class Refusal extends Error {
   /** `fields` maps a field to its problem's code; `reason` is a person's words; `retryAfter` is in seconds. */
-  constructor(code, { message, fields, reason, retryAfter } = {}) {
+  constructor(code, { message, fields, limits, reason, retryAfter } = {}) {
     const [status, sentence] = REFUSALS[code];
     super(message ?? sentence);
-    Object.assign(this, { code, status, fields, reason, retryAfter });
+    Object.assign(this, { code, status, fields, limits, reason, retryAfter });
   }
 }
 
-export const refuseFields = (fields) => {
-  const sentences = Object.entries(fields).map(([field, code]) => `${field} ${PROBLEMS[code]}`);
-  return new Refusal('invalid_input', { message: `${sentences.join('; ')}.`, fields });
+/** `limits` has the most characters for each field that is too long. */
+export const refuseFields = (fields, limits) => {
+  const sentences = Object.entries(fields).map(
+    ([field, code]) => `${field} ${describeProblem(code, limits?.[field])}`,
+  );
+  return new Refusal('invalid_input', { message: `${sentences.join('; ')}.`, fields, limits });
 };
 
 /** `record` itself, or a 404 when there is none. */

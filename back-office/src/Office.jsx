@@ -16,6 +16,7 @@ import { SetUp, SignIn, SignInForm } from './pages/SignIn.jsx';
 import { Updates } from './pages/Updates.jsx';
 import { Vehicle } from './pages/Vehicle.jsx';
 import { Vehicles } from './pages/Vehicles.jsx';
+import { useLeaveGuard } from './useLeaveGuard.js';
 
 const Pages = () => (
   <Routes>
@@ -38,6 +39,7 @@ const Pages = () => (
 
 const SignedInPages = () => {
   const { token, expired } = useSession();
+  useLeaveGuard();
   if (!token && !expired) return <SignIn />;
   return (
     <div className="office">

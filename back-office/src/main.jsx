@@ -3,7 +3,7 @@ import '@fontsource/roboto/500.css';
 import '@fontsource/roboto/700.css';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
-import { BrowserRouter } from 'react-router';
+import { createBrowserRouter, RouterProvider } from 'react-router';
 import { queryClient } from './api/data.js';
 import { ignoreDoubleClicks } from './doubleClicks.js';
 import { Office } from './Office.jsx';
@@ -13,10 +13,10 @@ import './styles/phone.css';
 import './styles/print.css';
 
 ignoreDoubleClicks();
+
+const router = createBrowserRouter([{ path: '*', element: <Office /> }], { basename: '/office' });
 createRoot(document.getElementById('root')).render(
   <QueryClientProvider client={queryClient}>
-    <BrowserRouter basename="/office">
-      <Office />
-    </BrowserRouter>
+    <RouterProvider router={router} />
   </QueryClientProvider>,
 );

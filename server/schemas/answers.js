@@ -223,6 +223,7 @@ export const refusal = shape({
     code: string,
     message: string,
     fields: z.record(string, string).optional(),
+    limits: z.record(string, count).optional(),
     reason: string.optional(),
   }),
 });

@@ -7,7 +7,7 @@ const { LIMITS } = rules;
 
 const obeying = (check) => (typed, context) => {
   const problem = check(typed);
-  if (problem) context.addIssue({ code: 'custom', message: problem });
+  if (problem) context.addIssue({ code: 'custom', message: problem, params: { most: check.most } });
 };
 
 const textOf = (tidy) => (check, maxLength) =>

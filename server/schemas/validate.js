@@ -15,5 +15,10 @@ export const validate = (schema, input, ownCodes = []) => {
   if (success) return data;
   const fields = Object.fromEntries(error.issues.flatMap((issue) => problemsOf(issue, input)));
   const code = Object.values(fields).find((problem) => ownCodes.includes(problem));
-  throw code ? new Refusal(code, { fields }) : refuseFields(fields);
+  if (code) throw new Refusal(code, { fields });
+  const tooLong = error.issues.filter(
+    ({ message, params }) => message === 'too_long' && params?.most,
+  );
+  const limits = tooLong.map(({ path, params }) => [path[0], params.most]);
+  throw refuseFields(fields, limits.length > 0 ? Object.fromEntries(limits) : undefined);
 };

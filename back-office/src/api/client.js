@@ -16,9 +16,9 @@ client.interceptors.response.use(
   async ({ response, config }) => {
     let body = response?.data;
     if (body instanceof Blob && body.type.includes('json')) body = JSON.parse(await body.text());
-    const { code, message = NO_ANSWER, fields } = body?.error ?? {};
+    const { code, message = NO_ANSWER, fields, limits } = body?.error ?? {};
     if (code === 'session_expired' && config.token === useSession.getState().token) expireSession();
-    throw Object.assign(new Error(message), { code, fields });
+    throw Object.assign(new Error(message), { code, fields, limits });
   },
 );
 

@@ -1,6 +1,7 @@
 import { useEffect, useId, useRef, useState } from 'react';
 import { useLocation } from 'react-router';
 import { create } from 'zustand';
+import { mayDiscard } from '../useLeaveGuard.js';
 import { Form } from './Form.jsx';
 import { Failure } from './Page.jsx';
 
@@ -15,8 +16,7 @@ export const Dialog = ({ title, onClose, wide, opaque, children }) => {
   }, []);
   // Escape has closed it by now: a page cannot always prevent that.
   const dismissed = () => {
-    const filledIn = dialog.current.querySelector('form[data-edited]');
-    if (onClose && (!filledIn || confirm('Discard what you entered?'))) onClose();
+    if (onClose && mayDiscard(dialog.current)) onClose();
     else dialog.current.showModal();
   };
   return (

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useId, useRef, useState } from 'react';
-import { PROBLEMS } from '@owners/rules';
+import { describeProblem } from '@owners/rules';
 import { useChange } from '../api/data.js';
 import { Failure } from './Page.jsx';
 
@@ -25,13 +25,19 @@ export const Form = ({ perform, editsOnly, onSuccess, onCancel, submitLabel, don
     change.mutate(values, { onSuccess: () => setEdited((names) => names.filter(unsaved)) });
   };
   return (
-    <form onSubmit={submit} onChange={noteEdit} data-edited={edited.length > 0 || undefined}>
-      <FormState value={{ problems: fields ?? {}, edited }}>{children}</FormState>
+    <form
+      onSubmit={submit}
+      onChange={noteEdit}
+      data-edited={(edited.length > 0 && !change.isPending) || undefined}
+    >
+      <FormState value={{ problems: fields ?? {}, limits: change.error?.limits, edited }}>
+        {children}
+      </FormState>
       <Failure
         error={fields ? { message: 'Nothing was saved. Check the marked fields.' } : change.error}
       />
       <div className="actions">
-        <span role="status">{change.isSuccess && done}</span>
+        <span role="status">{change.isSuccess && edited.length === 0 && done}</span>
         {onCancel && (
           <button type="button" onClick={onCancel}>
             Cancel
@@ -49,7 +55,7 @@ export const Form = ({ perform, editsOnly, onSuccess, onCancel, submitLabel, don
 export const Field = ({ label, name, hint, as: Control = 'input', ...control }) => {
   const id = useId();
   const element = useRef();
-  const { problems, edited } = useContext(FormState);
+  const { problems, limits, edited } = useContext(FormState);
   const problem = problems[name];
   const { defaultValue } = control;
   const shownDefault = useRef(defaultValue);
@@ -70,7 +76,7 @@ export const Field = ({ label, name, hint, as: Control = 'input', ...control }) 
         {...control}
       />
       <small id={`${id}-note`} className={problem ? 'problem' : 'quiet'}>
-        {problem ? `This ${PROBLEMS[problem]}.` : hint}
+        {problem ? `This ${describeProblem(problem, limits?.[name])}.` : hint}
       </small>
     </div>
   );

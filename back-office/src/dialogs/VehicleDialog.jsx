@@ -64,7 +64,7 @@ const NewerRecord = ({ number, opened, record, deleted }) => {
   );
 };
 
-const findVehicle = (number) => client.get('/admin/vehicles', { params: { search: number } });
+const findVehicle = (number) => client.get('/admin/vehicles', { params: { search: `#${number}` } });
 
 const VehicleForm = ({ number, vehicle: current, children, ...dialog }) => {
   // The version that was opened, whatever is fetched later: the server refuses a save over a newer one.
@@ -76,7 +76,7 @@ const VehicleForm = ({ number, vehicle: current, children, ...dialog }) => {
   const target = readNumber(typedNumber);
   const newer = refused?.number === target ? refused : null;
   const vehicle = newer?.record ?? opened;
-  const fullVin = typedVin ?? vehicle?.full_vin ?? '';
+  const fullVin = typedVin ?? readFullVin(typedNumber) ?? vehicle?.full_vin ?? '';
 
   const save = async (typed) => {
     if (!target) throw Object.assign(new Error(), { fields: { vin_number: 'invalid_number' } });
@@ -133,7 +133,11 @@ export const AddVehicle = VehicleForm;
 
 /** Fetches the car afresh. For a number with no record, it offers to add one. */
 export const EditVehicle = ({ number, ...dialog }) => {
-  const query = useData('/admin/vehicles', { search: number }, { queryKey: ['editing', number] });
+  const query = useData(
+    '/admin/vehicles',
+    { search: `#${number}` },
+    { queryKey: ['editing', number] },
+  );
   return (
     <DialogLoader query={query} title={`No. ${number}`} onClose={dialog.onClose}>
       {({ items }) => <VehicleForm number={number} vehicle={items[0]} {...dialog} />}

@@ -1,5 +1,15 @@
-import { countLocations, LIMITS, packRegister, VEHICLE_FIELDS } from '#rules';
+import {
+  countLocations,
+  fieldsOfKind,
+  LIMITS,
+  packRegister,
+  VEHICLE,
+  VEHICLE_FIELDS,
+} from '#rules';
+import { fold, spellingsOfText } from '../search/fold.js';
 import { Snapshot } from './snapshot.js';
+
+const DATE_FIELDS = fieldsOfKind(VEHICLE, 'date');
 
 /** Every car, for lookups and location counts without a query. */
 export class Register {
@@ -51,15 +61,33 @@ export class Register {
     return this.#listsAsJson.get(items);
   }
 
-  /** A page of the cars that have every word of `text` somewhere in their record. */
+  /** A page of the cars that have every word of `text` somewhere in their record, folded as names are. */
   search(text, after = 0) {
-    const words = text.toLowerCase().split(/\s+/);
-    const matches = this.#cars.filter((car) => {
-      car.text ??= VEHICLE_FIELDS.map((field) => car.vehicle[field])
-        .join(' ')
-        .toLowerCase();
+    const words = text.split(/[\s,]+/).map(fold);
+    const folded = new Map();
+    const foldOnce = (value) =>
+      folded.get(value) ?? folded.set(value, spellingsOfText(value).join(' ')).get(value);
+    return this.#page(after, (car) => {
+      car.text ??= VEHICLE_FIELDS.map((field) => {
+        const value = String(car.vehicle[field] ?? '');
+        return /^\w*$/.test(value) ? value.toLowerCase() : foldOnce(value);
+      }).join(' ');
       return words.every((word) => car.text.includes(word));
     });
+  }
+
+  /** The car with this number and, if it could be a year, those built or last seen in it. */
+  searchNumber(number, after = 0) {
+    const inYear = (date) => date?.slice(0, 4) === String(number);
+    return this.#page(
+      after,
+      ({ vehicle }) =>
+        vehicle.vin_number === number || DATE_FIELDS.some((field) => inYear(vehicle[field])),
+    );
+  }
+
+  #page(after, fits) {
+    const matches = this.#cars.filter(fits);
     const rest = matches.filter(({ vehicle }) => vehicle.vin_number > after);
     const items = rest.slice(0, LIMITS.page).map(({ vehicle }) => vehicle);
     const next = rest.length > items.length ? items.at(-1).vin_number : null;

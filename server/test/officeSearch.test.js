@@ -73,3 +73,35 @@ test('the migration leaves the search text that a new member gets', async (t) =>
   await up(db);
   assert.deepEqual(await texts(), fresh);
 });
+
+test('Vehicles finds a place as it is written, a year, and a town without its accents', async (t) => {
+  const { office, addCars } = await clubFor(t);
+  await addCars([
+    { vin_number: 1, region: 'Texas', city: 'Houston', build_date: '1981-02' },
+    { vin_number: 2, city: 'München' },
+    { vin_number: 1981 },
+  ]);
+  for (const [search, numbers] of Object.entries({
+    'Houston, Texas': [1],
+    1981: [1, 1981],
+    'No. 1981': [1981],
+    '1981-02': [1],
+    Munchen: [2],
+    Muenchen: [2],
+  })) {
+    const { items } = await office.read(`/admin/vehicles?search=${search}`);
+    assert.deepEqual(
+      items.map(({ vin_number }) => vin_number),
+      numbers,
+      search,
+    );
+  }
+});
+
+test('a region with no country can be moved to one, and keeps its cities', async (t) => {
+  const { office, addCars } = await clubFor(t);
+  await addCars([{ vin_number: 1, region: 'TX', city: 'Houston' }]);
+  await office.post('/admin/places/move', { region: 'TX', country: 'USA' });
+  const { country, region, city } = await office.read('/admin/vehicles/1');
+  assert.deepEqual([country, region, city], ['United States', 'Texas', 'Houston']);
+});

@@ -23,4 +23,10 @@ export const LIMITS = {
   importBytes: 20 * 1024 * 1024,
   importUnpackedBytes: 100 * 1024 * 1024,
   importRows: 100_000,
+  importColumns: 500,
+  importCells: 5_000_000,
+  // As much as a spreadsheet's own cell holds.
+  importCell: 32_767,
+  importLine: 1_000_000,
+  importSeconds: 30,
 };

@@ -14,8 +14,16 @@ const cutShort = (code, signal, errorOutput) => {
   return Object.assign(new Error(message.trim()), { signal });
 };
 
-/** Calls `name(input, onProgress)` from the module at `url`, and gives its result. */
-export const runInChildProcess = (url, name, input, onProgress) =>
+const overLimit = (need) =>
+  new Refusal('too_large', {
+    message: `The file needs ${need}, so nothing was saved. Copy the cells you need to a new sheet.`,
+  });
+
+/**
+ * Calls `name(input, onProgress)` from the module at `url`, and gives its result. Work on a user's file
+ * has a `limit`: it is refused if it fills the heap, or takes more `seconds` to reach the step `until`.
+ */
+export const runInChildProcess = (url, name, input, { onProgress, limit } = {}) =>
   new Promise((resolve, reject) => {
     const child = fork(THIS_FILE, {
       execArgv: [`--max-old-space-size=${HEAP_MB}`],
@@ -25,13 +33,19 @@ export const runInChildProcess = (url, name, input, onProgress) =>
     // A crash leaves its cause nowhere else.
     const errorOutput = text(child.stderr).catch(() => '');
     let outcome;
+    const timer = limit && setTimeout(() => child.kill('SIGKILL'), limit.seconds * 1000);
     child.on('message', (message) => {
+      if (message.progress === limit?.until) clearTimeout(timer);
       if (message.progress) return onProgress?.(message.progress);
       outcome = message;
       child.disconnect();
     });
-    child.on('error', reject).on('exit', async (code, signal) => {
-      if (!outcome) return reject(cutShort(code, signal, await errorOutput));
+    child.on('error', reject).on('exit', async (code, killedBy) => {
+      clearTimeout(timer);
+      if (child.killed) return reject(overLimit(`more than ${limit.seconds} seconds`));
+      // This is how Node ends when its heap is full.
+      if (limit && killedBy === 'SIGABRT') return reject(overLimit('too much memory'));
+      if (!outcome) return reject(cutShort(code, killedBy, await errorOutput));
       const { result, refusal, error } = outcome;
       if (refusal) reject(new Refusal(refusal.code, refusal));
       else if (error) reject(Object.assign(new Error(), error));

@@ -48,6 +48,7 @@ program
   .description('load vehicles from CSV, TSV or XLSX, all or nothing')
   .option('--dry-run', 'show what would change, and save nothing')
   .addOption(new Option('--date-order <order>', 'how to read 03/04/1981').choices(['dmy', 'mdy']))
+  .option('--encoding <name>', 'for text that is not Unicode or Windows-1252, such as windows-1250')
   .option('--sheet <name>', 'the worksheet to read')
   .option(
     '--column <column=field>',

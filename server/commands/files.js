@@ -1,7 +1,8 @@
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
+import iconv from 'iconv-lite';
 import { exportVehicles, importVehicles } from '../import/index.js';
-import { requireImportSize } from '../import/reading/limits.js';
+import { requireWithin } from '../import/reading/limits.js';
 import { isDamage } from '../models/files.js';
 import { COMMAND_LINE } from '../services/administrators.js';
 import { backUp } from '../storage/backups.js';
@@ -25,11 +26,14 @@ const sourceFor = ({ DATA_DIR }, target) => {
 };
 
 export const importFile = async (settings, path, options) => {
-  requireImportSize(requireFile(path).size);
+  requireWithin('importBytes', requireFile(path).size);
   const file = existingDatabase(settings.DATA_DIR);
   await (await openDatabase(file)).destroy();
   const { dryRun: dry_run, dateOrder: date_order, skipBad: skip_bad, ...rest } = options;
   const choices = { dry_run, date_order, skip_bad, ...rest };
+  if (choices.encoding && !iconv.encodingExists(choices.encoding)) {
+    throw new Error(`There is no encoding "${choices.encoding}". Try windows-1250 or macintosh.`);
+  }
   const bytes = readFileSync(path);
   const report = await importVehicles({ file, bytes, actor: COMMAND_LINE, choices });
 

@@ -30,9 +30,19 @@ const badLines = ({ counts, bad }, ending = () => '') =>
     (one) => `Line ${one.line}: ${one.cause}${ending(one)}`,
   );
 
-const describeReading = ({ sheet, columns, ignored_columns, ignored_sheets }) => {
+const describeReading = ({
+  sheet,
+  columns,
+  ignored_columns,
+  ignored_sheets,
+  readings: [used, ...others],
+}) => {
   const taken = columns.filter(({ field }) => field);
   return Object.entries({
+    [`The file is not Unicode. Read as ${used?.encoding}, it has`]: used?.words ?? [],
+    ...Object.fromEntries(
+      others.map(({ encoding, words }) => [`  With --encoding ${encoding}`, words]),
+    ),
     Sheet: sheet ? [sheet] : [],
     Columns: taken.map(({ heading, field }) =>
       heading === field ? field : `${heading} = ${field}`,
@@ -74,6 +84,10 @@ export const describeImport = (report, { dry_run, keep }, blocked) => {
     ...withRest(report.spellings, describeSpelling),
     ...withRest(report.stays_deleted, (number) => `No. ${number}: stays deleted`),
     ...withRest(report.conflicts, (one) => `${describeConflict(one)}. The ${keep}’s stands.`),
+    ...withRest(
+      report.kept_newer,
+      (one) => `${describeConflict(one)}. The register’s is newer, and stands.`,
+    ),
     ...changed.filter((one) => dry_run || one.changed_on_both_sides).map(describeChange),
     dry_run ? `Dry run, nothing saved: ${summary}` : summary,
   ];

@@ -1,12 +1,15 @@
 import { numberSearchedFor } from '#rules';
-import { inUse, merges } from '../models/places.js';
+import { inUse } from '../models/places.js';
 import { Refusal, refuseFields } from '../refusal.js';
 import * as places from '../services/places.js';
+import { loadMerges } from '../services/placeTree.js';
 import * as vehicles from '../services/vehicles.js';
 
 export const listVehicles = ({ memory: { register } }, { query: { search = '', cursor } }) => {
   const number = numberSearchedFor(search);
   if (!number) return register.search(search, cursor);
+  // Only four bare digits can be a year. "No. 1981" is the car alone.
+  if (/^\d{4}$/.test(search)) return register.searchNumber(number, cursor);
   const items = [register.find(number)].filter(Boolean);
   return { items, next: null, total: items.length };
 };
@@ -34,9 +37,12 @@ export const renamePlace = (context, { body: { name, ...path }, query, administr
     ? places.previewRename(context.db, path, name)
     : context.write((trx) => places.renamePlace(trx, administrator.login_id, path, name));
 
+export const moveRegion = (context, { body: { region, country }, administrator }) =>
+  context.write((trx) => places.moveRegion(trx, administrator.login_id, region, country));
+
 export const listTwins = async ({ db }) => ({ items: places.findTwins(await inUse(db)) });
 
-export const listMerges = async ({ db }) => ({ items: await merges(db) });
+export const listMerges = async ({ db }) => ({ items: await loadMerges(db) });
 
 export const forgetMerge = (context, { params, administrator }) =>
   context.write((trx) => places.forgetMerge(trx, administrator.login_id, params.id));

@@ -12,6 +12,9 @@ const LABEL =
 // Stripping non-digits would make some car out of "52.5", "5/6" or "1.02E+04".
 const ONE_NUMBER = /^(\d+|\d{1,2}[,.'’ ]\d{3})$/;
 
+// A number such as 1.0234E+04 is read only if none of its digits was rounded away.
+const EXPONENT = /^(\d)[.,](\d+)E\+0?(\d)$/i;
+
 // "Printed on 06.01.2019" has 17 letters and digits too.
 const PROSE = /[./,]|\p{L}{6}\s|\p{Lu}\p{Ll}+\s/u;
 
@@ -24,6 +27,7 @@ export const numberIn = (text) => {
   const bare = rules
     .normalize(text, 'NFKC')
     .replace(LABEL, '')
+    .replace(EXPONENT, (all, whole, rest, power) => (rest.length === +power ? whole + rest : all))
     .replace(/[.,]0{0,2}$/, '');
   return rules.readNumber(ONE_NUMBER.test(bare) ? bare : (fullVinIn(text) ?? ''));
 };
@@ -49,7 +53,7 @@ const readDate = (text, dateOrder) => {
   const date = joinDate(parts, dateOrder);
   // 1981 typed into a date cell is day 1981, which a spreadsheet saves as 3 June 1905.
   if (date?.startsWith('1905-')) {
-    throw new BadCell('is what a spreadsheet makes of a bare year: format the cell as text', date);
+    throw new BadCell('is what a spreadsheet makes of a bare year: format the cell as text');
   }
   if (date && rules.checkDate(date) === 'invalid_date') {
     const order = { dmy: ', read day first', mdy: ', read month first' }[dateOrder];

@@ -5,9 +5,9 @@ import { cleanCell } from './reading/rows.js';
 import { headingKey } from './reading/table.js';
 import { VERSION } from './versions.js';
 
-// Headings that may as well stand over a count of the rows, and ones that may as well name a model.
+// Headings that may as well stand over a count of the rows, and ones that may stand over a car's number.
 const ANY_NUMBER = 'number, no, nr, n°, #, serial, serial number, serial no, nummer, numéro';
-const ANY_CAR = 'car, vehicle, fahrzeug, wagen, voiture, véhicule';
+const ANY_CAR = /^(car|vehicle|fahrzeug|wagen|voiture|véhicule)\W*$|\b(vin|fin|chassis)\b/iu;
 
 /** What a column may be headed, besides its field's own name. */
 const HEADINGS = {
@@ -31,15 +31,15 @@ const HEADINGS = {
   last_seen: 'last seen, last seen date, date last seen, seen, zuletzt gesehen',
 };
 
-const isHeaded = (list, heading) => list.split(', ').map(headingKey).includes(headingKey(heading));
+const isVague = (heading) => ANY_NUMBER.split(', ').map(headingKey).includes(headingKey(heading));
 
-const textsIn = ({ body }, column) => body.flatMap((cells) => cleanCell(cells[column]) ?? []);
+const textsIn = ({ body }, column) => body.flatMap(({ cells }) => cleanCell(cells[column]) ?? []);
 
 /** 1, 2, 3 in any order, also with some rows since deleted, or counted from the top of the sheet. */
 const countsRows = (table, column) => {
   const texts = textsIn(table, column).filter((text) => /^\d+(\.0?|\))?$/.test(text));
   const numbers = texts.map((text) => parseInt(text, 10));
-  const start = table.firstLine;
+  const start = table.body[0]?.line;
   return (
     numbers.some((number) => number <= start) &&
     numbers.every((number) => number <= start + 2 * numbers.length)
@@ -72,7 +72,7 @@ const settleVinColumn = (table, chosen) => {
 const settle = (table, chosen) => {
   const { headings, labels } = table;
   const open = [...headings.keys()].filter((at) => !chosen.has(at));
-  const vague = open.filter((at) => table.fields[at] && isHeaded(ANY_NUMBER, headings[at]));
+  const vague = open.filter((at) => table.fields[at] && isVague(headings[at]));
   const isNamed = table.fields.some((field, at) => field === 'vin_number' && !vague.includes(at));
   const passedOver = vague.filter((at) => isNamed || countsRows(table, at));
   const rest = table.fields.map((field, at) => (passedOver.includes(at) ? null : field));
@@ -80,7 +80,7 @@ const settle = (table, chosen) => {
   const taken = fields.indexOf('vin_number');
   if (taken !== -1 && !vague.includes(taken)) return { fields };
 
-  const car = open.find((at) => isHeaded(ANY_CAR, headings[at]) && holdsCars(table, at));
+  const car = open.find((at) => !fields[at] && ANY_CAR.test(headings[at]) && holdsCars(table, at));
   if (fields.includes('full_vin')) return { fields };
   if (car !== undefined && taken !== -1) {
     const question = `Both "${labels[taken]}" and "${labels[car]}" could be the vehicle numbers. Choose the one that is.`;

@@ -1,17 +1,17 @@
 // Spreadsheets' way in and out, for the page and the command. Each runs in a process of its own.
+import { LIMITS } from '#rules';
 import { runInChildProcess } from '../childProcess.js';
-import { importInChildProcess } from './reading/limits.js';
 
-/**
- * `job` is `{file, bytes, actor, choices}`, where the choices are the query of `POST /admin/import`.
- * Gives the report.
- */
-export const importVehicles = (job, onStep) =>
-  importInChildProcess(new URL('run.js', import.meta.url), job, onStep);
+const moduleAt = (path) => String(new URL(path, import.meta.url));
 
-/** The same for a club's member list, whose people are invited. */
-export const importMemberList = (job, onStep) =>
-  importInChildProcess(new URL('memberList/run.js', import.meta.url), job, onStep);
+/** `job` is `{file, bytes, actor, choices}`, where the choices are the call's query. */
+const importing = (path) => (job, onProgress) => {
+  // Stopped while it is saving, nobody could say whether the file was saved.
+  const options = { onProgress, limit: { seconds: LIMITS.importSeconds, until: 'saving' } };
+  const input = { ...job, module: moduleAt(path) };
+  return runInChildProcess(moduleAt('run.js'), 'runImport', input, options);
+};
 
-export const exportVehicles = (file) =>
-  runInChildProcess(new URL('export.js', import.meta.url), 'writeCsv', file);
+export const importVehicles = importing('vehicles.js');
+export const importMemberList = importing('memberList/inviting.js');
+export const exportVehicles = (file) => runInChildProcess(moduleAt('export.js'), 'writeCsv', file);

@@ -3,6 +3,7 @@ import { PLACE_LEVELS, VEHICLE_FIELDS } from '#rules';
 import { difference, isSame } from '../models/history.js';
 import { settlePlaces } from '../services/placeTree.js';
 import { blankVehicle } from '../services/vehicles.js';
+import { noteFor, VERSION } from './versions.js';
 
 const DETAILS = VEHICLE_FIELDS.filter((field) => field !== 'vin_number');
 
@@ -11,6 +12,9 @@ const pick = (record, fields) => {
   for (const field of fields) if (record[field] !== undefined) picked[field] = record[field];
   return picked;
 };
+
+const bothSides = (vin_number, fields, register, file) =>
+  fields[0] && { vin_number, register: pick(register, fields), file: pick(file, fields) };
 
 /** A place is one value, so a change to any part of it counts for all three. */
 const withWholePlace = (fields) =>
@@ -28,25 +32,33 @@ const changedFields = (before, after) => {
  * are the fields that the register has changed since. If its version is unknown, any may be.
  */
 const readRequest = (record, stored, origin) => {
-  const { exported, deleted } = origin ?? {};
-  const edited = exported ? changedFields(exported, record) : DETAILS;
-  const request = { number: record.vin_number, stored, deliberate: Boolean(origin), contested: [] };
+  const request = { number: record.vin_number, stored, version: record[VERSION], contested: [] };
+  if (!origin) return { ...request, values: pick(record, DETAILS) };
+  const { exported, deleted, imported } = origin;
+  // A cell that this file changed before, and that is as exported again, may have been changed back.
+  const edited = exported
+    ? withWholePlace([...changedFields(exported, record), ...imported])
+    : DETAILS;
+  // A column that the file lacks changes nothing.
+  const row = { ...(deleted ?? stored), ...record };
   if (deleted) {
-    // Should it come back, then with all that the row says.
-    return { ...request, deleted, values: edited.length > 0 ? pick(record, DETAILS) : null };
+    const isEdited = !exported || changedFields(exported, record).length > 0;
+    return { ...request, deleted, values: isEdited && pick(row, DETAILS) };
   }
-  if (origin && stored && exported !== stored) {
+  if (stored && exported !== stored) {
     request.contested = exported ? changedFields(exported, stored) : DETAILS;
+    const newer = changedFields(stored, record).filter((field) => !edited.includes(field));
+    request.keptNewer = bothSides(request.number, newer, stored, record);
   }
-  return Object.assign(request, { values: pick(record, edited) });
+  return { ...request, values: pick(row, edited) };
 };
 
 /** Each request with the `vehicle` that it comes to, and its `before` and `after`. */
 const carryOut = (requests, world) => {
-  const edits = requests.map(({ stored, values, deliberate }) => ({
+  const edits = requests.map(({ stored, values, version }) => ({
     stored,
     typed: values,
-    deliberate,
+    mayRespell: Boolean(version),
   }));
   return settlePlaces(world, edits).map((place, at) => {
     const request = requests[at];
@@ -59,12 +71,11 @@ const carryOut = (requests, world) => {
 const findConflict = ({ request: { number, deleted, contested }, before, after }) => {
   if (deleted) return { vin_number: number, register: null, file: after };
   const fields = contested.filter((field) => field in after);
-  if (fields.length === 0) return null;
-  return { vin_number: number, register: pick(before, fields), file: pick(after, fields) };
+  return bothSides(number, fields, before, after);
 };
 
 /** The request without what would overwrite later work. */
-const yielding = (request) => {
+const withoutContested = (request) => {
   const fields = DETAILS.filter((field) => !request.contested.includes(field));
   return { ...request, values: pick(request.values, fields) };
 };
@@ -96,22 +107,23 @@ export const planChanges = (records, { register, origins, world }, fileWins) => 
   let outcomes = carryOut(requests, world);
   const conflicts = outcomes.map(findConflict).filter(Boolean);
   if (conflicts.length > 0 && !fileWins) {
-    outcomes = carryOut(requests.filter(({ deleted }) => !deleted).map(yielding), world);
+    outcomes = carryOut(requests.filter(({ deleted }) => !deleted).map(withoutContested), world);
   }
   const added = outcomes.filter(({ request }) => !request.stored).map(({ vehicle }) => vehicle);
   const changed = outcomes
     .filter(({ request, after }) => request.stored && Object.keys(after).length > 0)
-    .map(({ request, vehicle, before, after }) => ({
-      vehicle,
-      before,
-      after,
-      changedOnBothSides: request.contested.length > 0,
+    .map(({ request: { number, version, contested }, ...change }) => ({
+      vin_number: number,
+      ...change,
+      changed_on_both_sides: contested.length > 0,
+      note: noteFor(version),
     }));
   return {
     added,
     changed,
     unchanged: records.length - added.length - changed.length,
     conflicts,
+    keptNewer: all.flatMap(({ keptNewer }) => keptNewer ?? []),
     staysDeleted: all.filter(({ values }) => !values).map(({ number }) => number),
     spellings: listSpellings(outcomes),
   };

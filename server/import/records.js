@@ -1,29 +1,41 @@
 // From a table's rows to what they say about each car, and the rows that cannot be read.
-import { fieldsOfKind, PLACE_LEVELS, PROBLEMS, readNumber, VEHICLE } from '#rules';
+import {
+  blankRecord,
+  fieldsOfKind,
+  PLACE_LEVELS,
+  PROBLEMS,
+  readNumber,
+  splitOptions,
+  VEHICLE,
+} from '#rules';
 import { cellReaders, fullVinIn } from './cells.js';
 import { orderShownBy, splitDate } from './dates.js';
 import { memoize } from './reading/memoize.js';
-import { cleanCell, isLost, listBadLines, quoted, readRows } from './reading/rows.js';
-import { VERSION, versionOf } from './versions.js';
+import { cleanCell, isLost, quoted, readRows, unwrapped } from './reading/rows.js';
+import { cellOf, VERSION, versionOf } from './versions.js';
 
 const DATE_FIELDS = fieldsOfKind(VEHICLE, 'date');
+const BLANK = blankRecord(VEHICLE);
 
 /** One order for the whole file: what most of its dates show, or a question when none does. */
-const decideDateOrder = ({ fields, body, firstLine }) => {
+export const decideDateOrder = ({ fields, body }) => {
   const shown = { dmy: 0, mdy: 0 };
   let question = null;
-  const orderOf = memoize((cell) => orderShownBy(splitDate(cleanCell(cell) ?? '') ?? {}));
-  body.forEach((cells, at) => {
-    for (const field of DATE_FIELDS) {
-      const text = cells[fields.indexOf(field)];
+  const orderOf = memoize((cell) =>
+    orderShownBy(splitDate(cleanCell(cell?.slice(0, 100)) ?? '') ?? {}),
+  );
+  for (const { line, cells } of body) {
+    for (const text of DATE_FIELDS.map((field) => cells[fields.indexOf(field)])) {
       const order = orderOf(text);
-      if (order === 'open') {
-        question ??= `Day and month can’t be told apart in ${quoted(text)} (line ${firstLine + at}).`;
-      } else if (order) shown[order]++;
+      if (order === 'open')
+        question ??= `Day and month can’t be told apart in ${quoted(text)} (line ${line}).`;
+      else if (order) shown[order]++;
     }
-  });
-  if (shown.dmy + shown.mdy === 0) return { order: 'dmy', question };
-  return { order: shown.dmy >= shown.mdy ? 'dmy' : 'mdy', question: null };
+  }
+  return {
+    order: shown.dmy >= shown.mdy ? 'dmy' : 'mdy',
+    question: shown.dmy + shown.mdy === 0 ? question : null,
+  };
 };
 
 /** Completes a record's number and full VIN from each other, or gives the cause why not. */
@@ -45,27 +57,22 @@ const SUMMARY =
 
 /** "Total" in one cell and 4 in the next say nothing of car 4. */
 const findSummary = (cells, numberColumn) => {
-  const label = numberColumn > 0 && cells.find((cell) => cell.trim())?.trim();
+  const label = numberColumn > 0 && cells.find(Boolean);
   return label && SUMMARY.test(label) && `${quoted(label)} makes it a footer, not a car`;
 };
 
-// What the register itself wrote must load again, whatever it looks like.
-const isAsExported = (record) => record[VERSION] === versionOf(record);
-
-/** The records are of every row that names a car, without its bad cells. */
-export const readRecords = (table, chosenOrder) => {
-  if (table.question) return { records: [], bad: [], dateQuestion: null };
-  const { order, question } = chosenOrder ? { order: chosenOrder } : decideDateOrder(table);
-  const readers = { ...cellReaders(order), [VERSION]: (text) => text.toLowerCase() };
-  const rows = readRows(table, readers, isAsExported);
+/** The rows that name a car have it in their `values`, with their version if they have one. */
+export const readRecords = (table, dateOrder) => {
+  const rows = readRows(table, {
+    ...cellReaders(dateOrder),
+    [VERSION]: (text) => text.toLowerCase(),
+  });
   const numberColumn = table.fields.indexOf('vin_number');
   const lineOf = new Map();
-
   for (const row of rows) {
     const { line, cells, values: record, problems } = row;
-    // A place is one value, and without its number a row is nothing.
     for (const problem of problems) {
-      if (PLACE_LEVELS.includes(problem.field)) PLACE_LEVELS.forEach((one) => delete record[one]);
+      // Without its number a row is nothing.
       if (problem.field === 'vin_number' || problem.field === VERSION) delete problem.field;
     }
     const cause =
@@ -77,9 +84,40 @@ export const readRecords = (table, chosenOrder) => {
       problems.push({ cause: `No. ${vin_number} repeats line ${lineOf.get(vin_number)}` });
     } else if (!isLost(row)) lineOf.set(vin_number, line);
   }
-  return {
-    records: rows.filter((row) => !isLost(row)).map(({ values }) => values),
-    bad: listBadLines(rows),
-    dateQuestion: question ?? null,
-  };
+  return rows;
+};
+
+/** A row's cells taken word for word, if they are what some register exported under its version. */
+const asExported = ({ fields }, { cells, values }) => {
+  const car = { ...BLANK };
+  fields.forEach((field, at) => {
+    const text = field in BLANK && unwrapped(cells[at]);
+    if (text) car[field] = Array.isArray(BLANK[field]) ? splitOptions(text) : text;
+  });
+  return versionOf(car) === values[VERSION] ? car : undefined;
+};
+
+/**
+ * What a row says of its car. In a row with a version, an empty cell clears its value, and a cell
+ * that is as it was exported is no edit, whatever it looks like.
+ */
+export const completeRecord = (table, row, origins) => {
+  const { cells, values } = row;
+  const origin = origins.get(values.vin_number);
+  const exported = origin && (origin.exported ?? asExported(table, row));
+  table.fields.forEach((field, at) => {
+    if (!origin || !(field in BLANK) || field === 'vin_number') return;
+    const [was, value] = [cellOf(exported?.[field]), values[field]];
+    // A spreadsheet turns a month into its first day.
+    const gainedADay = DATE_FIELDS.includes(field) && [`${was}-01`, `${was}-01-01`].includes(value);
+    if (exported && (cells[at] === was || gainedADay || unwrapped(cells[at]) === was)) {
+      values[field] = exported[field];
+      if (row.problems.length > 0) row.problems = row.problems.filter((one) => one.field !== field);
+    } else if (!row.problems.some((one) => one.field === field)) values[field] ??= BLANK[field];
+  });
+  // A place is one value, so a bad part leaves all of it out.
+  if (row.problems.some(({ field }) => PLACE_LEVELS.includes(field))) {
+    for (const level of PLACE_LEVELS) delete values[level];
+  }
+  return values;
 };

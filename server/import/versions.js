@@ -6,7 +6,10 @@ import * as history from '../models/history.js';
 
 export const VERSION = 'row_version';
 
-const ACTIONS = ['edit_vehicle', 'import_change', 'rename_place', 'delete_vehicle'];
+export const CAR_ACTIONS = ['edit_vehicle', 'import_change', 'rename_place', 'delete_vehicle'];
+
+/** A value as the export writes it. */
+export const cellOf = (value) => (Array.isArray(value) ? value.join('; ') : String(value ?? ''));
 
 /**
  * Empty fields are left out, so that a field added later spoils no export. The letter keeps a
@@ -21,27 +24,29 @@ export const versionOf = (vehicle) => {
   return `v${hash('sha256', text).slice(0, 12)}`;
 };
 
+/** History's note on a change that a row of this version made. */
+export const noteFor = (version) => version && `From an edited export, version ${version}`;
+
 /**
- * For each record with a version, by number: `{exported}`, the car at that version if this register
- * ever held it, and `{deleted}` if it has been deleted. `register` is a Map by number.
+ * For each row with a version, by number: `exported`, the car at that version if this register
+ * ever held it; `deleted`, the car as it was deleted; and `imported`, the fields that a row of the
+ * same version has changed since. `register` is a Map by number.
  */
-export const findOrigins = async (db, records, register) => {
-  const origins = new Map();
-  const sought = new Map();
-  for (const { vin_number, [VERSION]: version } of records.filter((one) => one[VERSION])) {
+export const findOrigins = async (db, rows, register) => {
+  const [origins, sought] = [new Map(), new Map()];
+  for (const { vin_number, [VERSION]: version } of rows.map(({ values }) => values)) {
+    if (!version) continue;
     const stored = register.get(vin_number);
     const isCurrent = stored && versionOf(stored) === version;
-    origins.set(vin_number, isCurrent ? { exported: stored } : {});
+    origins.set(vin_number, { exported: isCurrent ? stored : undefined, imported: [] });
     if (!isCurrent) sought.set(vin_number, { version, car: stored });
   }
-  if (sought.size === 0) return origins;
-
-  for await (const changes of history.changesToCars(db, ACTIONS)) {
-    for (const { vin_number, action, before } of changes) {
-      const search = sought.get(vin_number);
+  for await (const changes of sought.size > 0 ? history.changesToCars(db, CAR_ACTIONS) : []) {
+    for (const { vin_number, action, before, note } of changes) {
+      const [search, origin] = [sought.get(vin_number), origins.get(vin_number)];
       if (!search) continue;
-      const origin = origins.get(vin_number);
-      origin.deleted ||= action === 'delete_vehicle' && !register.has(vin_number);
+      if (action === 'delete_vehicle' && !register.has(vin_number)) origin.deleted ??= before;
+      if (note === noteFor(search.version)) origin.imported.push(...Object.keys(before));
       search.car = { ...search.car, ...before };
       if (versionOf(search.car) !== search.version) continue;
       origin.exported = search.car;

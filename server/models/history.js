@@ -22,9 +22,15 @@ export const difference = (before, after, fields = Object.keys(after)) => {
   return changed;
 };
 
+export const lastEntry = async (db) => (await db('history').max({ seq: 'seq' }))[0].seq ?? 0;
+
+/** Whether one of `actions` was recorded after the entry `seq`. */
+export const hasSince = async (db, seq, actions) =>
+  Boolean(await db('history').where('seq', '>', seq).whereIn('action', actions).first('seq'));
+
 /** An entry is `{action, member_id?, vins?, before?, after?, note?}`. */
 export const recordAll = async (db, actor, entries, insert = insertAll) => {
-  const last = (await db('history').max({ seq: 'seq' }))[0].seq ?? 0;
+  const last = await lastEntry(db);
   const created_at = now();
   const rows = entries.map(({ action, member_id = null, before, after, note }, at) => ({
     seq: last + 1 + at,
@@ -59,13 +65,13 @@ export const eraseMember = (db, member_id) =>
 
 const SLICE = 5000;
 
-/** Yields lists of `{vin_number, action, before}`, for each of `actions`, from the newest back. */
+/** Yields lists of `{vin_number, action, before, note}`, for each of `actions`, from the newest back. */
 export async function* changesToCars(db, actions) {
-  const last = (await db('history').max({ seq: 'seq' }))[0].seq ?? 0;
+  const last = await lastEntry(db);
   for (let upTo = last; upTo > 0; upTo -= SLICE) {
     const rows = await db('history')
       .join('history_vins', 'history_seq', 'seq')
-      .select('vin_number', 'action', 'before')
+      .select('vin_number', 'action', 'before', 'note')
       .whereBetween('seq', [upTo - SLICE + 1, upTo])
       .whereIn('action', actions)
       .orderBy('seq', 'desc');

@@ -1,7 +1,8 @@
 import { KNOWN_FIELDS, LIMITS } from '#rules';
 import { DAY, fromNow, now } from '../clock.js';
 import { fold, spellingsOfText } from '../search/fold.js';
-import { countRows, inBatches, insertAll, readPage } from './queries.js';
+import { bulkInsert } from './bulkInsert.js';
+import { countRows, inBatches, readPage } from './queries.js';
 import { eraseRows } from './scrubbing.js';
 
 /** All that an invitation says of its person, besides their cars. */
@@ -105,11 +106,11 @@ export const list = async (db, { cursor, ...filter }) => {
 
 /** Adds open invitations, or opens them again. Each becomes the one that vouches for its cars. */
 export const saveAll = async (db, invitations) => {
-  await insertAll(db, 'invitations', invitations.map(toRow), 'id');
+  await bulkInsert(db, 'invitations', invitations.map(toRow), 'id');
   const cars = invitations.flatMap(({ id, vins }) =>
     vins.map((vin_number) => ({ vin_number, invitation_id: id })),
   );
-  await insertAll(db, 'invited_cars', cars, 'vin_number');
+  await bulkInsert(db, 'invited_cars', cars, 'vin_number');
 };
 
 export const stopVouching = (db, numbers) =>

@@ -59,6 +59,14 @@ export const officeRegisterRoutes = [
     handle: office.renamePlace,
   },
   {
+    call: 'POST /admin/places/move',
+    summary: 'Gives a country to all the cars of a region that has none',
+    body: z.strictObject({ region: name, country: name }),
+    answer: renamedPlace,
+    refusals: ['not_found'],
+    handle: office.moveRegion,
+  },
+  {
     call: 'GET /admin/places/twins',
     summary: 'Neighbouring places that look like one, such as TX and Texas',
     answer: answers.list(twinPlaces),

@@ -1,10 +1,14 @@
 // What any import of a spreadsheet is asked, and answers, whatever its table holds.
+import iconv from 'iconv-lite';
 import { z } from 'zod';
 import { count, maybe, shape, string } from './answers.js';
 import { blankAsAbsent, name } from './inputs.js';
 
 export const importChoices = z.object({
   dry_run: z.stringbool().default(false),
+  encoding: blankAsAbsent(name.refine(iconv.encodingExists)).meta({
+    description: 'Any name that iconv-lite knows. Without it, text is Unicode or else Windows-1252',
+  }),
   sheet: blankAsAbsent(name).meta({ description: 'The name of the worksheet to read' }),
   column: z
     .preprocess((given) => [given ?? []].flat(), z.array(name))
@@ -18,6 +22,11 @@ export const importChoices = z.object({
 
 export const importReading = shape({
   saved: z.boolean(),
+  encoding: maybe,
+  readings: z.array(shape({ encoding: string, words: z.array(string) })).meta({
+    description:
+      'If the text is not Unicode: its accented words as `encoding`, and then the usual others, read them',
+  }),
   sheet: maybe,
   sheets: z.array(string),
   columns: z.array(shape({ number: count, heading: string, field: maybe, example: maybe })),

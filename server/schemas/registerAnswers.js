@@ -42,6 +42,9 @@ export const importReport = importReading.extend({
       file: values,
     }),
   ),
+  kept_newer: firstOf(shape({ vin_number: count, register: values, file: values })).meta({
+    description: 'Values that were not edited in the file, and that the register has changed since',
+  }),
   stays_deleted: firstOf(count),
   spellings: firstOf(shape({ level, typed: string, kept: string, cars: count })),
   date_question: maybe,

@@ -3,6 +3,7 @@
 // erased if it goes unused.
 import { fullName, LIMITS } from '#rules';
 import { DAY, fromNow, now } from '../clock.js';
+import { bulkInsert } from '../models/bulkInsert.js';
 import * as history from '../models/history.js';
 import * as invitations from '../models/invitations.js';
 import * as members from '../models/members.js';
@@ -34,11 +35,9 @@ const issue = async (trx, actor, people, action) => {
       code_hash: hashCode(code),
     })),
   );
-  await history.record(trx, actor, {
-    action,
-    vins: issued.flatMap(({ vins }) => vins),
-    note: issued.length > 1 ? `${issued.length} invitations` : null,
-  });
+  const note = issued.length > 1 ? `${issued.length} invitations` : null;
+  const entry = { action, vins: issued.flatMap(({ vins }) => vins), note };
+  await history.recordAll(trx, actor, [entry], bulkInsert);
   return issued;
 };
 
@@ -98,6 +97,17 @@ export const carsVouchedFor = async (trx, invitation, applicant) => {
   return stands && (await members.holdersOf(trx, named)).length === 0 ? named : [];
 };
 
+/** The actions in History after which a check of a member list must be made again. */
+export const DECIDING_ACTIONS = [
+  'invite',
+  'revoke_invitation',
+  'accept_invitation',
+  'verify',
+  'assign_vins',
+  'give_back',
+  'reject',
+];
+
 const byCar = (records, cars) =>
   new Map(records.flatMap((one) => one[cars].map((number) => [number, one])));
 
@@ -107,7 +117,7 @@ const byCar = (records, cars) =>
  */
 export const loadListCheck = async (db) => {
   const [invited, joined] = [await invitations.all(db), await members.roll(db)];
-  const [invitationsOf, accountsOf] = [indexPeople(invited), indexPeople(joined)];
+  const [invitationOf, accountOf] = [indexPeople(invited), indexPeople(joined)];
   const holders = byCar(
     joined.filter(({ status }) => status !== 'pending'),
     'vins',
@@ -132,8 +142,7 @@ export const loadListCheck = async (db) => {
     );
   };
   return (person) => {
-    const [member] = accountsOf(person);
-    const invitation = invitationsOf(person).at(-1);
+    const [member, invitation] = [accountOf(person), invitationOf(person)];
     const stands =
       !member && invitation?.status !== 'revoked' && invitation?.vouches_for.length > 0;
     return {

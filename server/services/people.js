@@ -16,16 +16,17 @@ export const isSamePerson = (a, b) => {
   return [nameKey(a) === nameKey(b), sameAddress, shareACar(a, b)].filter(Boolean).length >= 2;
 };
 
-/** Gives a function that finds those of `records` that are a given person's, without a search. */
+/** Gives a function that finds the last of `records` that is a given person's, without a search. */
 export const indexPeople = (records) => {
-  const index = new Map();
-  // Whichever two things agree, one of them is the address or a car.
-  const keysOf = (record) => [...addressesOf(record), ...record.vins];
-  for (const record of records) {
-    for (const key of keysOf(record)) index.get(key)?.push(record) ?? index.set(key, [record]);
-  }
-  return (person) =>
-    [...new Set(keysOf(person).flatMap((key) => index.get(key) ?? []))].filter((record) =>
-      isSamePerson(person, record),
+  // One key for each way in which two things can agree.
+  const keysOf = (record) => {
+    const name = nameKey(record);
+    const addresses = addressesOf(record);
+    const withCars = [name, ...addresses].flatMap((one) =>
+      record.vins.map((number) => `${one} ${number}`),
     );
+    return [...addresses.map((address) => `${name} ${address}`), ...withCars];
+  };
+  const index = new Map(records.flatMap((record, at) => keysOf(record).map((key) => [key, at])));
+  return (person) => records[Math.max(-1, ...keysOf(person).map((key) => index.get(key) ?? -1))];
 };

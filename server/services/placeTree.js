@@ -59,8 +59,14 @@ class Place {
   }
 }
 
+/** A real country's name always means that country, even if it was once renamed by mistake. */
+export const loadMerges = async (db) =>
+  (await places.merges(db)).filter(
+    ({ level, country }) => level !== 'country' || !countryCode(country),
+  );
+
 export const loadPlaces = async (db) => {
-  const [inUse, merges] = [await places.inUse(db), await places.merges(db)];
+  const [inUse, merges] = [await places.inUse(db), await loadMerges(db)];
   const world = new Place();
   for (const row of inUse) {
     world
@@ -100,8 +106,8 @@ const spell = (place, cars, leaving) => {
   const holdouts = new Map(place.spellings);
   for (const { old } of leaving) add(holdouts, old, -1);
   const corrections = new Map();
-  for (const { old, name, deliberate } of staying) {
-    if (deliberate && name !== old && obtain(corrections, old, () => name) === name) {
+  for (const { old, name, mayRespell } of staying) {
+    if (mayRespell && name !== old && obtain(corrections, old, () => name) === name) {
       add(holdouts, old, -1);
     }
   }
@@ -111,7 +117,7 @@ const spell = (place, cars, leaving) => {
   const usual = mostUsed ?? (cars.find(({ name }) => isMixedCase(name)) ?? cars[0]).name;
   for (const car of cars.filter(({ listed }) => !listed)) {
     const stays = car.from === place && car.stored;
-    const mayChoose = place.spellings.has(car.name) && (!stays || car.deliberate);
+    const mayChoose = place.spellings.has(car.name) && (!stays || car.mayRespell);
     car.name = corrected(mayChoose ? car.name : stays ? car.old : usual);
   }
 };
@@ -128,19 +134,19 @@ export const changesPlace = (stored, typed) =>
   );
 
 /**
- * The `{country, region, city}` to store for each `{stored, typed, deliberate}`, or `{}` if it asks
+ * The `{country, region, city}` to store for each `{stored, typed, mayRespell}`, or `{}` if it asks
  * for no change. A part of `typed` is undefined where nothing was said, and null if it was cleared.
  *
- * A place keeps the register's spelling, unless `deliberate` edits give all its cars another.
+ * A place keeps the register's spelling, unless edits that `mayRespell` give all its cars another.
  */
 export const settlePlaces = (world, edits) => {
   const settled = [];
   const cars = [];
-  for (const { stored, typed, deliberate } of edits) {
+  for (const { stored, typed, mayRespell } of edits) {
     const place = {};
     settled.push(place);
     if (changesPlace(stored, typed))
-      cars.push({ stored, typed, deliberate, place, from: world, to: world });
+      cars.push({ stored, typed, mayRespell, place, from: world, to: world });
   }
   for (const level of PLACE_LEVELS) {
     for (const car of cars) descend(car, level);

@@ -6,7 +6,7 @@ import * as places from '../models/places.js';
 import * as vehicles from '../models/vehicles.js';
 import { orNotFound, refuseFields } from '../refusal.js';
 import { countryCode, placeName, twinKey } from './placeNames.js';
-import { loadPlaces } from './placeTree.js';
+import { loadPlaces, settlePlaces } from './placeTree.js';
 
 const pathTo = (place, depth) =>
   Object.fromEntries(PLACE_LEVELS.slice(0, depth).map((level) => [level, place[level]]));
@@ -88,27 +88,50 @@ const rememberMerge = async (trx, rename) => {
   if (place[level] && meant.place !== own) await places.addMerge(trx, { ...place, level, name });
 };
 
+const changePlace = async (trx, actor, where, after) => {
+  const vins = await vehicles.updatePlace(trx, where, { ...after, updated_at: now() });
+  if (vins.length === 0) return;
+  await history.record(trx, actor, {
+    action: 'rename_place',
+    vins,
+    ...history.difference(where, after),
+    note: vins.length === 1 ? '1 car' : `${vins.length} cars`,
+  });
+};
+
 /** Renaming a place to the name of a neighbour merges the two. */
 export const renamePlace = async (trx, actor, path, typed) => {
   const rename = await planRename(trx, path, typed);
   const { level, place, nation, name, cars, joins } = rename;
-  const change = async (where, after) => {
-    const vins = await vehicles.updatePlace(trx, where, { ...after, updated_at: now() });
-    if (vins.length === 0) return;
-    await history.record(trx, actor, {
-      action: 'rename_place',
-      vins,
-      ...history.difference(where, after),
-      note: vins.length === 1 ? '1 car' : `${vins.length} cars`,
-    });
-  };
   if (name !== place[level]) {
     // Cars that were only known to be in Scotland must not lose that.
-    if (nation) await change({ ...place, region: null }, { country: name, region: nation });
-    await change(place, { [level]: name });
+    if (nation)
+      await changePlace(trx, actor, { ...place, region: null }, { country: name, region: nation });
+    await changePlace(trx, actor, place, { [level]: name });
     await rememberMerge(trx, rename);
   }
   return { name, cars, joins };
+};
+
+/** Gives a country to a region that has none. Each of its cities is then read in that country. */
+export const moveRegion = async (trx, actor, region, country) => {
+  const { world, inUse } = await loadPlaces(trx);
+  const rows = inUse.filter((row) => !row.country && row.region === region);
+  orNotFound(rows[0]);
+  const from = rows.map(({ city }) => ({ country: null, region, city }));
+  const settled = settlePlaces(
+    world,
+    from.map((stored) => ({ stored, typed: { ...stored, country } })),
+  );
+  if (!settled[0].country) throw refuseFields({ country: 'invalid' });
+  for (const [at, place] of settled.entries()) await changePlace(trx, actor, from[at], place);
+  const sum = (some) => some.reduce((total, { cars }) => total + cars, 0);
+  const [{ country: kept, region: name }] = settled;
+  return {
+    name,
+    cars: sum(rows),
+    joins: sum(inUse.filter((row) => row.country === kept && row.region === name)),
+  };
 };
 
 export const forgetMerge = async (trx, actor, id) => {

@@ -43,6 +43,7 @@ const TABLE = [
      DELETE /admin/overview/restore, GET /admin/vehicles,
      GET /admin/vehicles/:vin_number, PUT /admin/vehicles/:vin_number,
      DELETE /admin/vehicles/:vin_number, POST /admin/places/rename,
+     POST /admin/places/move,
      GET /admin/places/twins, GET /admin/places/merges, DELETE /admin/places/merges/:id,
      POST /admin/import,
      GET /admin/import, GET /admin/export, POST /admin/backup, POST /admin/logout,

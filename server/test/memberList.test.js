@@ -14,7 +14,7 @@ const LIST = readCase('member-list.csv');
 const brief = (person) => `${fullName(person)}|${person.email ?? ''}|${person.vins}`;
 
 const read = async (text) => {
-  const table = findTable(await readSheets(Buffer.from(text)), MEMBER_LIST_LAYOUT);
+  const table = findTable((await readSheets(Buffer.from(text))).sheets, MEMBER_LIST_LAYOUT);
   const { people, rows } = readPeople(table);
   return { people, bad: listBadLines(rows), question: table.question };
 };

@@ -96,13 +96,12 @@ const continues = (table, person, above) =>
   person.rows[0].cells.every(
     (cell, at) =>
       CAR_COLUMNS.includes(table.fields[at]) ||
-      !cell.trim() ||
+      !cell ||
       fold(cell) === fold(above.rows[0].cells[at] ?? ''),
   );
 
 const absorb = (person, other) => {
-  person.vins.push(...other.vins);
-  person.rows.push(...other.rows);
+  for (const list of ['vins', 'rows']) for (const one of other[list]) person[list].push(one);
   for (const field of OPTIONAL) person[field] ??= other[field];
   if (other.email && other.email.toLowerCase() !== person.email.toLowerCase())
     person.second_email ??= other.email;
@@ -163,7 +162,7 @@ const refuseUnclear = (people) => {
 
 /** Gives `{people, rows}`. The rows hold the problems. */
 export const readPeople = (table) => {
-  const rows = table.question ? [] : readRows(table, READERS);
+  const rows = readRows(table, READERS);
   const people = refuseUnclear(joinCouples(joinRows(table, rows.flatMap(readPerson))));
   return {
     rows,

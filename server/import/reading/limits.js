@@ -1,33 +1,22 @@
-// The sizes that a file is held to, and the process of its own that it is read in.
+// The sizes that a file is held to. Below them, the work grows only as fast as the file does.
 import { LIMITS } from '#rules';
-import { runInChildProcess } from '../../childProcess.js';
 import { Refusal } from '../../refusal.js';
 
-const tooLarge = (message) => new Refusal('too_large', { message });
-const megabytes = (bytes) => `${bytes / 1024 / 1024} MB`;
-
-export const requireImportSize = (bytes) => {
-  if (bytes <= LIMITS.importBytes) return;
-  throw tooLarge(`The file is larger than ${megabytes(LIMITS.importBytes)}.`);
+const EXCESSES = {
+  importBytes: (most) => `The file is larger than ${most / 2 ** 20} MB.`,
+  importUnpackedBytes: (most) => `The workbook unpacks to more than ${most / 2 ** 20} MB.`,
+  importRows: (_, most) => `The file has more than ${most} rows.`,
+  importColumns: (_, most) => `The file has more than ${most} columns.`,
+  importCells: (_, most) => `The file has more than ${most} cells.`,
+  importCell: (_, most) => `The file has a cell of more than ${most} characters.`,
+  importLine: (_, most) => `The file has a line of more than ${most} characters.`,
 };
 
-export const requireUnpackedSize = (bytes) => {
-  if (bytes <= LIMITS.importUnpackedBytes) return;
-  throw tooLarge(`The workbook unpacks to more than ${megabytes(LIMITS.importUnpackedBytes)}.`);
-};
-
-export const requireRowCount = (rows) => {
-  // The header is not one of the rows.
-  if (rows <= LIMITS.importRows + 1) return;
-  throw tooLarge(`The file has more than ${LIMITS.importRows.toLocaleString('en')} rows.`);
+/** Refuses the file if `size` is past the limit of that name. `line` is where that was found. */
+export const requireWithin = (limit, size, line) => {
+  if (size <= LIMITS[limit]) return;
+  const excess = EXCESSES[limit](LIMITS[limit], LIMITS[limit].toLocaleString('en'));
+  throw new Refusal('too_large', { message: line ? `${excess} See line ${line}.` : excess });
 };
 
 export const unreadable = (message) => new Refusal('unreadable_file', { message });
-
-/** Calls `runImport(job, onStep)` from the module at `url`, and gives its report. */
-export const importInChildProcess = (url, job, onStep) =>
-  runInChildProcess(url, 'runImport', job, onStep).catch((error) => {
-    // How Node ends when its heap is full.
-    if (error.signal !== 'SIGABRT') throw error;
-    throw tooLarge('The file has too many cells. Copy the columns you need to a new sheet.');
-  });

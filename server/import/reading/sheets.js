@@ -1,67 +1,79 @@
-// From a file's bytes to sheets, each `{name?, hidden?, codePage?, read(most)}`. `read` gives its
-// rows, with every cell as text. `codePage` marks text that was not saved as Unicode.
+// From a file's bytes to its sheets, each `{name?, hidden?, read(onlyFirst)}`. `read` gives the rows
+// that are not empty, as `{line, cells}`, with every cell as trimmed text.
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { LIMITS } from '#rules';
-import { requireRowCount, unreadable } from './limits.js';
+import { requireWithin, unreadable } from './limits.js';
 
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'cp1252'];
-// Mac Roman has its small accented letters in this range. Offered for a file with none, it would
-// be chosen for some short ones in Windows-1252, and Orléans would become OrlÈans.
-const isMacLetter = (byte) => byte >= 0x87 && byte <= 0x9f;
+const UNICODE_OR_WESTERN = ['utf-8', 'utf-8-sig', 'utf-16', 'cp1252'];
+const USUAL = [1252, 1250, 1251, 1253, 1254, 1257].map((page) => `windows-${page}`);
+const MOST_WORDS = 10;
+const BROKEN = 'has a quotation mark that is misplaced or never closed.';
+const NOT_A_TABLE = 'The file is not CSV, TSV or XLSX. Save it as one of those.';
+const OLD_XLS = 'This is an old XLS workbook, or one with a password. Save it as XLSX or CSV.';
 const SEPARATORS = [',', ';', '\t', '|'];
-const QUOTATION_MARK = 0x22;
-const LINE_FEED = 0x0a;
-const NOT_A_TABLE =
-  'The file is not CSV, TSV or XLSX. Save it as one of those from your spreadsheet program.';
 
 const startsWith = (bytes, hex) => bytes.toString('hex', 0, hex.length / 2) === hex;
 
-/** Line breaks outside quotation marks: enough to refuse a huge file without decoding it. */
-const countRows = (bytes) => {
-  let rows = 1;
-  let quoted = false;
-  // Not the last character, of one byte or two: a line break there starts no row.
-  for (let at = 0; at < bytes.length - 2; at++) {
-    if (bytes[at] === QUOTATION_MARK) quoted = !quoted;
-    else if (bytes[at] === LINE_FEED && !quoted) rows++;
+/** Title rows mislead the library's guess at the separator, so each reading is offered as a sheet. */
+const sheetOf = (text, delimiter) => ({
+  read(onlyFirst) {
+    const rows = [];
+    let [line, cellCount] = [0, 0];
+    const step = ({ data: all, errors }, parser) => {
+      const cells = all.map((cell) => cell.trim());
+      cells.length = cells.findLastIndex(Boolean) + 1;
+      line++;
+      if (cells.length > 0) rows.push({ line, cells, width: all.length });
+      if (onlyFirst) return void (line >= onlyFirst && parser.abort());
+      if (errors.length > 0) throw unreadable(`Line ${line} ${BROKEN}`);
+      requireWithin('importRows', rows.length - 1);
+      requireWithin('importColumns', cells.length, line);
+      requireWithin('importCells', (cellCount += all.length));
+      for (const { length } of all) requireWithin('importCell', length, line);
+    };
+    const part = onlyFirst ? text.slice(0, LIMITS.importLine) : text;
+    Papa.parse(part, { delimiter, newline: '\n', fastMode: false, step });
+    return rows;
+  },
+});
+
+/** Words that between them show the file's accented letters, as each of `encodings` reads them. */
+const listReadings = (bytes, encodings) => {
+  const [seen, words, readings] = [new Set(), [], new Map()];
+  for (const [word] of bytes.toString('latin1').matchAll(/[\w\x80-\xff]{1,40}/g)) {
+    const fresh = word.match(/[\x80-\xff]/g)?.filter((letter) => !seen.has(letter)) ?? [];
+    for (const letter of fresh) seen.add(letter);
+    if (fresh.length > 0 && words.push(Buffer.from(word, 'latin1')) === MOST_WORDS) break;
   }
-  return rows;
+  for (const encoding of words.length > 0 ? encodings : []) {
+    const read = words.map((word) => iconv.decode(word, encoding));
+    if (!readings.has(String(read))) readings.set(String(read), { encoding, words: read });
+  }
+  return [...readings.values()];
 };
 
-/**
- * Title rows mislead the library's guess at the separator, so each reading is offered as a sheet,
- * and the one whose header names the most columns is taken.
- */
-const readText = (bytes) => {
-  requireRowCount(countRows(bytes));
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: bytes.some(isMacLetter) ? [...ENCODINGS, 'mac-roman'] : ENCODINGS,
-    maxBytes: bytes.length,
-  });
-  if (!encoding) throw unreadable(NOT_A_TABLE);
+const readText = (bytes, chosen) => {
+  const options = { includeEncodings: UNICODE_OR_WESTERN, maxBytes: bytes.length };
+  const found = chosen ?? chardet.detect(bytes, options).encoding;
+  if (!found) throw unreadable(NOT_A_TABLE);
   // iconv-lite drops a byte order mark by itself, and has no separate name for UTF-8 with one.
-  const text = iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
-  return SEPARATORS.map((delimiter) => ({
-    codePage: !/^utf/i.test(encoding),
-    read: (most = LIMITS.importRows + 2) => {
-      const options = { delimiter, newline: '\n', preview: most, fastMode: false };
-      const { data, errors } = Papa.parse(text.replace(/\n$/, ''), options);
-      requireRowCount(data.length);
-      return { rows: data, brokenRow: errors[0]?.row };
-    },
-  }));
+  const encoding = found.toLowerCase().replace(/-sig$/, '');
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  // The library makes all of a row's cells before it shows any.
+  for (const [{ length }] of text.matchAll(/^.{9999}.*/gm)) requireWithin('importLine', length);
+  const readings = /^utf/.test(encoding)
+    ? []
+    : listReadings(bytes, [encoding, ...USUAL, 'macintosh', 'cp850']);
+  return { sheets: SEPARATORS.map((one) => sheetOf(text, one)), encoding, readings };
 };
 
-export const readSheets = async (bytes) => {
+/** Gives `{sheets, encoding, readings}`. There are `readings` if the text is not Unicode. */
+export const readSheets = async (bytes, encoding) => {
   if (bytes.length === 0) throw unreadable('The file is empty.');
-  if (startsWith(bytes, 'd0cf11e0')) {
-    throw unreadable(
-      'This is an old XLS workbook, or one with a password. Save it as plain XLSX or CSV.',
-    );
-  }
-  if (!startsWith(bytes, '504b')) return readText(bytes);
+  if (startsWith(bytes, 'd0cf11e0')) throw unreadable(OLD_XLS);
+  if (!startsWith(bytes, '504b')) return readText(bytes, encoding);
   const { readWorkbook } = await import('./workbook.js');
-  return readWorkbook(bytes);
+  return { sheets: await readWorkbook(bytes), encoding: null, readings: [] };
 };

@@ -1,9 +1,9 @@
 // Finds the table in a file: its sheet, its header row, and what each column is taken for.
+import { LIMITS } from '#rules';
 import { fold } from '../../search/fold.js';
 import { unreadable } from './limits.js';
 
 const HEADER_WITHIN = 50;
-const MOST_COLUMNS = 500;
 const IGNORE = 'ignore';
 
 /** The same for every way of writing a heading, also with a remark such as "(dd/mm/yyyy)". */
@@ -32,11 +32,11 @@ const findHeader = (sheets, layout) => {
   const fieldFor = fieldFinder(layout);
   let best = null;
   for (const sheet of sheets) {
-    sheet.read(HEADER_WITHIN).rows.forEach((row, at) => {
-      const cells = row.slice(0, MOST_COLUMNS);
+    sheet.read(HEADER_WITHIN).forEach((row, at) => {
+      const cells = row.cells.slice(0, LIMITS.importColumns);
       const fields = cells.map(fieldFor);
       const hasKey = fields.some((field) => layout.keys.includes(field));
-      const filled = cells.filter((cell) => cell.trim());
+      const filled = cells.filter(Boolean);
       // Taking a first record for the header would lose it.
       if (!hasKey && (filled.length < 2 || filled.some((cell) => /[\d@]/.test(cell)))) return;
       const rank = [hasKey, !sheet.hidden, fields.filter(Boolean).length, !hasKey && filled.length];
@@ -96,31 +96,29 @@ export const findTable = (sheets, layout, { sheet: sheetName, column: choices = 
     );
   }
   const { sheet, at } = header;
-  const { rows, brokenRow } = sheet.read();
-  if (brokenRow !== undefined) {
-    throw unreadable(
-      `Line ${brokenRow + 1} has a quotation mark that is misplaced or never closed.`,
-    );
-  }
-  const body = rows.slice(at + 1);
+  const rows = sheet.read();
+  const { cells: named, width: typedWidth } = rows[at];
+  // A repeated header is no record.
+  const body = rows
+    .slice(at + 1)
+    .filter(({ cells }) => named.some((one, column) => one !== cells[column]));
   // A worksheet's cells cannot slip, so any beyond the header are columns with no heading.
-  const width = (sheet.name ? body : []).reduce(
-    (most, { length }) => Math.max(most, length),
-    rows[at].length,
+  const width =
+    typedWidth ?? rows.slice(at).reduce((most, { cells }) => Math.max(most, cells.length), 0);
+  const headings = Array.from(
+    { length: Math.min(width, LIMITS.importColumns) },
+    (_, column) => named[column] ?? '',
   );
-  const headings = Array.from({ length: width }, (_, column) => rows[at][column]?.trim() ?? '');
   const chosen = readChoices(choices, headings, layout);
   const taken = new Set(chosen.values());
   const found = (column) => (taken.has(header.fields[column]) ? null : header.fields[column]);
   const table = {
     sheet: sheet.name ?? null,
     sheets: sheets.flatMap(({ name }) => name ?? []),
-    codePage: sheet.codePage,
     headings,
     labels: headings.map((heading, column) => heading || `column ${column + 1} (no heading)`),
     fields: headings.map((_, column) => (chosen.has(column) ? chosen.get(column) : found(column))),
     body,
-    firstLine: at + 2,
   };
   Object.assign(table, layout.settle?.(table, chosen));
   table.question ??= table.fields.some((field) => layout.keys.includes(field))
@@ -131,12 +129,8 @@ export const findTable = (sheets, layout, { sheet: sheetName, column: choices = 
 
 /** How a table was read, as a report gives it. */
 export const describeTable = ({ sheet, sheets, headings, labels, fields, body, question }) => {
-  const columns = headings.slice(0, MOST_COLUMNS).flatMap((heading, at) => {
-    const example =
-      body
-        .find((cells) => cells[at]?.trim())
-        ?.[at].trim()
-        .slice(0, 40) ?? null;
+  const columns = headings.flatMap((heading, at) => {
+    const example = body.find(({ cells }) => cells[at])?.cells[at].slice(0, 40) ?? null;
     if (!heading && !example) return [];
     return { number: at + 1, heading: labels[at], field: fields[at] ?? null, example };
   });

@@ -1,46 +1,34 @@
-// From an XLSX file's bytes to its worksheets.
+// From an XLSX file's bytes to its worksheets. Each part is parsed as it is unpacked.
 import { posix } from 'node:path';
 import { promisify } from 'node:util';
 import yauzl from 'yauzl';
 import { Refusal } from '../../refusal.js';
-import { requireRowCount, requireUnpackedSize, unreadable } from './limits.js';
+import { requireWithin, unreadable } from './limits.js';
 import { numberReader } from './workbookNumbers.js';
-import { readWorksheet, readSharedStrings } from './worksheet.js';
+import { readSharedStrings, readWorksheet } from './worksheet.js';
 import { listElements } from './xml.js';
 
-const listEntries = (zip) =>
-  new Promise((resolve, reject) => {
-    const entries = [];
-    zip.on('entry', (entry) => entries.push(entry));
-    zip.on('end', () => resolve(entries)).on('error', reject);
-  });
-
-/** The workbook's XML by path. Sizes and rows are held to the limits before anything is parsed. */
-const unpack = async (bytes) => {
+/** Gives a function from a part's path, in any case, to the pieces of its text. */
+const openZip = async (bytes) => {
   const zip = await promisify(yauzl.fromBuffer)(bytes, { lazyEntries: false });
-  const entries = await listEntries(zip);
+  const entries = new Map();
+  zip.on('entry', (entry) => entries.set(entry.fileName.toLowerCase(), entry));
+  await new Promise((resolve, reject) => zip.on('end', resolve).on('error', reject));
   // yauzl fails an entry that unpacks to more than it declares.
-  requireUnpackedSize(entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0));
-  const parts = new Map();
-  for (const entry of entries.filter(({ fileName }) => /\.(xml|rels)$/.test(fileName))) {
-    const pieces = [];
-    let rows = 0;
-    const stream = await promisify(zip.openReadStream).call(zip, entry);
-    for await (const piece of stream.setEncoding('utf8')) {
-      // With the end of the last piece, since a tag can lie across two.
-      rows += ((pieces.at(-1) ?? '').slice(-3) + piece).split('row>').length - 1;
-      requireRowCount(rows);
-      pieces.push(piece);
-    }
-    parts.set(entry.fileName, pieces.join(''));
-  }
-  return parts;
+  requireWithin(
+    'importUnpackedBytes',
+    [...entries.values()].reduce((sum, entry) => sum + entry.uncompressedSize, 0),
+  );
+  return async function* (path) {
+    const stream = await promisify(zip.openReadStream).call(zip, entries.get(path.toLowerCase()));
+    yield* stream.setEncoding('utf8');
+  };
 };
 
 /** What the part at `path` links to, each as `{id, kind, path}`. */
-const linksOf = (parts, path) => {
+const linksOf = async (part, path) => {
   const { dir, base } = posix.parse(path);
-  return listElements(parts.get(posix.join(dir, '_rels', `${base}.rels`)))
+  return (await listElements(part(posix.join(dir, '_rels', `${base}.rels`))))
     .filter(({ tag }) => tag === 'Relationship')
     .map(({ Id, Type, Target }) => ({
       id: Id,
@@ -49,30 +37,35 @@ const linksOf = (parts, path) => {
     }));
 };
 
-const readParts = (parts) => {
-  const { path } = linksOf(parts, '').find(({ kind }) => kind === 'officeDocument');
-  const links = linksOf(parts, path);
-  const linked = (wanted) => parts.get(links.find(({ kind }) => kind === wanted)?.path);
-  const elements = listElements(parts.get(path));
+const readParts = async (part) => {
+  const { path } = (await linksOf(part, '')).find(({ kind }) => kind === 'officeDocument');
+  const links = await linksOf(part, path);
+  const linked = (wanted) =>
+    links.filter(({ kind }) => kind === wanted).map((link) => part(link.path))[0] ?? ['<none/>'];
+  const elements = await listElements(part(path));
   const from1904 = elements.some(({ date1904 }) => date1904 === '1' || date1904 === 'true');
   const shared = {
-    strings: readSharedStrings(linked('sharedStrings')),
-    readNumber: numberReader(linked('styles'), from1904),
+    strings: await readSharedStrings(linked('sharedStrings')),
+    readNumber: numberReader(await listElements(linked('styles')), from1904),
+    cellCount: 0,
   };
-  return elements.flatMap(({ tag, id, name, state = 'visible' }) => {
+  const sheets = [];
+  for (const { id, name, state = 'visible' } of elements.filter(({ tag }) => tag === 'sheet')) {
     // A chart has a tab too, but no cells.
-    const link = tag === 'sheet' && links.find((one) => one.id === id && one.kind === 'worksheet');
-    if (!link) return [];
-    const rows = readWorksheet(parts.get(link.path), shared);
-    return { name, hidden: state !== 'visible', read: (most) => ({ rows: rows.slice(0, most) }) };
-  });
+    const link = links.find((one) => one.id === id && one.kind === 'worksheet');
+    const rows = link && (await readWorksheet(part(link.path), shared));
+    const read = (onlyFirst) => (onlyFirst ? rows.filter(({ line }) => line <= onlyFirst) : rows);
+    if (link) sheets.push({ name, hidden: state !== 'visible', read });
+  }
+  return sheets;
 };
 
-export const readWorkbook = async (bytes) => {
-  try {
-    return readParts(await unpack(bytes));
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    throw unreadable('The file is damaged, or not an XLSX workbook. Save it again as XLSX or CSV.');
-  }
-};
+export const readWorkbook = (bytes) =>
+  openZip(bytes)
+    .then(readParts)
+    .catch((error) => {
+      if (error instanceof Refusal) throw error;
+      throw unreadable(
+        'The file is damaged, or not an XLSX workbook. Save it again as XLSX or CSV.',
+      );
+    });

@@ -1,9 +1,11 @@
 // A workbook stores a date as a count of days. Only the cell's format says that it is one, and
 // whether the day or the month was ever given: Excel turns a typed "Sep 1981" into 1 September.
 import { DAY } from '../../clock.js';
-import { listElements } from './xml.js';
 
-const [YEAR, MONTH, WHOLE_DATE] = ['YYYY', 'YYYY-MM', 'YYYY-MM-DD'].map(({ length }) => length);
+const isoUpTo = (shape) => (date) => date.toISOString().slice(0, shape.length);
+
+// A typed "Mar 19" gets the current year, which nobody meant. It is written as a CSV would have it.
+const withoutYear = (date) => date.toUTCString().slice(5, 11).replace(' ', '-');
 
 // The formats that a workbook uses without declaring them (ECMA-376, 18.8.30).
 const BUILT_IN_FORMATS = {
@@ -15,20 +17,18 @@ const BUILT_IN_FORMATS = {
   ...Object.fromEntries([27, 28, 29, 30, 31, 36, 50, 51, 54, 57, 58].map((id) => [id, 'y-m-d'])),
 };
 
-/** How much of YYYY-MM-DD a number format shows, if it shows a date. */
-const shownLength = (format = '') => {
+/** Gives the function that writes as much of a date as a number format shows, if it shows one. */
+const dateWriter = (format = '') => {
   const letters = format.replace(/"[^"]*"|\[[^\]]*\]|[\\_*].|standard/gi, '').toLowerCase();
-  if (letters.includes('d')) return WHOLE_DATE;
-  if (!letters.includes('y')) return undefined;
-  return letters.includes('m') ? MONTH : YEAR;
+  if (!letters.includes('y')) return /d|mmm/.test(letters) ? withoutYear : undefined;
+  return isoUpTo(letters.includes('d') ? 'YYYY-MM-DD' : letters.includes('m') ? 'YYYY-MM' : 'YYYY');
 };
 
-const lengthsByStyle = (styles) => {
-  const elements = styles ? listElements(styles) : [];
+const writersByStyle = (elements) => {
   const within = (name) => elements.filter(({ parent }) => parent === name);
   const formats = { ...BUILT_IN_FORMATS };
   for (const { numFmtId, formatCode } of within('numFmts')) formats[numFmtId] = formatCode;
-  return within('cellXfs').map(({ numFmtId }) => shownLength(formats[numFmtId]));
+  return within('cellXfs').map(({ numFmtId }) => dateWriter(formats[numFmtId]));
 };
 
 // 1981 typed into a date cell is stored as day 1981, in 1905. Days 0 to 2 stand for "no date".
@@ -36,16 +36,17 @@ const isTypedAsNumber = (days) => days > 2 && days < 2200;
 
 /** Gives `(value, style) => text` for a workbook's number cells and its ISO dates. */
 export const numberReader = (styles, from1904) => {
-  const lengths = lengthsByStyle(styles);
+  const writers = writersByStyle(styles);
   const dayZero = from1904 ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30);
   return (value, style = 0) => {
-    const [number, length] = [Number(value), lengths[style]];
-    if (Number.isNaN(number)) return value.slice(0, length);
+    const [number, write] = [Number(value), writers[style]];
+    const isIso = Number.isNaN(number);
     // To the second, since a sum can fall a hair short of midnight.
-    const date = length && new Date(dayZero + Math.round((number * DAY) / 1000) * 1000);
-    if (date && !isTypedAsNumber(number) && date.getUTCFullYear() <= 9999) {
-      return date.toISOString().slice(0, length);
-    }
+    const date =
+      write &&
+      new Date(isIso ? value.slice(0, 10) : dayZero + Math.round((number * DAY) / 1000) * 1000);
+    if (date && !isTypedAsNumber(number) && date.getUTCFullYear() <= 9999) return write(date);
+    if (isIso) return value;
     // The digits that a spreadsheet shows.
     return String(Number(number.toPrecision(15)));
   };

@@ -1,5 +1,6 @@
 // From a worksheet's XML to rows of text.
-import { requireRowCount } from './limits.js';
+import { seek } from '../../search/seek.js';
+import { requireWithin } from './limits.js';
 import { walkXml } from './xml.js';
 
 // How a workbook writes the characters that XML cannot hold.
@@ -9,12 +10,12 @@ const unescaped = (text) =>
     : text;
 
 /** Calls `onText` with all the text of each `holder` element, and `open` for every element. */
-const walkTexts = (xml, holder, onText, open = () => {}) => {
+const walkTexts = (pieces, holder, onText, open = () => {}) => {
   let text = '';
   let inValue = false;
   // A pronunciation guide has text of its own, which is no part of the cell's.
   let inGuide = false;
-  walkXml(xml, {
+  return walkXml(pieces, {
     open(name, attributes) {
       if (name === holder) text = '';
       if (name === 'rPh') inGuide = true;
@@ -22,19 +23,19 @@ const walkTexts = (xml, holder, onText, open = () => {}) => {
       open(name, attributes);
     },
     text(value) {
-      if (inValue) text += value;
+      if (inValue) requireWithin('importCell', (text += value).length);
     },
     close(name) {
       inValue = false;
       if (name === 'rPh') inGuide = false;
-      if (name === holder) onText(unescaped(text));
+      if (name === holder) onText(unescaped(text).trim());
     },
   });
 };
 
-export const readSharedStrings = (xml) => {
+export const readSharedStrings = async (pieces) => {
   const strings = [];
-  if (xml) walkTexts(xml, 'si', (text) => strings.push(text));
+  await walkTexts(pieces, 'si', (text) => requireWithin('importCells', strings.push(text)));
   return strings;
 };
 
@@ -44,32 +45,20 @@ const columnOf = (reference) => {
   return column - 1;
 };
 
-const rowOf = (reference) => Number(reference.replace(/^\D+/, '')) - 1;
+const lineOf = (reference) => Number(reference.replace(/^\D+/, ''));
 
-const put = (cells, column, text) => {
-  while (cells.length < column) cells.push('');
-  cells[column] = text;
-};
-
-/**
- * A merged cell speaks for each row that it spans, but only under its first heading. A row with
- * nothing of its own is just the lower part of a tall one.
- */
-const fillMerged = (rows, range) => {
-  const [first, last = first] = range.split(':');
-  const column = columnOf(first);
-  const text = rows[rowOf(first)]?.[column];
-  if (!text) return;
-  for (const cells of rows.slice(rowOf(first) + 1, rowOf(last) + 1)) {
-    if (cells.length > 0) put(cells, column, text);
-  }
-};
-
-export const readWorksheet = (xml, { strings, readNumber }) => {
-  const rows = [];
-  const merged = [];
-  let [row, column] = [-1, -1];
+/** `shared` is what all of a workbook's sheets use, and has their `cellCount` so far. */
+export const readWorksheet = async (pieces, shared) => {
+  const { strings, readNumber } = shared;
+  const [rows, merged] = [new Map(), []];
+  let [line, column] = [0, -1];
   let [cell, isFormula] = [{}, false];
+
+  const put = ({ cells }, at, text) => {
+    requireWithin('importCells', (shared.cellCount += Math.max(at + 1 - cells.length, 1)));
+    while (cells.length < at) cells.push('');
+    cells[at] = text;
+  };
 
   const textOf = (value) => {
     const { t: type = 'n', s: style } = cell;
@@ -83,19 +72,30 @@ export const readWorksheet = (xml, { strings, readNumber }) => {
     const text = textOf(value);
     if (text === '') return;
     if (text === undefined) throw new Error('A shared string is missing.');
-    requireRowCount(row + 1);
-    while (rows.length <= row) rows.push([]);
-    put(rows[row], column, text);
+    requireWithin('importColumns', column + 1, line);
+    if (!rows.has(line)) requireWithin('importRows', rows.set(line, { line, cells: [] }).size - 1);
+    put(rows.get(line), column, text);
   };
-  walkTexts(xml, 'c', onText, (name, attributes) => {
+
+  await walkTexts(pieces, 'c', onText, (name, attributes) => {
     if (name === 'c') {
       cell = attributes();
       isFormula = false;
       column = cell.r ? columnOf(cell.r) : column + 1;
-    } else if (name === 'row') [row, column] = [(attributes().r ?? row + 2) - 1, -1];
+    } else if (name === 'row') [line, column] = [Number(attributes().r ?? line + 1), -1];
     else if (name === 'f') isFormula = true;
-    else if (name === 'mergeCell') merged.push(attributes().ref);
+    else if (name === 'mergeCell') merged.push(attributes().ref.split(':'));
   });
-  for (const range of merged) fillMerged(rows, range);
-  return rows;
+
+  // A merged cell speaks for each row that it spans, but only under its first heading. A row with
+  // nothing of its own is just the lower part of a tall one.
+  const filled = [...rows.values()];
+  for (const [first, last = first] of merged) {
+    const [at, end] = [columnOf(first), lineOf(last)];
+    const text = rows.get(lineOf(first))?.cells[at];
+    const next = seek(filled, (row) => row.line <= lineOf(first));
+    for (let index = next; text && filled[index]?.line <= end; index++)
+      put(filled[index], at, text);
+  }
+  return filled;
 };

@@ -1,5 +1,5 @@
 // What each file comes to in an empty club: the cause of its refusal, or the values of some `fields`
-// with how many cars have them.
+// with how many cars have them. `encoding` is the one that a person would pick.
 
 const CLEAN = {
   fields: ['vin_number', 'build_date', 'transmission', 'options', 'country', 'region', 'last_seen'],
@@ -15,7 +15,7 @@ const CITIES = 'München Zürich Montréal Köln Orléans Malmö Austin Dayton L
 
 export const RESULTS = {
   'clean.csv': CLEAN,
-  'same-from-german-excel.csv': CLEAN,
+  'same-from-german-excel.csv': { ...CLEAN, encoding: 'windows-1252' },
   'same-typed-by-hand.csv': CLEAN,
   'refused-bad-rows.csv': { refused: /1 to 20105.*no such date.*repeats line 2.*hovering/s },
   'refused-ambiguous-dates.csv': { refused: /Day and month can’t be told apart/ },
@@ -24,8 +24,8 @@ export const RESULTS = {
   'dates-from-1904.xlsx': { fields: ['build_date'], cars: { '1981-03-17': 1 } },
   'year-in-date-cell.xlsx': { fields: ['build_date'], cars: { 1981: 1 } },
   'error-cell.xlsx': { refused: /"#REF!" is a spreadsheet’s error/ },
-  'mac-roman.csv': { fields: ['city'], cars: Object.fromEntries(CITIES.map((city) => [city, 20])) },
-  'central-european.csv': { refused: /Line 2: City .* looks garbled.*CSV UTF-8 or XLSX/ },
+  'mac-roman.csv': { encoding: 'macintosh', fields: ['city'], cars: Object.fromEntries(CITIES.map((city) => [city, 20])) },
+  'central-european.csv': { encoding: 'windows-1250', fields: ['city'], cars: { Łódź: 1, Wrocław: 1 } },
   'place-spellings.csv': {
     fields: PLACE,
     cars: {

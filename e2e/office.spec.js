@@ -38,7 +38,7 @@ test('from the set-up link, through an import and an edit, to the app', async ({
       office.getByLabel('Choose a file').setInputFiles(casePath(`import/${name}.csv`));
     await choose('refused-bad-rows');
     await expect(row(office, 'hovering')).toContainText('6');
-    await expect(button(office, 'Save to the register')).toBeHidden();
+    await expect(button(office, 'Save to the register')).toBeDisabled();
     await inspect(office, 'office-import-bad');
     await choose('same-typed-by-hand');
     await expect(text(office, 'Ignored columns: Notes')).toBeVisible();

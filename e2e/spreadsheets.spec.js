@@ -39,11 +39,17 @@ const save = async (page) => {
 test('every sample file gives its result', async ({ open, club }) => {
   test.slow();
   const page = await openOffice(open, club, 'import', /400/);
-  for (const [name, { refused, fields, cars = {} }] of Object.entries(RESULTS)) {
+  for (const [name, { refused, encoding, fields, cars = {} }] of Object.entries(RESULTS)) {
     await page.getByLabel('Choose a file').setInputFiles(casePath(`import/${name}`));
+    if (encoding) {
+      await expect(text(page, 'First choose the line that is spelled right')).toBeVisible();
+      await expect(button(page, 'Save to the register')).toBeDisabled();
+      await inspect(page, `import-${encoding}`);
+      await page.getByLabel(`(${encoding})`).check();
+    }
     if (refused) {
       await expect(page.getByRole('main')).toContainText(refused);
-      await expect(button(page, 'Save to the register')).toBeHidden();
+      await expect(button(page, 'Save to the register')).toBeDisabled();
     } else await save(page);
     const stored = await club.cars();
     expect(tallyCars(stored, fields), name).toEqual(cars);
@@ -83,7 +89,7 @@ test('the sheet, the columns and what is left out are chosen in the preview', as
   await page.getByLabel('“Plate”').selectOption('Number');
   await page.getByLabel('“Lack”').selectOption('Exterior');
   await expect(row(page, 'Grey')).toContainText('4300');
-  await expect(button(page, 'Save to the register')).toBeHidden();
+  await expect(button(page, 'Save to the register')).toBeDisabled();
   await page.getByRole('checkbox').click();
   await expect(row(page, 'Updated March')).toContainText('The row');
   await inspect(page, 'office-import-left-out');
@@ -104,7 +110,7 @@ test('a car that both sides changed waits for a choice', async ({ open, club }) 
   await expect(row(page, 'Exterior: Red')).toContainText('Exterior: Grey');
   await expect(row(page, 'McAllen')).toContainText('Mcallen');
   await expect(text(page, 'not brought back: No. 2')).toBeVisible();
-  await expect(button(page, 'Save to the register')).toBeHidden();
+  await expect(button(page, 'Save to the register')).toBeDisabled();
   await inspect(page, 'office-import-conflict');
   await button(page, 'Take the file’s').click();
   club.fail(/plan=/, { how: 'slow answer' });

@@ -35,6 +35,7 @@ const ACTIONS = {
   rename_place: 'Renamed a place',
   forget_merge: 'Forgot a merge of places',
   import: 'Imported a file',
+  import_add: 'Added by an import',
   import_change: 'Changed by an import',
   add_administrator: 'Added an administrator',
   remove_administrator: 'Removed an administrator',

@@ -7,7 +7,13 @@ import {
   formatPlace,
   formatValue,
 } from '../format.js';
-import { BadLines, ReadingChoices, ReportList } from './ImportSteps.jsx';
+import {
+  BadLines,
+  EncodingChoice,
+  ReadingChoices,
+  ReportList,
+  SaveButton,
+} from './ImportSteps.jsx';
 import { Filter, Notice } from './Page.jsx';
 import { Changes } from './Table.jsx';
 
@@ -57,9 +63,8 @@ const ADDED = {
   Place: (car) => formatValue(formatPlace(car)),
 };
 
-const Summary = ({ importing: { report, lastReport, choices, save } }) => {
-  const { counts, conflicts, ignored_columns, ignored_sheets, stays_deleted } = lastReport;
-  const isSettled = (!counts.bad || choices.skip_bad) && (!conflicts.total || choices.keep);
+const Summary = ({ importing: { lastReport } }) => {
+  const { counts, ignored_columns, ignored_sheets, stays_deleted } = lastReport;
   return (
     <>
       <p role="status">
@@ -76,13 +81,6 @@ const Summary = ({ importing: { report, lastReport, choices, save } }) => {
           Deleted since the export, and not brought back: {formatNumbers(stays_deleted.items)}.
         </Notice>
       )}
-      {isSettled && counts.added + counts.changed > 0 && (
-        <div className="tools">
-          <button className="main" disabled={!report} onClick={save}>
-            Save to the register
-          </button>
-        </div>
-      )}
     </>
   );
 };
@@ -94,6 +92,7 @@ export const ImportPreview = ({ importing }) => {
   const isRead = !error && !column_question && !date_question;
   return (
     <>
+      <EncodingChoice importing={importing} />
       {date_question && (
         <Notice tone="waiting">{date_question} Which comes first in this file?</Notice>
       )}
@@ -105,9 +104,19 @@ export const ImportPreview = ({ importing }) => {
           onChange={(date_order) => reread({ date_order })}
         />
       )}
+      {isRead && <Summary importing={importing} />}
+      <SaveButton
+        importing={importing}
+        obstacles={[
+          date_question && 'First choose the order of dates.',
+          conflicts.total > 0 && !choices.keep && 'First choose which values stand.',
+          counts.added + counts.changed === 0 && 'There is nothing to save.',
+        ]}
+      >
+        Save to the register
+      </SaveButton>
       {isRead && (
         <>
-          <Summary importing={importing} />
           <BadLines importing={importing} />
           <ReportList title="Changed on both sides" {...conflicts} columns={CONFLICTS}>
             <Notice tone="waiting">
@@ -127,6 +136,11 @@ export const ImportPreview = ({ importing }) => {
       {isRead && (
         <>
           <ReportList title="Places stored under another name" {...spellings} columns={SPELLINGS} />
+          <ReportList
+            title="Newer in the register, and kept"
+            {...lastReport.kept_newer}
+            columns={CONFLICTS}
+          />
           <ReportList
             title="Cars to change"
             total={counts.changed}

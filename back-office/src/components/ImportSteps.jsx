@@ -1,4 +1,5 @@
 // The parts of any import, whatever its table holds. Each takes what `useImport` gives.
+import { useState } from 'react';
 import { useData } from '../api/data.js';
 import { formatCount, pluralize } from '../format.js';
 import { Checkbox, Field } from './Form.jsx';
@@ -40,6 +41,58 @@ export const FileChooser = ({ importing, ifLost }) => {
       </div>
       <Failure error={answerLost ? { message: ifLost } : error} onRetry={isFinal ? null : choose} />
     </>
+  );
+};
+
+/** Nothing can tell a code page from the text alone, but a person can at a glance. */
+export const EncodingChoice = ({ importing: { lastReport, choices, reread } }) => {
+  // In a fixed order, since the report lists the one in use first.
+  const [readings] = useState(lastReport.readings);
+  if (readings.length === 0) return null;
+  return (
+    <fieldset>
+      <legend>This file was not saved as Unicode. Which line is spelled right?</legend>
+      {readings.map(({ encoding, words }) => (
+        <Checkbox
+          key={encoding}
+          type="radio"
+          name="encoding"
+          checked={choices.encoding === encoding}
+          onChange={() => reread({ encoding })}
+        >
+          <span>
+            <b>{words.join(', ')}</b> <span className="quiet">({encoding})</span>
+          </span>
+        </Checkbox>
+      ))}
+      <p className="quiet">If none is, save the file as CSV UTF-8 or XLSX and choose it again.</p>
+    </fieldset>
+  );
+};
+
+/** Saves what is previewed. While it cannot, it says why: the first of `obstacles`, or one of its own. */
+export const SaveButton = ({
+  importing: { report, lastReport, choices, save },
+  obstacles,
+  children,
+}) => {
+  const reason = [
+    lastReport.readings.length > 0 &&
+      !choices.encoding &&
+      'First choose the line that is spelled right.',
+    lastReport.column_question && 'First choose what the columns hold.',
+    lastReport.counts.bad > 0 &&
+      !choices.skip_bad &&
+      'First correct the bad rows, or leave them out.',
+    ...obstacles,
+  ].find(Boolean);
+  return (
+    <div className="tools">
+      <button className="main" disabled={!report || Boolean(reason)} onClick={save}>
+        {children}
+      </button>
+      <span className="quiet">{reason}</span>
+    </div>
   );
 };
 

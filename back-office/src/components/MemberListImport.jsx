@@ -2,7 +2,14 @@ import { fullName, KNOWN_FIELDS } from '@owners/rules';
 import { useImport } from '../api/useImport.js';
 import { FIELD_LABELS, formatCount, formatValue, pluralize } from '../format.js';
 import { Checkbox } from './Form.jsx';
-import { BadLines, FileChooser, ReadingChoices, ReportList } from './ImportSteps.jsx';
+import {
+  BadLines,
+  EncodingChoice,
+  FileChooser,
+  ReadingChoices,
+  ReportList,
+  SaveButton,
+} from './ImportSteps.jsx';
 import { MailMerge, saveMailMerge } from './InvitationLinks.jsx';
 import { Pill } from './Page.jsx';
 
@@ -33,12 +40,13 @@ const INVITED = {
 const SKIPPED = { ...PERSON, Why: ({ reason }) => reason };
 
 const Preview = ({ importing }) => {
-  const { report, lastReport, choices, choose, error, save } = importing;
+  const { lastReport, choices, choose, error } = importing;
   const { counts, reissuable, people, skipped, column_question } = lastReport;
   const isRead = !error && !column_question;
   const links = counts.invited + (choices.reissue ? reissuable : 0);
   return (
     <>
+      <EncodingChoice importing={importing} />
       {isRead && (
         <>
           <p role="status">
@@ -56,16 +64,12 @@ const Preview = ({ importing }) => {
               an invitation. Their earlier links stop working.
             </Checkbox>
           )}
-          {links > 0 && (!counts.bad || choices.skip_bad) && (
-            <div className="tools">
-              <button className="main" disabled={!report} onClick={save}>
-                Invite {pluralize(links, 'owner')}
-              </button>
-            </div>
-          )}
-          <BadLines importing={importing} />
         </>
       )}
+      <SaveButton importing={importing} obstacles={[links === 0 && 'There is nobody to invite.']}>
+        Invite {pluralize(links, 'owner')}
+      </SaveButton>
+      {isRead && <BadLines importing={importing} />}
       <ReadingChoices importing={importing} labels={COLUMN_LABELS} />
       {isRead && (
         <>

@@ -17,8 +17,8 @@ const Import = () => {
       <h2>Import</h2>
       <p>
         Choose a CSV, TSV or XLSX file of up to {MOST_MB} MB, with a heading over each column. Cars
-        are matched by number, and empty cells change nothing. You see a preview before anything is
-        saved.
+        are matched by number. An empty cell changes nothing, except in an edited export, where it
+        clears the value. You see a preview before anything is saved.
       </p>
       <FileChooser
         importing={importing}

@@ -4,6 +4,7 @@ import { PLACE_LEVELS, placeAt, UNKNOWN } from '@owners/rules';
 import { client } from '../api/client.js';
 import { useData } from '../api/data.js';
 import { FormDialog, DialogButton } from '../components/Dialog.jsx';
+import { Field } from '../components/Form.jsx';
 import { Failure, Loaded, Notice, Page } from '../components/Page.jsx';
 import { Table } from '../components/Table.jsx';
 import { RenamePlace } from '../dialogs/RenamePlace.jsx';
@@ -72,6 +73,18 @@ const ForgetMerge = ({ merge, ...dialog }) => (
   </FormDialog>
 );
 
+const MoveRegion = ({ region, ...dialog }) => (
+  <FormDialog
+    title={`Move ${region} to a country`}
+    submitLabel="Move"
+    perform={({ country }) => client.post('/admin/places/move', { region, country })}
+    {...dialog}
+  >
+    <p>Its cars keep their region and city.</p>
+    <Field label="Country" name="country" required />
+  </FormDialog>
+);
+
 const Merges = () => (
   <Section
     title="Remembered merges"
@@ -104,13 +117,23 @@ export const Places = () => {
     Cars: (row) => formatCount(row.count),
     Actions: (row) =>
       row[level] !== UNKNOWN && (
-        <RenameButton
-          label="Rename or merge"
-          path={[...path, row[level]]}
-          count={row.count}
-          neighbours={neighbours}
-          onSuccess={setRenamed}
-        />
+        <>
+          {level === 'region' && path[0] === UNKNOWN && (
+            <DialogButton
+              dialog={MoveRegion}
+              label="Move to a country"
+              region={row.region}
+              onSuccess={setRenamed}
+            />
+          )}
+          <RenameButton
+            label="Rename or merge"
+            path={[...path, row[level]]}
+            count={row.count}
+            neighbours={neighbours}
+            onSuccess={setRenamed}
+          />
+        </>
       ),
   });
 

@@ -99,7 +99,7 @@ button:hover {
 }
 button:disabled {
   opacity: 0.6;
-  cursor: wait;
+  cursor: not-allowed;
 }
 .main,
 button[aria-pressed='true'] {

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { RELEASABLE_FIELDS } from '@owners/rules';
 import { RecordRow, Row, RowCard } from './Card';
 import { PersonRow } from './Person';
-import { showToast } from './Toasts';
+import { showToast } from '../stores/toast';
 import { Hint } from './AppText';
 
 const LINKS = {

@@ -12,10 +12,8 @@ const isAtRest = (navigator) => {
   return open.join() === 'Home' && waiting.length + failed.length + queryClient.isMutating() === 0;
 };
 
-/** What is fetched once the first screen is drawn: the register, the rest of the app, a release. */
-export const Background = ({ navigator }) => {
+const ForOffline = ({ navigator }) => {
   useRegisterCheck();
-  useRestOfApp();
   useEffect(
     () =>
       watchReleases({
@@ -26,3 +24,6 @@ export const Background = ({ navigator }) => {
   );
   return null;
 };
+
+/** What is fetched once the first screen is drawn. On a weak signal the other screens go first. */
+export const Background = ({ navigator }) => useRestOfApp() && <ForOffline navigator={navigator} />;

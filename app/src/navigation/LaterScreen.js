@@ -24,11 +24,18 @@ const languages = loadOnce('languages', () =>
 
 /**
  * Loads the rest of the app behind its first screen. An open page then needs no file again, so
- * neither a lost signal nor a release that replaces the files can take a screen from it.
+ * neither a lost signal nor a release that replaces the files can take a screen from it. Says
+ * whether the screens have had their turn.
  */
 export const useRestOfApp = () => {
-  useQuery(screens);
-  useQuery(languages);
+  const { isFetched } = useQuery(screens);
+  useQuery({ ...languages, enabled: isFetched });
+  return isFetched;
+};
+
+export const Toasts = () => {
+  const ToastHost = useQuery({ ...screens, enabled: false }).data?.ToastHost;
+  return ToastHost ? <ToastHost /> : null;
 };
 
 /** Stands for each screen in `laterScreens.js`, by its route's name. */

@@ -1,4 +1,5 @@
-// The screens that a visit does not usually start on. On the web they are a file of their own.
+// The screens that a visit does not usually start on, and the toasts. On the web they are a file of
+// their own.
 export { ForgotPassword } from '../screens/account/ForgotPassword';
 export { JoinRequest } from '../screens/account/JoinRequest';
 export { Rules } from '../screens/account/Rules';
@@ -14,3 +15,5 @@ export { ContactDetails } from '../screens/settings/ContactDetails';
 export { DeleteAccount } from '../screens/settings/DeleteAccount';
 export { Settings } from '../screens/settings/Settings';
 export { AddCar, SendUpdate } from '../screens/updates/SendUpdate';
+
+export { ToastHost } from '../components/ToastHost';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { showToast } from '../../components/Toasts';
+import { showToast } from '../../stores/toast';
 import { copyText } from '../../config/clipboard';
 
 export const CopyId = ({ loginId }) => {

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Field, PasswordField, verbatim } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { Submit } from '../../components/Submit';
-import { showToast } from '../../components/Toasts';
+import { showToast } from '../../stores/toast';
 import { useForm } from '../../hooks/useForm';
 import { rememberLoginId, useSession } from '../../stores/session';
 import { LoginIdField } from './SignIn';

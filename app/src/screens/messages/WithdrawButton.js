@@ -4,7 +4,7 @@ import { withdrawMessage } from '../../api/calls';
 import { refresh } from '../../api/queryClient';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { showToast } from '../../components/Toasts';
+import { showToast } from '../../stores/toast';
 import { useAction } from '../../hooks/useAction';
 
 const withdraw = (id) =>

@@ -1,7 +1,7 @@
 import ShareIcon from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
-import { showToast } from '../../components/Toasts';
+import { showToast } from '../../stores/toast';
 import { serverAddress } from '../../config/server';
 import { shareLink } from '../../config/share';
 

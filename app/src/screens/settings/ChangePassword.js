@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { PasswordField } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { Submit } from '../../components/Submit';
-import { showToast } from '../../components/Toasts';
+import { showToast } from '../../stores/toast';
 import { Hint } from '../../components/AppText';
 import { changePasswordSurely } from '../../hooks/useAccount';
 import { required, useForm } from '../../hooks/useForm';

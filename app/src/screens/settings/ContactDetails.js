@@ -5,7 +5,7 @@ import { AskBeforeLeaving } from '../../components/Dialog';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Submit } from '../../components/Submit';
-import { showToast } from '../../components/Toasts';
+import { showToast } from '../../stores/toast';
 import { useContactForm } from '../../hooks/useContactForm';
 import { useMe } from '../../hooks/useMe';
 import { ContactInput } from './ContactInput';

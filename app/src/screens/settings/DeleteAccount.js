@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { PasswordField } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { Submit } from '../../components/Submit';
-import { showToast } from '../../components/Toasts';
+import { showToast } from '../../stores/toast';
 import { AppText } from '../../components/AppText';
 import { deleteAccountSurely } from '../../hooks/useAccount';
 import { required, useForm } from '../../hooks/useForm';

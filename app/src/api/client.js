@@ -17,6 +17,9 @@ client.interceptors.request.use((config) => {
   return { ...config, token };
 });
 
+// What a proxy answers for a server that is stopped or silent.
+const SERVER_AWAY = [502, 503, 504];
+
 const noConnection = (config) => {
   if (!config?.background) setOnline(false);
   return failure('no_connection');
@@ -34,7 +37,8 @@ client.interceptors.response.use(
   },
   (error) => {
     if (axios.isCancel(error)) throw error;
-    if (!error.response) throw noConnection(error.config);
+    if (!error.response || SERVER_AWAY.includes(error.response.status))
+      throw noConnection(error.config);
     setOnline(true);
     const { status, data } = error.response;
     const { code = 'server_error', fields, reason } = (status < 500 && data?.error) || {};

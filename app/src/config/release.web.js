@@ -1,8 +1,14 @@
 // The service worker keeps the app's files, and fetches a new release's behind the running page.
 import { focusManager } from '@tanstack/react-query';
+import { create } from 'zustand';
 import { useOnline } from '../stores/connection';
 
 const ADDRESS_LAG_MS = 200;
+// The browser's own record of it will not do: WebKit gives the worker's file there.
+const OPENED_AT = location.href;
+
+/** Whether the app would start with no server. */
+export const useStartsOffline = create(() => Boolean(navigator.serviceWorker?.controller));
 
 export const restart = () => location.reload();
 
@@ -21,7 +27,6 @@ export const watchReleases = ({ atRest, onChange }) => {
   const on = (target, type, listener) =>
     target.addEventListener(type, listener, { capture: true, signal: listening.signal });
   let touched = false;
-  let controlled = Boolean(workers.controller);
   let outdated = false;
 
   // The address follows the screen a moment late, and a restart opens what the address says.
@@ -29,8 +34,7 @@ export const watchReleases = ({ atRest, onChange }) => {
   const takeOver = () => {
     if (!outdated || (touched && !losesNothing())) return;
     // As it was opened, since the app may have moved on by itself, such as to Sign In.
-    if (!touched)
-      history.replaceState(null, '', performance.getEntriesByType('navigation')[0].name);
+    if (!touched) history.replaceState(null, '', OPENED_AT);
     restart();
   };
   // Refused in some private windows, and failing with no connection. The app works without.
@@ -41,8 +45,10 @@ export const watchReleases = ({ atRest, onChange }) => {
     on(window, type, () => (touched = true));
   on(workers, 'controllerchange', () => {
     // The first worker brings the release that is already running.
-    outdated = controlled;
-    controlled = true;
+    outdated = useStartsOffline.getState();
+    useStartsOffline.setState(true, true);
+    // Asks the browser not to erase the app, the register and the session to make room.
+    navigator.storage?.persist?.();
     takeOver();
   });
   on(window, 'popstate', () => setTimeout(takeOver));

@@ -14,6 +14,7 @@ const fromEntries = ({ entries }) => {
  * - `club`: its name, contact and rules, as `{data, at}`
  * - `checked`: the `etag` that the server last confirmed and `at` what time, so that an unchanged
  *   copy need not be written again
+ * - `homeScreenOffered`: whether the advice to add the app to the Home Screen was dismissed
  * - `viewed`: what an earlier release had cached. Nothing is added, and the first copy replaces it
  */
 export const useCache = persisted(

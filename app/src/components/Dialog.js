@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
-import { palette, space } from '../constants/theme';
+import { DOUBLE_TAP_MS, palette, space } from '../constants/theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Failure } from './Notice';
@@ -27,8 +27,6 @@ export const Sheet = ({ title, cancelLabel, onCancel, children }) => {
 };
 
 // The question may open under the finger, where a double tap would answer it unread.
-const DOUBLE_TAP_MS = 400;
-
 const Confirm = (button) => {
   const [ready, setReady] = useState(false);
   useEffect(() => {

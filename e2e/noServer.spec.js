@@ -97,6 +97,7 @@ test('with the server stopped, the app starts and opens any car, place, screen a
   await expect(text(page, 'No connection')).toBeVisible();
   await expect(text(page, /^Last updated/)).toBeVisible();
   await inspect(page, 'no-server-car');
+  await lookUp(page, '4410');
   await button(page, 'Message this VIN').click();
   await expect(button(page, 'Send')).toBeDisabled();
 

@@ -10,7 +10,7 @@ const { warnings } = await generateSW({
   swDest: join(folder, 'sw.js'),
   globDirectory: folder,
   globPatterns: [
-    '{index.html,page.css,favicon.ico,icon.png,manifest.json}',
+    '{index.html,page.css,favicon.ico,icon.png}',
     '_expo/**/*.js',
     'assets/fonts/roboto-latin-*.woff2',
   ],

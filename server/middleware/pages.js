@@ -1,12 +1,14 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import serveCompressed from 'express-static-gzip';
 import helmet from 'helmet';
-import { serveVehiclePage } from '../pages/serveVehiclePage.js';
+import { PAGE_STYLE, serveManifest, servePage } from '../pages/servePage.js';
 
 // react-native-web adds one empty <style> element and fills it through the CSS object model.
-const EMPTY_STYLE = `'sha256-${createHash('sha256').digest('base64')}'`;
+const INLINE_STYLES = ['', PAGE_STYLE].map(
+  (style) => `'sha256-${hash('sha256', style, 'base64')}'`,
+);
 // Safari does not count a socket to the page's own host as 'self'.
 const ownSocket = ({ headers: { host = '' } }) =>
   /^[\w.:-]+$/.test(host) ? `ws://${host} wss://${host}` : "'self'";
@@ -17,7 +19,7 @@ const securityHeaders = helmet({
     useDefaults: false,
     directives: {
       defaultSrc: ["'self'"],
-      styleSrc: ["'self'", EMPTY_STYLE],
+      styleSrc: ["'self'", ...INLINE_STYLES],
       connectSrc: ["'self'", ownSocket],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],
@@ -38,14 +40,19 @@ const setHeaders = (response) => {
   response.setHeader('Cache-Control', lasting ? 'max-age=31536000, immutable' : 'no-cache');
 };
 
-/** A single-page build: its files, and its index.html at every address without a file's ending. */
-const singlePage = (folder) => {
+// A pattern with no parameter, since Express refuses one that has a stray "%".
+const ANY_PATH = /^\//;
+
+const isFile = ({ path }) => NAMED_BY_CONTENT.test(path) || /^\/[^/]*\.\w+$/.test(path);
+
+/** A single-page build: its files, and `page` or else its index.html at every other address. */
+const singlePage = (folder, page) => {
   const options = { enableBrotli: true, orderPreference: ['br'], serveStatic: { setHeaders } };
   const files = serveCompressed(folder, options);
-  return express.Router().get('/{*path}', (request, response, next) => {
-    const isFile = NAMED_BY_CONTENT.test(request.path) || /^\/[^/]*\.\w+$/.test(request.path);
-    if (!isFile) request.url = '/index.html';
-    files(request, response, next);
+  return express.Router().get(ANY_PATH, (request, response, next) => {
+    if (isFile(request)) return files(request, response, next);
+    if (page) return page(request, response);
+    return files(Object.assign(request, { url: '/index.html' }), response, next);
   });
 };
 
@@ -54,5 +61,5 @@ export const pages = (context, appFolder = builtIn('app')) =>
     .Router()
     .use(securityHeaders)
     .use('/office', singlePage(builtIn('back-office')))
-    .get('/car/:number', serveVehiclePage(context, appFolder))
-    .use(singlePage(appFolder));
+    .get('/manifest.json', serveManifest(context, appFolder))
+    .use(singlePage(appFolder, servePage(context, appFolder)));

@@ -11,7 +11,7 @@ export const AppText = ({
   ...more
 }) => (
   <Text
-    style={[sizes[size], { fontFamily: fonts[weight], color }, centred && styles.centred, style]}
+    style={[styles.text, sizes[size], fonts[weight], { color }, centred && styles.centred, style]}
     {...more}
   />
 );
@@ -29,4 +29,8 @@ const sizes = Object.fromEntries(
   ]),
 );
 
-const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // A browser would otherwise let one long word push its row off the screen.
+  text: { minWidth: 0 },
+  centred: { textAlign: 'center' },
+});

@@ -140,7 +140,7 @@ export const fieldBox = {
 
 export const fieldText = {
   color: palette.text,
-  fontFamily: fonts.regular,
+  ...fonts.regular,
   fontSize: typeScale.body,
 };
 

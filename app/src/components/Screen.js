@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.tiny,
   },
-  title: { flex: 1, minWidth: 0, margin: space.small },
+  title: { flex: 1, margin: space.small },
   column: { ...column, padding: space.medium },
   stack: { gap: space.medium },
   pinned: { gap: space.small, paddingBottom: 0 },

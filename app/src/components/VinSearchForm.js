@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { readFullVin, readNumber } from '@owners/rules';
+import { fieldInPage } from '../config/servedPage';
 import { useLookup } from '../hooks/useLookup';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -12,8 +13,9 @@ import { Failure, LastUpdated } from './Notice';
 export const VinSearchForm = ({ autoFocus }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [typed, setTyped] = useState('');
-  const [invalid, setInvalid] = useState(false);
+  const [inPage] = useState(() => navigation.isFocused() && fieldInPage());
+  const [typed, setTyped] = useState(inPage?.typed ?? '');
+  const [problem, setProblem] = useState(inPage?.problem);
   const lookup = useLookup();
   const number = readNumber(typed);
 
@@ -22,10 +24,13 @@ export const VinSearchForm = ({ autoFocus }) => {
     Keyboard.dismiss();
     navigation.navigate('VehicleDetail', { number, ...(vin && { vin }) });
   };
-  const search = () => (number ? lookup.search(number, open) : setInvalid(true));
+  const search = () => {
+    setProblem(!number && 'invalid_number');
+    if (number) lookup.search(number, open);
+  };
   const edit = (text) => {
     setTyped(text);
-    setInvalid(false);
+    setProblem(null);
     lookup.forget();
   };
 
@@ -39,8 +44,8 @@ export const VinSearchForm = ({ autoFocus }) => {
         onChangeText={edit}
         onSubmitEditing={search}
         enterKeyHint="search"
-        autoFocus={autoFocus}
-        problem={(invalid && 'invalid_number') || (lookup.noRecord && 'no_record')}
+        autoFocus={autoFocus || inPage?.focused}
+        problem={problem || (lookup.noRecord && 'no_record')}
         beside={<Button label={t('search.search')} busy={lookup.busy} onPress={search} />}
       />
       <LastUpdated query={lookup} />

@@ -1,2 +1,2 @@
-// The page's stylesheet declares the fonts, so that they also serve before any script has run.
+// The page's stylesheet declares the fonts, and the browser fetches those that it needs.
 export const loadFonts = () => {};

@@ -44,14 +44,20 @@ export const typeScale = {
   hero: 32,
 };
 
-const family = (name) => Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
+// On the web the weight is named apart, so that the system's font has it too until Roboto arrives.
+const font = (fontFamily, fontWeight) =>
+  Platform.select({
+    web: { fontFamily: 'Roboto, system-ui, sans-serif', fontWeight },
+    default: { fontFamily },
+  });
 export const fonts = {
-  regular: family('Roboto-Regular'),
-  medium: family('Roboto-Medium'),
-  bold: family('Roboto-Bold'),
+  regular: font('Roboto-Regular', '400'),
+  medium: font('Roboto-Medium', '500'),
+  bold: font('Roboto-Bold', '700'),
 };
 
 export const TOUCH_TARGET = 44;
+export const DOUBLE_TAP_MS = 400;
 export const softShadow = { boxShadow: '0 1px 4px rgba(17, 24, 39, 0.12)' };
 
 /** On wide screens the app is a centred column. */

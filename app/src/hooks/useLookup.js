@@ -30,13 +30,13 @@ export const useLookup = () => {
   };
 
   const known = variables && knownOf(variables);
-  const noRecord = known?.data === null;
+  const noRecord = !isPending && known?.data === null;
   return {
     search,
     forget: reset,
     busy: isPending,
     noRecord,
-    // With the copy's word to go by, the strip says enough about the connection.
+    // If the device's copy could answer, the offline strip is warning enough.
     error: noRecord && noConnection ? null : error,
     staleSince: noRecord && (error || !online) ? known.at : undefined,
   };

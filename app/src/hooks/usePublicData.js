@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { pathTo, translateClub, VEHICLE_FIELDS } from '@owners/rules';
 import { fetchClub, fetchLocations, fetchVehicle } from '../api/calls';
 import { queryClient, viewerOf } from '../api/queryClient';
-import { vehicleInPage } from '../config/servedPage';
+import { clubInPage, vehicleInPage } from '../config/servedPage';
 import { useOnline } from '../stores/connection';
 import { keepClub, useCache, viewedEarlier } from '../stores/publicCache';
 import { useCopy, useRegisterCopy } from '../stores/registerCopy';
@@ -94,6 +94,6 @@ export const useClub = () => {
   const query = useServerData(['club'], fetchAndKeepClub, { staleTime: 60_000 });
   const kept = useCache(({ club }) => club);
   const { t } = useTranslation();
-  const shown = useShown(answerOf(query) || kept, query.error);
+  const shown = useShown(answerOf(query) || newest(clubInPage, kept), query.error);
   return { ...shown, data: shown.data && translateClub(shown.data, t) };
 };

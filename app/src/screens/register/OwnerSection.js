@@ -7,35 +7,29 @@ import { Notice } from '../../components/Notice';
 import { PersonRow } from '../../components/Person';
 import { AppText } from '../../components/AppText';
 import { FilePen, Send } from '../../constants/icons';
-import { useMe } from '../../hooks/useMe';
 import { useOwnerOf } from '../../hooks/useOwners';
-import { useStatus } from '../../stores/session';
+import { useOwn, useStatus } from '../../stores/session';
 
 /**
- * What follows a car's record. A non-member learns nothing of whether it has a listed owner.
- * `answered` is false until the server has answered for this car.
+ * For verified members, above the record. `answer` is the server's for this car, once it has come.
+ * The button is first, so that the owner's arrival does not move it under the finger.
  */
-export const OwnerSection = ({ number, owner: onRecord, answered }) => {
+export const Owner = ({ number, answer }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const status = useStatus();
-  const isOwn = useMe().data?.vins.includes(number);
+  const isOwn = useOwn()?.vins.includes(number);
   // A number with no record can have an owner too, so only the directory can say there is none.
-  const listed = useOwnerOf(number, !onRecord && answered !== false);
-  const owner = onRecord ?? listed;
-
-  if (status === 'pending') return <AwaitingVerification />;
-  if (status === 'visitor') {
-    return (
-      <Card>
-        <AppText>{t('vehicle.membersCanMessage')}</AppText>
-        <Button label={t('signIn.join')} onPress={() => navigate('JoinRequest', { number })} />
-        <Button kind="outline" label={t('signIn.submit')} onPress={() => navigate('SignIn')} />
-      </Card>
-    );
-  }
+  const listed = useOwnerOf(number, answer !== undefined && !answer?.owner);
+  const owner = answer?.owner ?? listed;
   return (
     <>
+      {!isOwn && (
+        <Button
+          icon={Send}
+          label={t('vehicle.message')}
+          onPress={() => navigate('Compose', { to: number })}
+        />
+      )}
       {owner && (
         <RowCard>
           <PersonRow
@@ -54,13 +48,28 @@ export const OwnerSection = ({ number, owner: onRecord, answered }) => {
           text={t('directory.canStillWrite')}
         />
       )}
-      {!isOwn && (
-        <Button
-          icon={Send}
-          label={t('vehicle.message')}
-          onPress={() => navigate('Compose', { to: number })}
-        />
-      )}
+    </>
+  );
+};
+
+/** What ends a car's screen. A non-member learns nothing of whether it has a listed owner. */
+export const NextSteps = ({ number }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const status = useStatus();
+  const isOwn = useOwn()?.vins.includes(number);
+  if (status === 'pending') return <AwaitingVerification />;
+  if (status === 'visitor') {
+    return (
+      <Card>
+        <AppText>{t('vehicle.membersCanMessage')}</AppText>
+        <Button label={t('signIn.join')} onPress={() => navigate('JoinRequest', { number })} />
+        <Button kind="outline" label={t('signIn.submit')} onPress={() => navigate('SignIn')} />
+      </Card>
+    );
+  }
+  return (
+    <>
       <Button
         kind="outline"
         icon={FilePen}

@@ -1,19 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { readNumber, recordRows } from '@owners/rules';
-import { Button, IconButton } from '../../components/Button';
+import { readNumber, recordRows, vinRemark } from '@owners/rules';
+import { IconButton } from '../../components/Button';
 import { Card, RecordRow, RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Empty, Loaded } from '../../components/States';
 import { AppText } from '../../components/AppText';
+import { VinSearchForm } from '../../components/VinSearchForm';
 import { Search, SearchX } from '../../constants/icons';
 import { palette, space } from '../../constants/theme';
 import { useVehicle } from '../../hooks/usePublicData';
 import { countryName } from '../../locales';
-import { formatCalendarDate, formatTimeOrDate } from '../../locales/formats';
-import { OwnerSection } from './OwnerSection';
+import { formatTimeOrDate } from '../../locales/formats';
+import { useStatus } from '../../stores/session';
+import { NextSteps, Owner } from './OwnerSection';
 import { ShareButton } from './ShareButton';
 
 /** The stamp while the server is being asked. It stands where its going moves nothing. */
@@ -27,10 +28,11 @@ const Checking = ({ since }) => {
   );
 };
 
-// The server draws this too, for a car's link: see server/pages/ and public/page.css.
-const Record = ({ vehicle, typedVin, checkingSince }) => {
+// The server draws this screen too, until the app arrives: see server/pages/.
+const Plate = ({ vehicle, typedVin, checkingSince }) => {
   const { t } = useTranslation();
   const { vin_number, full_vin } = vehicle;
+  const remark = vinRemark(vehicle, typedVin, t);
   return (
     <>
       <Card style={styles.plate}>
@@ -55,37 +57,32 @@ const Record = ({ vehicle, typedVin, checkingSince }) => {
           </AppText>
         )}
       </Card>
-      {Boolean(typedVin && full_vin) && typedVin !== full_vin && (
-        <Notice text={t('vehicle.vinDiffers', { vin: typedVin })} />
-      )}
-      <RowCard>
-        {recordRows(vehicle, { t, formatDate: formatCalendarDate, countryName }).map(
-          ({ name, label, text }) => (
-            <RecordRow
-              key={name}
-              label={label}
-              value={text || t('vehicle.notRecorded')}
-              color={text ? palette.text : palette.quiet}
-            />
-          ),
-        )}
-      </RowCard>
+      {remark && <Notice text={remark} />}
     </>
+  );
+};
+
+const Record = ({ vehicle }) => {
+  const { t, i18n } = useTranslation();
+  return (
+    <RowCard>
+      {recordRows(vehicle, { t, language: i18n.language, countryName }).map(
+        ({ name, label, text }) => (
+          <RecordRow
+            key={name}
+            label={label}
+            value={text || t('vehicle.notRecorded')}
+            color={text ? palette.text : palette.quiet}
+          />
+        ),
+      )}
+    </RowCard>
   );
 };
 
 const NothingHere = ({ problem }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Empty icon={SearchX} title={t(`problems.${problem}`)} text={t('vehicle.tryAnother')}>
-      <Button
-        kind="outline"
-        label={t('titles.VinSearch')}
-        onPress={() => navigation.navigate('VinSearch')}
-      />
-    </Empty>
-  );
+  return <Empty icon={SearchX} title={t(`problems.${problem}`)} text={t('vehicle.tryAnother')} />;
 };
 
 const Vehicle = ({ number, typedVin }) => {
@@ -94,20 +91,24 @@ const Vehicle = ({ number, typedVin }) => {
   // That the copy lacks a car is worth saying only when the server cannot be asked.
   const shown =
     data === null && answer !== null && checkingSince ? { ...query, data: undefined } : query;
+  const isVerified = useStatus() === 'verified';
   return (
     <>
       <Loaded query={shown}>
-        {(vehicle) =>
-          vehicle ? (
-            <Record vehicle={vehicle} typedVin={typedVin} checkingSince={checkingSince} />
-          ) : (
-            <NothingHere problem="no_record" />
-          )
-        }
+        {(vehicle) => (
+          <>
+            {vehicle ? (
+              <Plate vehicle={vehicle} typedVin={typedVin} checkingSince={checkingSince} />
+            ) : (
+              <NothingHere problem="no_record" />
+            )}
+            {isVerified && <Owner number={number} answer={answer} />}
+            {vehicle && <Record vehicle={vehicle} />}
+          </>
+        )}
       </Loaded>
-      {shown.data !== undefined && (
-        <OwnerSection number={number} owner={answer?.owner} answered={answer !== undefined} />
-      )}
+      <VinSearchForm />
+      {shown.data !== undefined && <NextSteps number={number} />}
     </>
   );
 };
@@ -122,12 +123,16 @@ export const VehicleDetail = ({ route: { params }, navigation }) => {
       <IconButton icon={Search} label={t('titles.VinSearch')} onPress={search} />
     </>
   );
+  // The key starts another car, looked up from this screen, at the top.
   return (
-    <Screen actions={actions}>
+    <Screen key={number} actions={actions}>
       {number ? (
         <Vehicle number={number} typedVin={params.vin} />
       ) : (
-        <NothingHere problem="invalid_number" />
+        <>
+          <NothingHere problem="invalid_number" />
+          <VinSearchForm />
+        </>
       )}
     </Screen>
   );
@@ -137,6 +142,6 @@ const styles = StyleSheet.create({
   plate: { gap: 0, backgroundColor: palette.charcoal },
   stamped: { letterSpacing: 1, textTransform: 'uppercase' },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.small },
-  checking: { flex: 1, marginVertical: -space.small, textAlign: 'right' },
+  checking: { flex: 1, marginVertical: -space.large, textAlign: 'right' },
   number: { fontSize: 48, lineHeight: 56 },
 });

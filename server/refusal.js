@@ -23,6 +23,11 @@ export const REFUSALS = {
   not_found: [404, 'Not found.'],
   no_record: [404, 'No record for this number'],
   key_reused: [409, 'That Idempotency-Key was used for different content.'],
+  unblock_first: [
+    409,
+    'You have blocked this member, so they could not answer. Unblock them first.',
+  ],
+  withdrawn: [409, 'That message was sent, and has been withdrawn since.'],
   unreachable: [409, 'That member is no longer in the directory.'],
   recipient_changed: [409, 'That car no longer belongs to that member. Nothing was sent.'],
   already_delivered: [409, 'That message has been delivered, so it cannot be withdrawn.'],

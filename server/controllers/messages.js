@@ -24,10 +24,17 @@ export const listThread = async ({ db }, { session: { member_id }, params, query
   return messages.listThread(db, member_id, message, query.cursor);
 };
 
+const noteRead = async (trx, notify, memberId, ids) => {
+  if (await messages.markRead(trx, memberId, ids, now()))
+    await announceChange(trx, notify, memberId);
+};
+
+export const markAllRead = (context, { session, body }) =>
+  context.write((trx, notify) => noteRead(trx, notify, session.member_id, body.ids));
+
 export const markRead = (context, { session: { member_id }, params }) =>
   context.write(async (trx, notify) => {
-    const wasUnread = await messages.markRead(trx, member_id, params.id, now());
-    if (wasUnread) await announceChange(trx, notify, member_id);
+    await noteRead(trx, notify, member_id, [params.id]);
     const message = await messages.findFor(trx, member_id, params.id);
     return orNotFound(message?.received && message);
   });
@@ -45,7 +52,10 @@ export const send = (context, { session, body, key }) =>
   context.write(async (trx, notify) => {
     const sender = await vettedMember(trx, session);
     const id = await sendMessage(trx, notify, sender, body, key);
-    return orNotFound(await messages.findFor(trx, sender.id, id));
+    const message = await messages.findFor(trx, sender.id, id);
+    // A retry of one that was stored, and has been deleted since.
+    if (!message) throw new Refusal('withdrawn');
+    return message;
   });
 
 export const report = (context, { session, params, body }) =>

@@ -70,10 +70,13 @@ const newestFirst = async (db, memberId, filter, { column = 'messages.seq', curs
   return { items: rows.map((row) => seenBy(memberId, row)), next };
 };
 
-export const listFor = (db, memberId, { box, cursor }) =>
-  box === 'inbox'
-    ? newestFirst(db, memberId, inInboxOf(db, memberId), { column: 'arrival', cursor })
-    : newestFirst(db, memberId, { sender_member_id: memberId }, { cursor });
+export const listFor = (db, memberId, { box, from, cursor }) => {
+  if (box === 'sent') return newestFirst(db, memberId, { sender_member_id: memberId }, { cursor });
+  const filter = from
+    ? { recipient_member_id: memberId, sender_member_id: from }
+    : inInboxOf(db, memberId);
+  return newestFirst(db, memberId, filter, { column: 'arrival', cursor });
+};
 
 const inThreadOf = (db, memberId, { id, state, target_vin, other_party }) => {
   if (state === 'held') return { sender_member_id: memberId, target_vin, state };
@@ -88,8 +91,15 @@ const inThreadOf = (db, memberId, { id, state, target_vin, other_party }) => {
 };
 
 /** The exchange that `message`, as this member sees it, belongs to. */
-export const listThread = (db, memberId, message, cursor) =>
-  newestFirst(db, memberId, inThreadOf(db, memberId, message), { cursor });
+export const listThread = async (db, memberId, message, cursor) => {
+  const firstUnread = await db('messages')
+    .where(inInboxOf(db, memberId))
+    .where({ sender_member_id: message.other_party?.id ?? null, read_at: null })
+    .orderBy('seq')
+    .first('id');
+  const page = await newestFirst(db, memberId, inThreadOf(db, memberId, message), { cursor });
+  return { ...page, first_unread: firstUnread?.id ?? null };
+};
 
 export const countUnread = (db, memberId) =>
   countRows(db('messages').where(inInboxOf(db, memberId)).whereNull('read_at'));
@@ -123,9 +133,12 @@ export const addAll = async (db, messages) => {
   await insertAll(db, 'messages', rows);
 };
 
-/** Gives 1 if it was unread. */
-export const markRead = (db, recipient_member_id, id, read_at) =>
-  db('messages').where({ id, recipient_member_id, read_at: null }).update({ read_at });
+/** Gives how many of them were unread. */
+export const markRead = (db, recipient_member_id, ids, read_at) =>
+  db('messages')
+    .whereIn('id', ids)
+    .where({ recipient_member_id, read_at: null })
+    .update({ read_at });
 
 export const hasWrittenTo = async (db, sender_member_id, recipient_member_id) =>
   Boolean(await db('messages').where({ sender_member_id, recipient_member_id }).first('id'));

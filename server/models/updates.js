@@ -1,4 +1,4 @@
-import { ADD_CAR, fullName, LIMITS } from '#rules';
+import { ADD_CAR, fullName, LIMITS, REPORT } from '#rules';
 import { DAY } from '../clock.js';
 import { countRows, readAllowance, readPage } from './queries.js';
 
@@ -6,7 +6,8 @@ const withPeople = (db) =>
   db('updates')
     .leftJoin({ author: 'members' }, 'author.id', 'member_id')
     .leftJoin({ reported: 'members' }, 'reported.id', 'reported_member_id')
-    .select('updates.*', 'author.first_name', 'author.last_name', {
+    .leftJoin('messages', 'messages.id', 'reported_message_id')
+    .select('updates.*', 'author.first_name', 'author.last_name', 'sender_vin', {
       reported_first: 'reported.first_name',
       reported_last: 'reported.last_name',
       reported_status: 'reported.status',
@@ -18,7 +19,7 @@ const fromRow = (row) => {
     id,
     member_id,
     type,
-    vin_number,
+    vin_number: type === REPORT ? row.sender_vin : vin_number,
     text,
     status,
     created_at,

@@ -25,7 +25,13 @@ export const messageRoutes = [
   {
     call: 'GET /messages',
     summary: 'The inbox, latest arrival first, or the sent messages, newest first',
-    query: z.object({ box: z.enum(['inbox', 'sent']).default('inbox'), cursor: cursor() }),
+    query: z.object({
+      box: z.enum(['inbox', 'sent']).default('inbox'),
+      from: name
+        .optional()
+        .meta({ description: 'A member’s id: the inbox from them, even if blocked' }),
+      cursor: cursor(),
+    }),
     answer: answers.messageBox,
     handle: messages.listBox,
   },
@@ -40,6 +46,8 @@ export const messageRoutes = [
       'invalid_number',
       'own_vin',
       'blocked',
+      'unblock_first',
+      'withdrawn',
       'unreachable',
       'recipient_changed',
       'key_reused',
@@ -61,7 +69,7 @@ export const messageRoutes = [
     summary: 'What has passed between a message’s two members, newest first',
     params: idParam,
     query: z.object({ cursor: cursor() }),
-    answer: answers.page(answers.message),
+    answer: answers.page(answers.message, { first_unread: answers.maybe }),
     refusals: ['not_found'],
     handle: messages.listThread,
   },
@@ -71,6 +79,12 @@ export const messageRoutes = [
     params: idParam,
     refusals: ['not_found', 'already_delivered'],
     handle: messages.withdraw,
+  },
+  {
+    call: 'POST /messages/read',
+    summary: 'Marks several received messages as read, and passes over any other id',
+    body: z.strictObject({ ids: z.array(name).min(1).max(100) }),
+    handle: messages.markAllRead,
   },
   {
     call: 'POST /messages/:id/read',

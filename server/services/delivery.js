@@ -46,6 +46,8 @@ const store = async (trx, notify, sender, content) => {
   }
   const address = await (content.reply_to ? addressToPerson : addressToCar)(trx, sender, content);
   const recipientId = address.recipient_member_id;
+  if (recipientId && (await blocks.exists(trx, sender.id, recipientId)))
+    throw new Refusal('unblock_first');
   if (recipientId && (await blocks.exists(trx, recipientId, sender.id)))
     throw new Refusal('blocked');
   requireWithinLimit(await messages.allowance(trx, sender.id), 'daily_limit');

@@ -28,7 +28,6 @@ export const reportMessage = async (trx, member, message, reason) => {
     (await enqueue(trx, member.id, {
       type: REPORT,
       text: reason ?? '',
-      vin_number: message.target_vin,
       reported_message_id: message.id,
       reported_member_id: message.sender_member_id,
       reported_text: message.body,

@@ -29,7 +29,7 @@ const TABLE = [
     [NO_TOKEN, WAIT, IN, ENDED, ENDED, ENDED],
     `GET /directory, GET /members/:id, POST /messages, GET /messages, GET /messages/:id,
      GET /messages/:id/thread, DELETE /messages/:id,
-     POST /messages/:id/read, POST /messages/:id/report, GET /me/blocks, PUT /me/blocks/:member_id,
+     POST /messages/read, POST /messages/:id/read, POST /messages/:id/report, GET /me/blocks, PUT /me/blocks/:member_id,
      DELETE /me/blocks/:member_id, POST /updates`,
   ],
   [

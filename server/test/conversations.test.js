@@ -221,3 +221,37 @@ test('cars that changed since they were seen are not overwritten, or verified', 
   const applicant = await addMember({ status: 'pending', vins: [40, 41] });
   assert.equal((await decide(applicant, 'verify', { expected_vins: [40] })).code, 'edit_conflict');
 });
+
+test('a thread names its first unread message, and several are marked read in one call', async (t) => {
+  const { sam, alex, first } = await afterOneMessage(t);
+  const [{ body: second }, { body: third }] = [await sam.send(20), await sam.send(20)];
+  const firstUnread = async () => (await alex.read(`/messages/${third.id}/thread`)).first_unread;
+  await sam.post('/messages/read', { ids: [first.id] });
+  assert.equal(await firstUnread(), first.id);
+  await alex.post('/messages/read', { ids: [first.id, third.id, 'no such message'] });
+  assert.equal(await firstUnread(), second.id);
+  assert.equal((await alex.read('/messages')).unread, 1);
+});
+
+test('a blocked member can be reported, under their own car, and is unblocked before being written to', async (t) => {
+  const { sam, alex, first, office } = await afterOneMessage(t);
+  await alex.put(`/me/blocks/${sam.id}`);
+  assert.deepEqual(await bodiesAt(alex, `/messages?from=${sam.id}`), ['First']);
+  assert.deepEqual(await bodiesAt(sam, `/messages?from=${alex.id}`), []);
+  await alex.post(`/messages/${first.id}/report`);
+  assert.equal((await office.read('/admin/updates')).items[0].vin_number, 10);
+  for (const { body } of [await alex.send(10), await reply(alex, first)])
+    assert.equal(body.error.code, 'unblock_first');
+});
+
+test('retrying a message that was withdrawn since says so', async (t) => {
+  const { sam } = await afterOneMessage(t);
+  const send = () =>
+    sam.post(
+      '/messages',
+      { target_vin: 99, body: 'Hello' },
+      { 'Idempotency-Key': 'a-key-for-this-test' },
+    );
+  await sam.delete(`/messages/${(await send()).body.id}`);
+  assert.equal((await send()).body.error.code, 'withdrawn');
+});

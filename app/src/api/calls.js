@@ -33,7 +33,7 @@ export const fetchThread = ({ id, cursor }, signal) =>
   get(`/messages/${part(id)}/thread`, { cursor }, signal);
 export const withdrawMessage = (id) => client.delete(`/messages/${part(id)}`);
 export const sendMessage = (message, key) => client.post('/messages', message, idempotent(key));
-export const markRead = (id) => client.post(`/messages/${part(id)}/read`);
+export const markRead = (ids) => client.post('/messages/read', { ids });
 export const reportMessage = (id, report) => client.post(`/messages/${part(id)}/report`, report);
 
 export const fetchBlocks = () => get('/me/blocks');

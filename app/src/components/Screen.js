@@ -21,21 +21,21 @@ export const useColumnProps = () => {
   };
 };
 
-const Body = ({ scrollRef, children }) => (
+const Body = ({ scrolling, children }) => (
   // Focusable on the web, so that a keyboard can scroll a page that has only text.
-  <ScrollView ref={scrollRef} {...useColumnProps()} {...(Platform.OS === 'web' && { tabIndex: 0 })}>
+  <ScrollView {...scrolling} {...useColumnProps()} {...(Platform.OS === 'web' && { tabIndex: 0 })}>
     <View style={styles.stack}>{children}</View>
   </ScrollView>
 );
 
-/** The red header over a scrolling column. With `scrolls` off, `children` bring their own list. */
+/** The red header over a column, with `scrolling` as its props. With `scrolls` off, `children` bring their own list. */
 export const Screen = ({
   title,
   actions,
   keepsDraft,
   hasSwitches,
   scrolls = true,
-  scrollRef,
+  scrolling,
   children,
 }) => {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ export const Screen = ({
       </View>
       <ConnectionStrip keepsDraft={keepsDraft} />
       <Notices hasSwitches={hasSwitches} />
-      {scrolls ? <Body scrollRef={scrollRef}>{children}</Body> : children}
+      {scrolls ? <Body scrolling={scrolling}>{children}</Body> : children}
     </KeyboardRoom>
   );
 };

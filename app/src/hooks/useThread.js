@@ -1,43 +1,35 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
-import { fetchMessage, fetchThread, markRead } from '../api/calls';
-import { refresh } from '../api/queryClient';
+import { useEffect, useState } from 'react';
+import { fetchMessage, fetchThread } from '../api/calls';
 import { useServerData, useServerList } from './useServerData';
-
-const useInForeground = () =>
-  useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-
-/** Only while someone can be looking. What fails is tried again at the next fetch. */
-const useMarkingRead = ({ data, dataUpdatedAt }) => {
-  const inView = [useIsFocused(), useInForeground()].every(Boolean);
-  const underWay = useRef(new Set());
-  useEffect(() => {
-    const unread = (data?.items ?? []).filter(
-      ({ id, received, read_at }) => received && !read_at && !underWay.current.has(id),
-    );
-    if (!inView || unread.length === 0) return;
-    for (const { id } of unread) underWay.current.add(id);
-    Promise.all(unread.map(({ id }) => markRead(id)))
-      .then(
-        () => refresh('messages'),
-        () => {},
-      )
-      .finally(() => unread.forEach(({ id }) => underWay.current.delete(id)));
-  }, [data, dataUpdatedAt, inView]);
-};
 
 export const useMessage = (id) =>
   useServerData(['messages', 'one', id], () => fetchMessage(id), { gcTime: 0 });
 
-/** The exchange that a message belongs to, newest first, loaded at least as far back as it. */
+/** A new message pushes the oldest off the last page. It stays, since someone may be reading it. */
+const withPushedOff = (items, earlier) => [
+  ...items,
+  ...earlier.slice(earlier.findIndex(({ id }) => id === items.at(-1).id) + 1 || earlier.length),
+];
+
+/**
+ * The conversation that a message belongs to. Its `data` comes once it reaches back to that message
+ * and to the first unread one: the `items`, newest first, and the earlier of those two as `startId`.
+ */
 export const useThread = (id) => {
   const thread = useServerList(['messages', 'thread'], fetchThread, { id }, { gcTime: 0 });
-  const { data, hasNextPage, isFetching, error, fetchNextPage } = thread;
-  const mustGoOn = hasNextPage && !isFetching && !error && !data.items.some((one) => one.id === id);
+  const { data: fetched, hasNextPage, isFetching, error, fetchNextPage } = thread;
+  const [shown, setShown] = useState();
+
+  const wanted = [id, fetched?.first_unread].filter(Boolean);
+  const found = fetched?.items.filter((one) => wanted.includes(one.id)) ?? [];
+  const isShort = !shown && hasNextPage && found.length < new Set(wanted).size;
   useEffect(() => {
-    if (mustGoOn) fetchNextPage();
-  }, [mustGoOn, data, fetchNextPage]);
-  useMarkingRead(thread);
-  return thread;
+    if (isShort && !isFetching && !error) fetchNextPage();
+  }, [isShort, isFetching, error, fetched, fetchNextPage]);
+
+  if (fetched && !isShort && fetched !== shown?.fetched) {
+    const items = shown && hasNextPage ? withPushedOff(fetched.items, shown.items) : fetched.items;
+    setShown({ fetched, items, startId: shown?.startId ?? found.at(-1)?.id });
+  }
+  return { ...thread, data: shown };
 };

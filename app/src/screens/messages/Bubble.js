@@ -7,11 +7,11 @@ import { formatDateTime } from '../../locales/formats';
 import { MessageMarks, partyName } from './MessageRow';
 
 /** One message of a thread: the other member's on the left, one's own on the right. */
-export const Bubble = ({ message, onLayout, children }) => {
+export const Bubble = ({ message, children, ...view }) => {
   const { t } = useTranslation();
   const { received, body, created_at } = message;
   return (
-    <Card testID="bubble" onLayout={onLayout} style={[styles.bubble, !received && styles.own]}>
+    <Card testID="bubble" {...view} style={[styles.bubble, !received && styles.own]}>
       <Hint color={palette.charcoal}>
         {received ? partyName(t, message) : t('messages.you')} · {formatDateTime(created_at)}
       </Hint>

@@ -8,7 +8,7 @@ import { fieldBox, FieldLabel, fieldText } from './Field';
 import { Hint, AppText } from './AppText';
 
 /** A checkbox or, by `role`, a radio button. */
-export const Choice = ({ role = 'checkbox', label, checked, disabled, onPress }) => (
+export const Choice = ({ role = 'checkbox', label, detail, checked, disabled, onPress }) => (
   <Pressable
     role={role}
     aria-checked={checked}
@@ -25,7 +25,10 @@ export const Choice = ({ role = 'checkbox', label, checked, disabled, onPress })
     <View style={[styles.mark, role === 'radio' && styles.round, checked && styles.checked]}>
       {checked && <Check color={palette.white} size={16} strokeWidth={3} />}
     </View>
-    <AppText style={styles.label}>{label}</AppText>
+    <Grow>
+      {detail && <Hint>{detail}</Hint>}
+      <AppText>{label}</AppText>
+    </Grow>
   </Pressable>
 );
 
@@ -137,7 +140,6 @@ const styles = StyleSheet.create({
   },
   round: { borderRadius: corners.round },
   checked: { backgroundColor: palette.red, borderColor: palette.red },
-  label: { flex: 1 },
   select: { gap: space.tiny },
   picker: { ...fieldBox, ...fieldText, paddingHorizontal: space.small },
   // iOS shows a wheel, which would otherwise take a third of the screen.

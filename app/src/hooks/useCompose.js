@@ -1,10 +1,11 @@
-import { readNumber } from '@owners/rules';
+import { fullName, readNumber } from '@owners/rules';
 import { useEffect } from 'react';
 import { searchDirectory } from '../api/calls';
 import { annotateDraft } from '../stores/drafts';
 import { useDebounced } from './useDebounced';
 import { useDraft } from './useDraft';
 import { useMe } from './useMe';
+import { useIsBlocked } from './useMessages';
 import { useSending } from './useSending';
 import { useServerData } from './useServerData';
 
@@ -22,12 +23,18 @@ const useRecipient = (number) => {
 
 /** What Compose knows: the draft, who would get it, and its sending. */
 export const useCompose = (params) => {
-  const { draft, edit, startAnother } = useDraft(MESSAGE_DRAFT, readNumber(params.to));
+  const { draft, edit, startAnother } = useDraft(
+    MESSAGE_DRAFT,
+    readNumber(params.to),
+    params.draft,
+  );
   const number = readNumber(draft.to);
   const me = useMe().data;
   const ownVins = me?.vins ?? [];
   const target = useRecipient(number);
-  const ownerId = target?.items[0]?.id;
+  const owner = target?.items[0];
+  const ownerId = owner?.id;
+  const blocked = useIsBlocked(ownerId);
 
   // The text is for the first owner that the screen names beside it, whichever was typed first.
   const ownerIsNew = Boolean(ownerId && draft.body) && !draft.writtenFor;
@@ -54,8 +61,9 @@ export const useCompose = (params) => {
     ownVins,
     ownVin,
     target,
+    owner: owner && { id: ownerId, name: fullName(owner) },
     changedHands: writtenForAnother || sending.error?.code === 'recipient_changed',
     sending,
-    canSend: sending.ready && number !== null && !ownVin,
+    canSend: sending.ready && number !== null && !ownVin && !blocked,
   };
 };

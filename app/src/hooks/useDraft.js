@@ -1,25 +1,24 @@
 import { useState } from 'react';
 import { readNumber } from '@owners/rules';
 import { randomKey } from '../api/randomKey';
-import { discardDraft, saveDraft, useDrafts } from '../stores/drafts';
+import { discardDraft, saveDraft, useDraftList } from '../stores/drafts';
 
 /**
  * Text about a car, kept on the device and found again by the car's number. `kind` starts the names
- * of its slots. It opens on the draft for `number` or, with none given, on the latest. Changing the
- * number then readdresses that text; while there is none, it shows the new number's draft.
+ * of its slots. It opens on the draft for `number`, or in `chosenSlot`, or else on the latest. Changing
+ * the number then readdresses that text; while there is none, it shows the new number's draft.
  */
-export const useDraft = ({ kind, numberField, textField, blank }, number) => {
-  const drafts = Object.entries(useDrafts())
-    .filter(([slot]) => slot.startsWith(kind))
-    .map(([slot, draft]) => ({ ...draft, slot }))
-    .sort((a, b) => b.savedAt - a.savedAt);
+export const useDraft = ({ kind, numberField, textField, blank }, number, chosenSlot) => {
+  const drafts = useDraftList().filter(({ slot }) => slot.startsWith(kind));
   const draftFor = (wanted) =>
     drafts.find((one) => wanted && readNumber(one[numberField]) === wanted);
   const withoutText = ({ key, savedAt, ...fields }) => ({ ...fields, [textField]: '' });
   const fresh = withoutText({ ...blank, [numberField]: String(number ?? '') });
 
   // The form as it stands without its text, with the `slot` that it has made its own, if any.
-  const [opened] = useState(number ? draftFor(number) : drafts[0]);
+  const [opened] = useState(
+    number ? draftFor(number) : drafts.find(({ slot }) => slot === (chosenSlot ?? slot)),
+  );
   const [form, setForm] = useState(withoutText(opened ?? fresh));
   const own = drafts.find(({ slot }) => slot === form.slot);
   const found = !form.slot && draftFor(readNumber(form[numberField]));

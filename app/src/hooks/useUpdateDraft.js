@@ -6,9 +6,9 @@ import { useAction } from './useAction';
 import { useDraft } from './useDraft';
 
 /** A submission to the administrator, kept as a draft of that `kind` until it has a reference. */
-export const useUpdateDraft = (kind, type, forNumber) => {
+export const useUpdateDraft = (kind, type, params = {}) => {
   const shape = { kind, numberField: 'number', textField: 'text', blank: { type } };
-  const { draft, ...editing } = useDraft(shape, forNumber);
+  const { draft, ...editing } = useDraft(shape, readNumber(params.number), params.draft);
   const online = useOnline();
   const sending = useAction(
     ({ type, number, text, key }) =>

@@ -12,6 +12,12 @@ export const useDrafts = () => {
   return useAllDrafts(({ byMember }) => byMember[id] ?? NONE);
 };
 
+/** The same as a list, the latest first, each with its `slot`. */
+export const useDraftList = () =>
+  Object.entries(useDrafts())
+    .map(([slot, draft]) => ({ ...draft, slot }))
+    .sort((a, b) => b.savedAt - a.savedAt);
+
 const change = (edit, id = currentMemberId()) =>
   useAllDrafts.setState(({ byMember: { [id]: own = NONE, ...others } }) => {
     const drafts = edit(own);

@@ -12,6 +12,8 @@ import { Hint } from '../../components/AppText';
 import { CircleCheck, Clock } from '../../constants/icons';
 import { palette } from '../../constants/theme';
 import { useCompose } from '../../hooks/useCompose';
+import { useMessage } from '../../hooks/useThread';
+import { BlockedNotice } from './MemberMenu';
 import { SendButton } from './SendButton';
 
 const deliveryHint = (t, target) => {
@@ -34,8 +36,10 @@ const ChangedHands = ({ number, target }) => {
   );
 };
 
-const Sent = ({ message: { state, target_vin }, onDone }) => {
+const Sent = ({ message, onDone }) => {
   const { t } = useTranslation();
+  // The owner may join while this is on the screen.
+  const { state, target_vin } = useMessage(message.id).data ?? message;
   return (
     <Empty
       icon={state === 'held' ? Clock : CircleCheck}
@@ -92,6 +96,7 @@ export const Compose = ({ route, navigation }) => {
         />
       </Card>
       {compose.changedHands && <ChangedHands number={readNumber(draft.to)} target={target} />}
+      {compose.owner && <BlockedNotice member={compose.owner} />}
       <SendButton
         sending={sending}
         disabled={!compose.canSend}

@@ -1,61 +1,15 @@
 // What a member can do about someone who is unwelcome.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { checkUpdate, optional } from '@owners/rules';
-import { block, reportMessage } from '../../api/calls';
+import { block, unblock } from '../../api/calls';
 import { refresh } from '../../api/queryClient';
 import { Button, IconButton } from '../../components/Button';
-import { Choice } from '../../components/Choice';
 import { Dialog, Sheet } from '../../components/Dialog';
-import { Field } from '../../components/Field';
-import { Notice } from '../../components/Notice';
+import { Failure, Notice } from '../../components/Notice';
 import { Ban, Flag, More } from '../../constants/icons';
 import { useAction } from '../../hooks/useAction';
-import { useForm } from '../../hooks/useForm';
 import { useIsBlocked } from '../../hooks/useMessages';
-
-const ReportDialog = ({ messages, onClose }) => {
-  const { t } = useTranslation();
-  // As they were when it opened: one that arrives meanwhile must not take the chosen one's place.
-  const [offered] = useState(messages);
-  const form = useForm({
-    initial: { id: offered[0].id, reason: '' },
-    checks: { reason: optional(checkUpdate) },
-    perform: ({ id, reason }) => reportMessage(id, { reason }),
-  });
-  if (form.result) {
-    return (
-      <Sheet title={t('report.report')} cancelLabel={t('common.done')} onCancel={onClose}>
-        <Notice tone="good" text={t('report.done', form.result)} />
-      </Sheet>
-    );
-  }
-  return (
-    <Dialog
-      title={t('report.title')}
-      text={t('report.text')}
-      confirmLabel={t('report.report')}
-      action={form}
-      onConfirm={form.submit}
-      onCancel={onClose}
-    >
-      <View role="radiogroup" aria-label={t('titles.OpenedMessage')}>
-        {offered.map(({ id, body }) => (
-          <Choice
-            key={id}
-            role="radio"
-            label={body}
-            checked={id === form.values.id}
-            disabled={form.busy}
-            onPress={() => form.set('id', id)}
-          />
-        ))}
-      </View>
-      <Field label={t('report.reason')} {...form.field('reason')} />
-    </Dialog>
-  );
-};
+import { ReportDialog } from './ReportDialog';
 
 const BlockDialog = ({ member, onClose }) => {
   const { t } = useTranslation();
@@ -72,26 +26,23 @@ const BlockDialog = ({ member, onClose }) => {
   );
 };
 
-/** For the header. `member` is `{id, name}`, and `reportable` the messages from them to offer. */
-export const MemberMenu = ({ member, reportable = [] }) => {
+/** For the header. `member` is `{id, name}`. */
+export const MemberMenu = ({ member }) => {
   const { t } = useTranslation();
   const [step, setStep] = useState(null);
   const blocked = useIsBlocked(member.id);
   const close = () => setStep(null);
-  if (blocked && reportable.length === 0) return null;
   return (
     <>
       <IconButton icon={More} label={t('common.more')} onPress={() => setStep('menu')} />
       {step === 'menu' && (
         <Sheet title={member.name} onCancel={close}>
-          {reportable.length > 0 && (
-            <Button
-              kind="outline"
-              icon={Flag}
-              label={t('report.report')}
-              onPress={() => setStep('report')}
-            />
-          )}
+          <Button
+            kind="outline"
+            icon={Flag}
+            label={t('report.report')}
+            onPress={() => setStep('report')}
+          />
           {!blocked && (
             <Button
               kind="outline"
@@ -102,7 +53,7 @@ export const MemberMenu = ({ member, reportable = [] }) => {
           )}
         </Sheet>
       )}
-      {step === 'report' && <ReportDialog messages={reportable} onClose={close} />}
+      {step === 'report' && <ReportDialog member={member} onClose={close} />}
       {step === 'block' && <BlockDialog member={member} onClose={close} />}
     </>
   );
@@ -110,5 +61,15 @@ export const MemberMenu = ({ member, reportable = [] }) => {
 
 export const BlockedNotice = ({ member }) => {
   const { t } = useTranslation();
-  return useIsBlocked(member.id) ? <Notice tone="good" text={t('block.done', member)} /> : null;
+  const unblocking = useAction(unblock, () => refresh('blocks', 'messages'));
+  const press = () => unblocking.run(member.id);
+  if (!useIsBlocked(member.id)) return null;
+  return (
+    <>
+      <Notice text={t('block.done', member)}>
+        <Button kind="outline" label={t('block.unblock')} busy={unblocking.busy} onPress={press} />
+      </Notice>
+      <Failure error={unblocking.error} onRetry={press} />
+    </>
+  );
 };

@@ -7,12 +7,16 @@ import { Pinned, Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
 import { Inbox, Pen, Refresh } from '../../constants/icons';
 import { useMessageBox } from '../../hooks/useMessages';
+import { useDraftList } from '../../stores/drafts';
+import { Drafts } from './Drafts';
 import { MessageRow } from './MessageRow';
 
 export const Messages = ({ route, navigation }) => {
   const { t } = useTranslation();
-  const box = route.params?.box === 'sent' ? 'sent' : 'inbox';
-  const query = useMessageBox(box);
+  const drafts = useDraftList();
+  const boxes = ['inbox', 'sent', ...(drafts.length > 0 ? ['drafts'] : [])];
+  const box = boxes.find((one) => one === route.params?.box) ?? 'inbox';
+  const query = useMessageBox(box === 'sent' ? 'sent' : 'inbox');
   const [pulled, setPulled] = useState(false);
   const refresh = () => {
     setPulled(true);
@@ -27,7 +31,7 @@ export const Messages = ({ route, navigation }) => {
     >
       <Pinned>
         <Tabs
-          options={['inbox', 'sent'].map((one) => [one, t(`messages.${one}`)])}
+          options={boxes.map((one) => [one, t(`messages.${one}`)])}
           value={box}
           onChange={(chosen) => navigation.setParams({ box: chosen })}
         />
@@ -38,22 +42,30 @@ export const Messages = ({ route, navigation }) => {
           onPress={() => navigation.navigate('Compose')}
         />
       </Pinned>
-      <RowList
-        key={box}
-        testID="messages"
-        query={query}
-        refreshing={pulled}
-        onRefresh={refresh}
-        renderRow={(message) => (
-          <MessageRow
-            message={message}
-            onPress={() => navigation.navigate('OpenedMessage', { id: message.id })}
-          />
-        )}
-        empty={
-          <Empty icon={Inbox} title={t('messages.emptyTitle')} text={t(`messages.empty.${box}`)} />
-        }
-      />
+      {box === 'drafts' ? (
+        <Drafts drafts={drafts} />
+      ) : (
+        <RowList
+          key={box}
+          testID="messages"
+          query={query}
+          refreshing={pulled}
+          onRefresh={refresh}
+          renderRow={(message) => (
+            <MessageRow
+              message={message}
+              onPress={() => navigation.navigate('OpenedMessage', { id: message.id })}
+            />
+          )}
+          empty={
+            <Empty
+              icon={Inbox}
+              title={t('messages.emptyTitle')}
+              text={t(`messages.empty.${box}`)}
+            />
+          }
+        />
+      )}
     </Screen>
   );
 };

@@ -1,14 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  ADD_CAR,
-  checkNumber,
-  checkUpdate,
-  LIMITS,
-  optional,
-  readNumber,
-  UPDATE_TYPES,
-} from '@owners/rules';
+import { ADD_CAR, checkNumber, checkUpdate, LIMITS, optional, UPDATE_TYPES } from '@owners/rules';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { RadioGroup } from '../../components/Choice';
@@ -77,7 +69,7 @@ const Submission = ({ update, numberLabel, textLabel, children }) => {
 
 export const SendUpdate = ({ route }) => {
   const { t } = useTranslation();
-  const update = useUpdateDraft('update', UPDATE_TYPES[0], readNumber(route.params?.number));
+  const update = useUpdateDraft('update', UPDATE_TYPES[0], route.params);
   return (
     <Submission update={update} numberLabel={t('update.number')} textLabel={t('update.text')}>
       <RadioGroup
@@ -92,7 +84,7 @@ export const SendUpdate = ({ route }) => {
 
 export const AddCar = ({ route }) => {
   const { t } = useTranslation();
-  const update = useUpdateDraft('add car', ADD_CAR, readNumber(route.params?.number));
+  const update = useUpdateDraft('add car', ADD_CAR, route.params);
   return (
     <Submission update={update} numberLabel={t('search.label')} textLabel={t('cars.proof')}>
       <AppText>{t('cars.addText')}</AppText>

@@ -3,7 +3,7 @@ import * as credentials from '../models/credentials.js';
 import * as sessions from '../models/sessions.js';
 import { digest, randomToken } from '../tokens.js';
 
-const SESSION_LENGTH = 30 * DAY;
+const SESSION_LENGTH = 180 * DAY;
 
 export const startSession = async (trx, member_id) => {
   const access_token = randomToken();

@@ -20,7 +20,7 @@ test('a join request gives a pending account that has released nothing', async (
   assert.match(joined.login_id, /^lukasik\d{4}$/);
   const { body: session } = await signIn(club, ` ${joined.login_id.toUpperCase()} `);
   assert.equal(session.status, 'pending');
-  assertAbout(session.expires_at, 30 * DAY);
+  assertAbout(session.expires_at, 180 * DAY);
   const me = await clientFor(club.address, session.access_token).read('/me');
   assert.deepEqual([me.last_name, me.vins, me.released], ['Łukasik', [525, 4300], []]);
   assert.match((await club.db('members').first()).password_hash, /^\$argon2id\$/);
@@ -127,7 +127,7 @@ test('a session in use renews itself, and an unused one still ends', async (t) =
   await context.write(() => {});
   const expiry = async ({ id }) =>
     (await db('sessions').where({ member_id: id }).first()).expires_at;
-  assertAbout(await expiry(active), 30 * DAY);
+  assertAbout(await expiry(active), 180 * DAY);
   assertAbout(await expiry(idle), DAY);
 
   t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 2 * DAY });

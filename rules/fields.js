@@ -58,11 +58,16 @@ export const blankRecord = (table) =>
   mapFields(table, ({ kind }) => (kind === 'list' || kind === 'choices' ? [] : null));
 
 export const VEHICLE_FIELDS = Object.keys(VEHICLE);
+/** A car as the back office has it. Its `notes` are private. */
+export const OFFICE_VEHICLE_FIELDS = [...VEHICLE_FIELDS, 'notes'];
 export const PLACE_LEVELS = fieldsOfKind(VEHICLE, 'place');
 export const RELEASABLE_FIELDS = Object.keys(CONTACT);
 
 /** The contact details that an invitation can bring, for its owner to check. */
 export const KNOWN_FIELDS = fieldsOfKind(CONTACT, 'phone', 'text');
+
+/** The contact details that the back office can enter for a member. */
+export const TYPED_FIELDS = ['email', ...KNOWN_FIELDS];
 
 /** Stands for a missing country, region or city, in location rows and in queries. */
 export const UNKNOWN = 'Unknown';

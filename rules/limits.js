@@ -20,6 +20,8 @@ export const LIMITS = {
   updatesPerDay: 50,
   clubRules: 5000,
   page: 25,
+  waitingPage: 500,
+  unreadDays: 3,
   importBytes: 20 * 1024 * 1024,
   importUnpackedBytes: 100 * 1024 * 1024,
   importRows: 100_000,

@@ -4,9 +4,13 @@ export const MEMBER_STATUSES = ['pending', 'verified', 'suspended'];
 
 export const INVITATION_STATUSES = ['open', 'used', 'expired', 'revoked'];
 
-const WAYS_TO_REACH = fieldsOfKind(CONTACT, 'email', 'phone');
+export const WAYS_TO_REACH = fieldsOfKind(CONTACT, 'email', 'phone');
 
 export const fullName = (member) => `${member.first_name} ${member.last_name}`;
+
+/** A member's status in the back office's words. One who has left is locked out as a suspended one is. */
+export const standingOf = ({ status, left_at }) =>
+  status === 'suspended' && left_at ? 'left' : status;
 
 /** Which of `choices` are on, once `switches` (true or false, by choice) are applied to `on`. */
 export const switched = (choices, on, switches) =>

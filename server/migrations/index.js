@@ -11,6 +11,7 @@ import * as withdrawals from './010-withdrawals.js';
 import * as dailyRewrite from './011-daily-rewrite.js';
 import * as restores from './012-restores.js';
 import * as invitationDetails from './013-invitation-details.js';
+import * as followUps from './014-follow-ups.js';
 
 // Knex insists on a way down, and the first migration's refuses.
 const { down } = firstRelease;
@@ -30,4 +31,5 @@ export const MIGRATIONS = Object.entries({
   '011-daily-rewrite.js': dailyRewrite,
   '012-restores.js': restores,
   '013-invitation-details.js': invitationDetails,
+  '014-follow-ups.js': followUps,
 }).map(([name, { up }]) => ({ name, up, down }));

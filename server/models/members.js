@@ -14,7 +14,9 @@ const OWN_COLUMNS = [
   'released_version',
   'to_confirm',
   ...RELEASABLE_FIELDS,
+  'reminders',
   'proof',
+  'left_at',
   'created_at',
 ];
 
@@ -34,6 +36,7 @@ const withVins = (rows, vinRows) => {
     row.released = JSON.parse(row.released);
     row.to_confirm = JSON.parse(row.to_confirm);
     row.preferences = JSON.parse(row.preferences);
+    row.reminders = Boolean(row.reminders);
     row.vins = [];
     members.set(row.id, row);
   }
@@ -132,6 +135,9 @@ export const update = async (db, member, changes) => {
   return changed;
 };
 
+/** The back office's private notes. They are kept out of the record, which its member can read. */
+export const notesOn = async (db, id) => (await db('members').where({ id }).first('notes')).notes;
+
 export const remove = async (db, id) => {
   await holdings.endAllBut(db, id, [], 'deleted');
   await db('members').where({ id }).delete();
@@ -155,11 +161,8 @@ export const verifiedOwnersOf = async (db, numbers) =>
 
 export const count = (db, status) => countRows(db('members').where({ status }));
 
-/**
- * The back office's list: waiting requests oldest first, anyone else by name. `search` keeps those
- * with its `text` in their member ID or e-mail address, and those among its `ids`.
- */
-export const list = async (db, { status, search, vin_number, without_car, cursor }) => {
+/** `search` keeps those with its `text` in their member ID or e-mail address, and those among its `ids`. */
+const matching = (db, { status, search, vin_number, without_car }) => {
   const query = db('members').select('id');
   if (without_car) query.whereNotIn('id', db('member_vins').select('member_id'));
   if (vin_number) query.whereIn('id', db('member_vins').select('member_id').where({ vin_number }));
@@ -169,10 +172,18 @@ export const list = async (db, { status, search, vin_number, without_car, cursor
       either.whereRaw("search_text like ? escape '!'", [pattern]).orWhereIn('id', search.ids),
     );
   }
-  const column = status === 'pending' ? 'seq' : 'sort_key';
   // As an expression, the status cannot draw SQLite away from the index that gives the order.
-  if (status) query.whereRaw(column === 'seq' ? 'status = ?' : "status || '' = ?", [status]);
-  const { rows, next } = await readPage(query, { column, cursor });
+  if (status) query.whereRaw(status === 'pending' ? 'status = ?' : "status || '' = ?", [status]);
+  return query;
+};
+
+export const idsMatching = (db, filter) =>
+  matching(db, filter).clearSelect().orderBy('sort_key').pluck('id');
+
+/** The back office's list: waiting requests oldest first, anyone else by name. */
+export const list = async (db, { cursor, ...filter }) => {
+  const column = filter.status === 'pending' ? 'seq' : 'sort_key';
+  const { rows, next } = await readPage(matching(db, filter), { column, cursor });
   return {
     items: await findAll(
       db,

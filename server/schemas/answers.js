@@ -60,7 +60,9 @@ export const member = listed.extend({
   login_id: string,
   status,
   ...rules.mapFields(rules.CONTACT, (rule) => fieldShape(rule)),
+  reminders: z.boolean().meta({ description: 'Whether the club may e-mail about unread messages' }),
   proof: maybe,
+  left_at: time.nullable(),
   released: z.array(z.enum(rules.RELEASABLE_FIELDS)),
   released_version: count,
   to_confirm: z.array(z.enum(rules.RELEASABLE_FIELDS)).meta({
@@ -73,6 +75,8 @@ export const vehicle = shape({
   ...rules.mapFields(rules.VEHICLE, (rule) => fieldShape(rule)),
   updated_at: time,
 });
+
+export const officeVehicle = vehicle.extend({ notes: maybe });
 
 export const vehicleWithOwner = vehicle.extend({ owner: directoryRow.optional() });
 
@@ -124,7 +128,7 @@ const holding = shape({
 
 export const carInQuestion = shape({
   vin_number: count,
-  vehicle: vehicle.nullable(),
+  vehicle: officeVehicle.nullable(),
   held_messages: count,
   stranded_messages: count.meta({ description: 'How many hand_on would move' }),
   stranded_holding: holding.nullable().meta({ description: 'The one that hand_on acts on' }),
@@ -140,6 +144,7 @@ export const memberWithCars = member.extend({
 });
 
 export const memberInFull = memberWithCars.extend({
+  notes: maybe,
   holdings: z.array(holding).meta({ description: 'Newest first' }),
   received: z
     .array(shape({ vin_number: count, messages: count }))
@@ -166,18 +171,23 @@ export const invitation = invitationLookup.extend({
   expires_at: time,
 });
 
-export const update = shape({
+export const ownUpdate = shape({
   id: string,
   reference: string,
-  member_id: maybe,
-  member_name: maybe,
   type: z.enum(rules.QUEUED_TYPES),
   vin_number: count.nullable(),
   text: string,
-  status: z.enum(['open', 'resolved']),
+  status: z.enum(rules.UPDATE_STATUSES),
+  reply: maybe,
+  unseen: z.boolean().meta({ description: 'Resolved since the member last looked' }),
+  created_at: time,
+});
+
+export const update = ownUpdate.extend({
+  member_id: maybe,
+  member_name: maybe,
   reported_text: maybe,
   reported_member: personWithStatus.nullable(),
-  created_at: time,
 });
 
 export const values = z.record(string, z.unknown());
@@ -200,6 +210,9 @@ export const overview = shape({
   waiting_requests: count,
   open_updates: count,
   held_messages: count,
+  unread_members: count.meta({ description: 'As many as GET /admin/waiting lists' }),
+  invitations_used: count.meta({ description: 'In the last seven days' }),
+  invitations_expiring: count.meta({ description: 'In the next seven days' }),
   countries: z.array(locationCount),
   restore: shape({
     backup_made_at: time,

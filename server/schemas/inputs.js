@@ -93,6 +93,11 @@ export const fieldSchemas = (table) =>
     (rule) => FIELD_SCHEMAS[rule.kind]?.(rule) ?? clearable(rule.check, rule.limit),
   );
 
+export const typedContact = Object.fromEntries(
+  rules.TYPED_FIELDS.map((field) => [field, fieldSchemas(rules.CONTACT)[field]]),
+);
+
+export const ids = z.array(name).min(1).max(LIMITS.waitingPage);
 export const idParam = z.object({ id: z.string() });
 export const vinParam = z.object({ vin_number: vinNumber });
 
@@ -126,12 +131,7 @@ export const personSchema = (more) =>
       first_name: name,
       last_name: name,
       vins: vinNumbers(1),
-      ...Object.fromEntries(
-        ['email', ...rules.KNOWN_FIELDS].map((field) => [
-          field,
-          fieldSchemas(rules.CONTACT)[field],
-        ]),
-      ),
+      ...typedContact,
       ...more,
     })
     .overwrite((person) => ({ ...person, ...arrangeCouple(person) }));

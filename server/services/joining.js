@@ -38,7 +38,9 @@ export const newMember = (details) => ({
   released_version: 0,
   to_confirm: [],
   ...blankRecord(CONTACT),
+  reminders: true,
   proof: null,
+  left_at: null,
   created_at: now(),
   ...details,
 });

@@ -28,6 +28,7 @@ const presentDetails = (member, later) => ({
   ...Object.fromEntries(RELEASABLE_FIELDS.map((field) => [field, later[field]])),
   released: among(member.released, later.released),
   to_confirm: later.to_confirm,
+  reminders: later.reminders,
 });
 
 /** The status and cars of a member who is in both. `laterHoldings` are theirs by now. */
@@ -39,7 +40,7 @@ const presentStanding = (member, later, laterHoldings) => {
   const status = later.status === 'suspended' ? 'suspended' : member.status;
   // The claims of a pending member must not turn into holdings with their suspension.
   const cars = status === 'pending' ? member.vins : members.ownedCars(member);
-  return { status, vins: cars.filter((number) => !hasLost(number)) };
+  return { status, left_at: later.left_at, vins: cars.filter((number) => !hasLost(number)) };
 };
 
 const save = async ({ trx, actor, tally }, member, changes) => {

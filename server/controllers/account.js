@@ -1,4 +1,4 @@
-import { PREFERENCES, switched } from '#rules';
+import { PREFERENCES, switched, WAYS_TO_REACH } from '#rules';
 import * as credentials from '../models/credentials.js';
 import * as history from '../models/history.js';
 import * as members from '../models/members.js';
@@ -8,6 +8,7 @@ import { currentMember } from '../services/membership.js';
 import { hashChosenPassword, passwordMatches } from '../services/passwords.js';
 import { changeReleased } from '../services/releasing.js';
 import { setPassword } from '../services/sessions.js';
+import { reportSale } from '../services/updates.js';
 
 export const show = ({ db }, { session }) => currentMember(db, session);
 
@@ -20,10 +21,13 @@ const changeOwnRecord = (context, session, changesTo) =>
   });
 
 export const edit = (context, { session, body: { preferences = {}, ...details } }) =>
-  changeOwnRecord(context, session, (member) => ({
-    ...details,
-    preferences: switched(PREFERENCES, member.preferences, preferences),
-  }));
+  changeOwnRecord(context, session, async (member, trx) => {
+    // A reset code goes by one of these, so the office must be able to see that they changed.
+    const ways = Object.entries(details).filter(([field]) => WAYS_TO_REACH.includes(field));
+    const entry = { action: 'edit_member', member_id: member.id };
+    await history.recordChange(trx, history.THE_MEMBER, member, Object.fromEntries(ways), entry);
+    return { ...details, preferences: switched(PREFERENCES, member.preferences, preferences) };
+  });
 
 export const editReleased = async (context, { session, body }) => {
   const { member, outdated } = await context.write(async (trx, notify) => {
@@ -35,11 +39,13 @@ export const editReleased = async (context, { session, body }) => {
   return member;
 };
 
-export const giveUpCar = (context, { session, params: { vin_number } }) =>
+export const giveUpCar = (context, { session, params: { vin_number }, body }) =>
   changeOwnRecord(context, session, async (member, trx) => {
     const vins = member.vins.filter((number) => number !== vin_number);
     const entry = { action: 'give_up_car', member_id: member.id, vins: [vin_number] };
     await history.recordChange(trx, history.THE_MEMBER, member, { vins }, entry);
+    if (members.ownedCars(member).includes(vin_number))
+      await reportSale(trx, member, vin_number, body.went_to);
     return { vins };
   });
 

@@ -4,26 +4,31 @@ import { orNotFound } from '../refusal.js';
 
 export const list = ({ db }, { query }) => updates.list(db, query);
 
-const setStatus =
-  (status, action) =>
-  (context, { params, administrator }) =>
-    context.write(async (trx) => {
+/** A call that saves `changesTo(update, body)`, and tells the update's member. */
+const deciding =
+  (action, changesTo) =>
+  (context, { params, body, administrator }) =>
+    context.write(async (trx, notify) => {
       const update = orNotFound(await updates.find(trx, params.id));
-      await updates.setStatus(trx, update.id, status);
-      await history.recordChange(
-        trx,
-        administrator.login_id,
-        update,
-        { status },
-        {
-          action,
-          member_id: update.member_id,
-          vins: update.vin_number ? [update.vin_number] : [],
-          note: update.reference,
-        },
-      );
-      return { ...update, status };
+      const changed = history.difference(update, changesTo(update, body));
+      if (Object.keys(changed.after).length === 0) return update;
+      const { id, member_id, vin_number, reference } = update;
+      await updates.change(trx, id, { ...changed.after, unseen: action === 'resolve_update' });
+      const vins = vin_number ? [vin_number] : [];
+      await history.record(trx, administrator.login_id, {
+        action,
+        member_id,
+        vins,
+        note: reference,
+        ...changed,
+      });
+      if (member_id) notify(member_id, { type: 'update.changed' });
+      return updates.find(trx, id);
     });
 
-export const resolve = setStatus('resolved', 'resolve_update');
-export const reopen = setStatus('open', 'reopen_update');
+// A second administrator who resolves it with no reply leaves the first one's.
+export const resolve = deciding('resolve_update', (update, { reply }) => ({
+  status: 'resolved',
+  reply: reply ?? update.reply,
+}));
+export const reopen = deciding('reopen_update', () => ({ status: 'open', reply: null }));

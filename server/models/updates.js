@@ -13,26 +13,32 @@ const withPeople = (db) =>
       reported_status: 'reported.status',
     });
 
-const fromRow = (row) => {
-  const { id, member_id, type, vin_number, text, status, created_at, reported_text } = row;
-  return {
-    id,
-    member_id,
-    type,
-    vin_number: type === REPORT ? row.sender_vin : vin_number,
-    text,
-    status,
-    created_at,
-    reported_text,
-    reference: `UPD-${String(row.seq).padStart(4, '0')}`,
-    member_name: member_id && fullName(row),
-    reported_member: row.reported_member_id && {
-      id: row.reported_member_id,
-      name: fullName({ first_name: row.reported_first, last_name: row.reported_last }),
-      status: row.reported_status,
-    },
-  };
-};
+/** An update as its own member sees it. A report says nothing of the member who was reported. */
+const ownView = ({ seq, id, type, vin_number, text, status, reply, unseen, created_at }) => ({
+  id,
+  reference: `UPD-${String(seq).padStart(4, '0')}`,
+  type,
+  vin_number: type === REPORT ? null : vin_number,
+  text,
+  status,
+  reply: type === REPORT ? null : reply,
+  unseen: Boolean(unseen),
+  created_at,
+});
+
+const fromRow = (row) => ({
+  ...ownView(row),
+  ...(row.type === REPORT && { vin_number: row.sender_vin }),
+  reply: row.reply,
+  member_id: row.member_id,
+  member_name: row.member_id && fullName(row),
+  reported_text: row.reported_text,
+  reported_member: row.reported_member_id && {
+    id: row.reported_member_id,
+    name: fullName({ first_name: row.reported_first, last_name: row.reported_last }),
+    status: row.reported_status,
+  },
+});
 
 const first = async (query) => {
   const row = await query.first();
@@ -59,11 +65,26 @@ export const list = async (db, { status, cursor }) => {
 
 export const add = (db, update) => db('updates').insert(update);
 
-export const setStatus = (db, id, status) => db('updates').where({ id }).update({ status });
+/** A member's own, newest first, with how many of all theirs are `unseen`. */
+export const listOwn = async (db, member_id, { cursor, ...filter }) => {
+  const query = db('updates')
+    .select('*')
+    .where({ member_id, ...filter });
+  const { rows, next } = await readPage(query, { column: 'seq', descending: true, cursor });
+  const unseen = await countRows(db('updates').where({ member_id, unseen: true }));
+  return { items: rows.map(ownView), next, unseen };
+};
 
-/** Their text is the member's proof of ownership. */
-export const removeCarRequests = (db, member_id) =>
-  db('updates').where({ member_id, type: ADD_CAR }).delete();
+export const change = (db, id, changes) => db('updates').where({ id }).update(changes);
+
+export const markSeen = (db, member_id, ids) =>
+  db('updates').where({ member_id }).whereIn('id', ids).update({ unseen: false });
+
+/** A request for a car holds the member's proof, and the office's reply may name them. */
+export const eraseMember = async (db, member_id) => {
+  await db('updates').where({ member_id, type: ADD_CAR }).delete();
+  await db('updates').where({ member_id }).update({ reply: null });
+};
 
 export const countOpen = (db) => countRows(db('updates').where({ status: 'open' }));
 

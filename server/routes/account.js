@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { CONTACT, RELEASABLE_FIELDS } from '#rules';
 import * as account from '../controllers/account.js';
 import * as answers from '../schemas/answers.js';
-import { fieldSchemas, newPassword, someOf, typedPassword, vinParam } from '../schemas/inputs.js';
+import {
+  fieldSchemas,
+  newPassword,
+  note,
+  someOf,
+  typedPassword,
+  vinParam,
+} from '../schemas/inputs.js';
 
 const fields = someOf(RELEASABLE_FIELDS).optional();
 
@@ -29,7 +36,7 @@ export const accountRoutes = [
     call: 'PATCH /me',
     summary: 'Changes the contact details that are given',
     access: 'member',
-    body: z.strictObject(fieldSchemas(CONTACT)),
+    body: z.strictObject({ ...fieldSchemas(CONTACT), reminders: z.boolean().optional() }),
     answer: answers.member,
     handle: account.edit,
   },
@@ -60,9 +67,10 @@ export const accountRoutes = [
   },
   {
     call: 'DELETE /me/vins/:vin_number',
-    summary: 'Gives a car up: "I sold this car"',
+    summary: '"I sold this car": gives it up, and puts the sale in the update queue',
     access: 'member',
     params: vinParam,
+    body: z.strictObject({ went_to: note }),
     answer: answers.member,
     refusals: ['invalid_number'],
     handle: account.giveUpCar,

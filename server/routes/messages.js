@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { checkMessage, LIMITS } from '#rules';
 import * as messages from '../controllers/messages.js';
 import * as answers from '../schemas/answers.js';
-import { cursor, idParam, name, note, prose, vinNumber } from '../schemas/inputs.js';
+import { cursor, idParam, ids, name, note, prose, vinNumber } from '../schemas/inputs.js';
 
 const newMessage = z
   .strictObject({
@@ -83,7 +83,7 @@ export const messageRoutes = [
   {
     call: 'POST /messages/read',
     summary: 'Marks several received messages as read, and passes over any other id',
-    body: z.strictObject({ ids: z.array(name).min(1).max(100) }),
+    body: z.strictObject({ ids }),
     handle: messages.markAllRead,
   },
   {

@@ -15,7 +15,7 @@ import { endInvitationsOf } from './invitations.js';
 export const eraseAccount = async (trx, id, who) => {
   await deletions.record(trx, [id], who);
   await history.eraseMember(trx, id);
-  await updates.removeCarRequests(trx, id);
+  await updates.eraseMember(trx, id);
   await members.remove(trx, id);
   await requestScrub(trx);
 };

@@ -1,17 +1,25 @@
-// The update queue: corrections, comments, "Add a car" requests and reported messages.
-import { REPORT } from '#rules';
+// The update queue: corrections, comments, "Add a car" requests, sales and reported messages.
+import { REPORT, SALE } from '#rules';
 import { now } from '../clock.js';
 import * as updates from '../models/updates.js';
 import { randomId } from '../tokens.js';
 import { runIdempotently } from './idempotency.js';
 import { requireWithinLimit } from './membership.js';
 
-const enqueue = async (trx, member_id, content) => {
-  requireWithinLimit(await updates.allowance(trx, member_id), 'too_many_requests');
+const store = async (trx, member_id, content) => {
   const id = randomId();
   await updates.add(trx, { ...content, id, member_id, status: 'open', created_at: now() });
   return { id, member_id };
 };
+
+const enqueue = async (trx, member_id, content) => {
+  requireWithinLimit(await updates.allowance(trx, member_id), 'too_many_requests');
+  return store(trx, member_id, content);
+};
+
+/** Outside the day's limit, since giving a car up is never refused. */
+export const reportSale = (trx, member, vin_number, wentTo) =>
+  store(trx, member.id, { type: SALE, vin_number, text: wentTo ?? '' });
 
 const receipt = async (trx, id) => ({ reference: (await updates.find(trx, id)).reference });
 

@@ -6,8 +6,9 @@ import { fold } from '../search/fold.js';
 import * as inviting from '../services/invitations.js';
 import { importingWith } from './officeImport.js';
 
-const filterOf = ({ status, search = '' }) => ({
+const filterOf = ({ status, this_week, search = '' }) => ({
   status,
+  this_week,
   vin_number: numberSearchedFor(search),
   words: search.split(/\s+/).map(fold).filter(Boolean),
 });

@@ -1,7 +1,9 @@
 import { readRestoreNotice, setRestoreNotice } from '../models/club.js';
 import * as heldMessages from '../models/heldMessages.js';
+import * as invitations from '../models/invitations.js';
 import * as members from '../models/members.js';
 import * as updates from '../models/updates.js';
+import { countUnreadMembers } from '../models/waiting.js';
 import { backupStatus } from '../storage/backups.js';
 
 export const show = async ({ db, file, memory: { register } }) => ({
@@ -10,6 +12,9 @@ export const show = async ({ db, file, memory: { register } }) => ({
   waiting_requests: await members.count(db, 'pending'),
   open_updates: await updates.countOpen(db),
   held_messages: await heldMessages.count(db),
+  unread_members: await countUnreadMembers(db),
+  invitations_used: await invitations.count(db, { status: 'used', this_week: true }),
+  invitations_expiring: await invitations.count(db, { status: 'open', this_week: true }),
   countries: register.locations([]),
   restore: await readRestoreNotice(db),
   backup: await backupStatus(file),

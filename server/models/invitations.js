@@ -53,8 +53,10 @@ const withStatus = (db, status) => {
   return query.where({ state: 'open' }).where('expires_at', status === 'open' ? '>' : '<=', now());
 };
 
-const matching = (db, { status, words = [], vin_number }) => {
+const matching = (db, { status, this_week, words = [], vin_number }) => {
   const query = withStatus(db, status);
+  // Using or revoking an invitation sets its expiry to that moment.
+  if (this_week) query.whereBetween('expires_at', [fromNow(-7 * DAY), fromNow(7 * DAY)]);
   for (const word of vin_number ? [carWord(vin_number)] : words) {
     query.whereRaw("search_text like ? escape '!'", [`%${word.replace(/[!%_]/g, '!$&')}%`]);
   }
@@ -62,6 +64,8 @@ const matching = (db, { status, words = [], vin_number }) => {
 };
 
 const read = async (db, query) => withVouching(db, await query);
+
+export const count = (db, filter) => countRows(matching(db, filter));
 
 export const find = async (db, id) => (await read(db, db('invitations').where({ id })))[0];
 

@@ -14,6 +14,7 @@ import { officeMemberRoutes } from './officeMembers.js';
 import { officeOverviewRoutes } from './officeOverview.js';
 import { officeRegisterRoutes } from './officeRegister.js';
 import { officeUpdateRoutes } from './officeUpdates.js';
+import { officeWaitingRoutes } from './officeWaiting.js';
 import { registerRoutes } from './register.js';
 import { updateRoutes } from './updates.js';
 
@@ -42,6 +43,7 @@ export const routes = [
   ...officeMemberRoutes,
   ...officeInvitationRoutes,
   ...officeUpdateRoutes,
+  ...officeWaitingRoutes,
   ...officeHistoryRoutes,
   ...officeRegisterRoutes,
   ...officeImportRoutes,

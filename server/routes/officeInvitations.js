@@ -35,6 +35,10 @@ export const officeInvitationRoutes = [
     query: z.object({
       status: blankAsAbsent(z.enum(INVITATION_STATUSES)),
       search: blankAsAbsent(name),
+      this_week: z
+        .stringbool()
+        .optional()
+        .meta({ description: 'Ended, or ending, within seven days' }),
       cursor: cursor(),
     }),
     answer: answers.page(answers.invitation, {
@@ -67,7 +71,11 @@ export const officeInvitationRoutes = [
   {
     call: 'POST /admin/invitations/reissue',
     summary: 'Gives a new code to the open, or expired, invitations that fit the search',
-    body: z.strictObject({ status: z.enum(['open', 'expired']), search: blankAsAbsent(name) }),
+    body: z.strictObject({
+      status: z.enum(['open', 'expired']),
+      search: blankAsAbsent(name),
+      this_week: z.boolean().optional(),
+    }),
     answer: answers.list(answers.issuedInvitation),
     handle: invitations.reissueAll,
   },

@@ -1,9 +1,14 @@
+import { Readable } from 'node:stream';
 import { fullName, numberSearchedFor } from '#rules';
+import { today } from '../clock.js';
+import { toCsv } from '../import/csv.js';
 import * as heldMessages from '../models/heldMessages.js';
+import * as history from '../models/history.js';
 import * as holdings from '../models/holdings.js';
 import * as invitations from '../models/invitations.js';
 import * as members from '../models/members.js';
 import { orNotFound } from '../refusal.js';
+import * as records from '../services/memberRecords.js';
 import * as resetCodes from '../services/resetCodes.js';
 import * as vetting from '../services/vetting.js';
 
@@ -24,7 +29,7 @@ const describeCars = async ({ db, memory }, numbers) => {
     const stranded = ofCar.find(holdings.isStranded) ?? null;
     return {
       vin_number,
-      vehicle: memory.register.find(vin_number) ?? null,
+      vehicle: memory.register.findWithNotes(vin_number) ?? null,
       held_messages: held.get(vin_number) ?? 0,
       stranded_messages: stranded?.messages ?? 0,
       stranded_holding: stranded,
@@ -52,11 +57,23 @@ const withCars = async (context, listed) => {
   }));
 };
 
-export const list = async (context, { query: { search: text = '', ...query } }) => {
+const filterOf = ({ memory }, { search: text = '', ...query }) => {
   const vin_number = numberSearchedFor(text);
-  const search = text && !vin_number && { text, ids: context.memory.memberIdsNamed(text) };
-  const { items, next } = await members.list(context.db, { ...query, vin_number, search });
+  const search = text && !vin_number && { text, ids: memory.memberIdsNamed(text) };
+  return { ...query, vin_number, search };
+};
+
+export const list = async (context, { query }) => {
+  const { items, next } = await members.list(context.db, filterOf(context, query));
   return { items: await withCars(context, items), next };
+};
+
+export const exportFile = async (context, { query, administrator }) => {
+  const table = await records.tableOf(context.db, filterOf(context, query));
+  // The search is left out, since History must not keep the name of someone who is later erased.
+  const entry = { action: 'export_members', note: `Members: ${table.length - 1}` };
+  await context.write((trx) => history.record(trx, administrator.login_id, entry));
+  return { name: `members-${today()}.csv`, stream: Readable.from(toCsv(table)) };
 };
 
 export const show = async (context, { params: { id } }) => {
@@ -66,7 +83,7 @@ export const show = async (context, { params: { id } }) => {
   const received = [...latestByCar]
     .map(([vin_number, messages]) => ({ vin_number, messages }))
     .filter(({ messages }) => messages > 0);
-  return { ...member, holdings: own, received };
+  return { ...member, notes: await members.notesOn(context.db, id), holdings: own, received };
 };
 
 export const listCars = async (context, { params, query: { vins } }) => {
@@ -87,7 +104,8 @@ export const verify = decision(vetting.verify);
 export const unverify = decision(vetting.unverify);
 export const suspend = decision(vetting.suspend);
 export const reinstate = decision(vetting.reinstate);
-export const rename = decision(vetting.rename);
+export const endMembership = decision(vetting.endMembership);
+export const edit = decision(records.edit);
 export const assignVins = decision(vetting.assignVins);
 export const reject = decision(vetting.reject);
 export const remove = decision(vetting.remove);

@@ -10,12 +10,12 @@ export const listVehicles = ({ memory: { register } }, { query: { search = '', c
   if (!number) return register.search(search, cursor);
   // Only four bare digits can be a year. "No. 1981" is the car alone.
   if (/^\d{4}$/.test(search)) return register.searchNumber(number, cursor);
-  const items = [register.find(number)].filter(Boolean);
+  const items = [register.findWithNotes(number)].filter(Boolean);
   return { items, next: null, total: items.length };
 };
 
 export const showVehicle = ({ memory }, { params }) => {
-  const vehicle = memory.register.find(params.vin_number);
+  const vehicle = memory.register.findWithNotes(params.vin_number);
   if (!vehicle) throw new Refusal('no_record');
   return vehicle;
 };

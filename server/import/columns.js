@@ -1,6 +1,7 @@
 // The register's columns: their headings, and which of them holds the car's number.
-import { readFullVin, VEHICLE_FIELDS } from '#rules';
+import { readFullVin, OFFICE_VEHICLE_FIELDS } from '#rules';
 import { numberIn } from './cells.js';
+import { NOTES } from './notes.js';
 import { cleanCell } from './reading/rows.js';
 import { headingKey } from './reading/table.js';
 import { VERSION } from './versions.js';
@@ -75,7 +76,11 @@ const settle = (table, chosen) => {
   const vague = open.filter((at) => table.fields[at] && isVague(headings[at]));
   const isNamed = table.fields.some((field, at) => field === 'vin_number' && !vague.includes(at));
   const passedOver = vague.filter((at) => isNamed || countsRows(table, at));
-  const rest = table.fields.map((field, at) => (passedOver.includes(at) ? null : field));
+  // A club's own columns may name people, so they go into the notes only when someone chooses that.
+  const unasked = open.filter((at) => table.fields[at] === NOTES && headings[at] !== NOTES);
+  const rest = table.fields.map((field, at) =>
+    [...passedOver, ...unasked].includes(at) ? null : field,
+  );
   const fields = settleVinColumn({ ...table, fields: rest }, chosen);
   const taken = fields.indexOf('vin_number');
   if (taken !== -1 && !vague.includes(taken)) return { fields };
@@ -93,9 +98,10 @@ const settle = (table, chosen) => {
 };
 
 export const REGISTER_LAYOUT = {
-  fields: [...VEHICLE_FIELDS, VERSION],
+  fields: [...OFFICE_VEHICLE_FIELDS, VERSION],
   headings: HEADINGS,
   keys: ['vin_number', 'vin', 'full_vin'],
+  repeatable: NOTES,
   keyName: 'vehicle numbers',
   settle,
 };

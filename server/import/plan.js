@@ -1,11 +1,11 @@
 // What a file's records would do to the register.
-import { PLACE_LEVELS, VEHICLE_FIELDS } from '#rules';
+import { PLACE_LEVELS, OFFICE_VEHICLE_FIELDS } from '#rules';
 import { difference, isSame } from '../models/history.js';
 import { settlePlaces } from '../services/placeTree.js';
 import { blankVehicle } from '../services/vehicles.js';
 import { noteFor, VERSION } from './versions.js';
 
-const DETAILS = VEHICLE_FIELDS.filter((field) => field !== 'vin_number');
+const DETAILS = OFFICE_VEHICLE_FIELDS.filter((field) => field !== 'vin_number');
 
 const pick = (record, fields) => {
   const picked = {};

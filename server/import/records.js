@@ -10,6 +10,7 @@ import {
 } from '#rules';
 import { cellReaders, fullVinIn } from './cells.js';
 import { orderShownBy, splitDate } from './dates.js';
+import { exportedNotes, NOTES, readNotes } from './notes.js';
 import { memoize } from './reading/memoize.js';
 import { cleanCell, isLost, quoted, readRows, unwrapped } from './reading/rows.js';
 import { cellOf, VERSION, versionOf } from './versions.js';
@@ -88,9 +89,10 @@ export const readRecords = (table, dateOrder) => {
 };
 
 /** A row's cells taken word for word, if they are what some register exported under its version. */
-const asExported = ({ fields }, { cells, values }) => {
-  const car = { ...BLANK };
-  fields.forEach((field, at) => {
+const asExported = (table, row) => {
+  const { cells, values } = row;
+  const car = { ...BLANK, notes: exportedNotes(table, row) };
+  table.fields.forEach((field, at) => {
     const text = field in BLANK && unwrapped(cells[at]);
     if (text) car[field] = Array.isArray(BLANK[field]) ? splitOptions(text) : text;
   });
@@ -101,7 +103,7 @@ const asExported = ({ fields }, { cells, values }) => {
  * What a row says of its car. In a row with a version, an empty cell clears its value, and a cell
  * that is as it was exported is no edit, whatever it looks like.
  */
-export const completeRecord = (table, row, origins) => {
+export const completeRecord = (table, row, origins, register) => {
   const { cells, values } = row;
   const origin = origins.get(values.vin_number);
   const exported = origin && (origin.exported ?? asExported(table, row));
@@ -115,6 +117,7 @@ export const completeRecord = (table, row, origins) => {
       if (row.problems.length > 0) row.problems = row.problems.filter((one) => one.field !== field);
     } else if (!row.problems.some((one) => one.field === field)) values[field] ??= BLANK[field];
   });
+  if (table.fields.includes(NOTES)) readNotes(table, row, register.get(values.vin_number));
   // A place is one value, so a bad part leaves all of it out.
   if (row.problems.some(({ field }) => PLACE_LEVELS.includes(field))) {
     for (const level of PLACE_LEVELS) delete values[level];

@@ -21,7 +21,7 @@ export const plan = async (db, table, { date_order, keep }) => {
     const rows = readRecords(table, order);
     const usable = rows.filter((row) => !isLost(row));
     const origins = await findOrigins(db, usable, register);
-    const records = usable.map((row) => completeRecord(table, row, origins));
+    const records = usable.map((row) => completeRecord(table, row, origins, register));
     const { world } = await loadPlaces(db);
     const changes = planChanges(records, { register, origins, world }, keep === 'file');
     return { rows, isExport: origins.size > 0, ...changes };

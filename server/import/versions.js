@@ -1,7 +1,7 @@
 // An exported row's version is a digest of the car as it then was. The history can be walked back
 // to the values with that digest, which tells an edit in the file from later work in the office.
 import { hash } from 'node:crypto';
-import { VEHICLE_FIELDS } from '#rules';
+import { OFFICE_VEHICLE_FIELDS } from '#rules';
 import * as history from '../models/history.js';
 
 export const VERSION = 'row_version';
@@ -17,7 +17,7 @@ export const cellOf = (value) => (Array.isArray(value) ? value.join('; ') : Stri
  */
 export const versionOf = (vehicle) => {
   let text = '';
-  for (const field of VEHICLE_FIELDS) {
+  for (const field of OFFICE_VEHICLE_FIELDS) {
     const value = String(vehicle[field] ?? '');
     if (value) text += `${field}\t${value}\n`;
   }

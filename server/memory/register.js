@@ -11,6 +11,8 @@ import { Snapshot } from './snapshot.js';
 
 const DATE_FIELDS = fieldsOfKind(VEHICLE, 'date');
 
+const withNotes = ({ vehicle, notes }) => ({ ...vehicle, notes });
+
 /** Every car, for lookups and location counts without a query. */
 export class Register {
   // Indexed by vehicle number, so it has gaps and is always in order.
@@ -23,15 +25,22 @@ export class Register {
     for (const vehicle of vehicles) this.refresh(vehicle.vin_number, vehicle);
   }
 
-  /** Brings one car up to date; `vehicle` is missing once it is deleted. */
-  refresh(number, vehicle) {
-    if (vehicle) this.#cars[number] = { vehicle, json: null, text: null };
+  /** Brings one car up to date; `record` is missing once it is deleted. */
+  refresh(number, record) {
+    // The notes are private, so they are kept apart from what any caller may get.
+    const { notes, ...vehicle } = record ?? {};
+    if (record) this.#cars[number] = { vehicle, notes, json: null, text: null };
     else delete this.#cars[number];
     this.#derived = {};
   }
 
   find(number) {
     return this.#cars[number]?.vehicle;
+  }
+
+  /** For the back office alone, as the searches below are. */
+  findWithNotes(number) {
+    return this.#cars[number] && withNotes(this.#cars[number]);
   }
 
   /** A car's public answer, written once for as long as it does not change. */
@@ -68,10 +77,10 @@ export class Register {
     const foldOnce = (value) =>
       folded.get(value) ?? folded.set(value, spellingsOfText(value).join(' ')).get(value);
     return this.#page(after, (car) => {
-      car.text ??= VEHICLE_FIELDS.map((field) => {
-        const value = String(car.vehicle[field] ?? '');
-        return /^\w*$/.test(value) ? value.toLowerCase() : foldOnce(value);
-      }).join(' ');
+      car.text ??= [...VEHICLE_FIELDS.map((field) => car.vehicle[field]), car.notes]
+        .map((value) => String(value ?? ''))
+        .map((value) => (/^\w*$/.test(value) ? value.toLowerCase() : foldOnce(value)))
+        .join(' ');
       return words.every((word) => car.text.includes(word));
     });
   }
@@ -89,7 +98,7 @@ export class Register {
   #page(after, fits) {
     const matches = this.#cars.filter(fits);
     const rest = matches.filter(({ vehicle }) => vehicle.vin_number > after);
-    const items = rest.slice(0, LIMITS.page).map(({ vehicle }) => vehicle);
+    const items = rest.slice(0, LIMITS.page).map(withNotes);
     const next = rest.length > items.length ? items.at(-1).vin_number : null;
     return { items, next, total: matches.length };
   }

@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { LIMITS, MEMBER_STATUSES } from '#rules';
 import * as members from '../controllers/officeMembers.js';
 import * as answers from '../schemas/answers.js';
-import { blankAsAbsent, cursor, idParam, name, note, vinNumbers } from '../schemas/inputs.js';
+import {
+  blankAsAbsent,
+  cursor,
+  idParam,
+  name,
+  note,
+  typedContact,
+  vinNumbers,
+} from '../schemas/inputs.js';
 
 const cars = (description) => vinNumbers(0).optional().meta({ description });
 
@@ -20,12 +28,9 @@ const takingCars = {
 };
 const asLastSeen = {
   expected_vins: cars('The member’s cars as last seen. If they differ by now, nothing is done'),
-  expected_holdings: z
-    .array(z.int())
-    .optional()
-    .meta({
-      description: 'The ids of the holdings seen. If another would change, nothing is done',
-    }),
+  expected_holdings: z.array(z.int()).optional().meta({
+    description: 'The ids of the holdings seen. If another would change, nothing is done',
+  }),
 };
 
 const decision = (route) => ({
@@ -50,18 +55,26 @@ const carsInQuestion = {
   handle: members.listCars,
 };
 
+const listFilter = z.object({
+  status: blankAsAbsent(z.enum(MEMBER_STATUSES)),
+  search: blankAsAbsent(name),
+  without_car: z.stringbool().optional(),
+});
+
 export const officeMemberRoutes = [
   {
     call: 'GET /admin/members',
     summary: 'Members, each with what a decision about their cars needs',
-    query: z.object({
-      status: blankAsAbsent(z.enum(MEMBER_STATUSES)),
-      search: blankAsAbsent(name),
-      without_car: z.stringbool().optional(),
-      cursor: cursor(z.union([z.int(), z.string()])),
-    }),
+    query: listFilter.extend({ cursor: cursor(z.union([z.int(), z.string()])) }),
     answer: answers.page(answers.memberWithCars),
     handle: members.list,
+  },
+  {
+    call: 'GET /admin/members/export',
+    summary: 'The members that the list would give, as CSV. History records it',
+    query: listFilter,
+    download: 'text/csv',
+    handle: members.exportFile,
   },
   {
     call: 'GET /admin/members/:id',
@@ -114,9 +127,21 @@ export const officeMemberRoutes = [
   }),
   decision({
     call: 'PATCH /admin/members/:id',
-    summary: 'Corrects a member’s name',
-    body: z.strictObject({ first_name: name.optional(), last_name: name.optional() }),
-    handle: members.rename,
+    summary: 'Changes a name, contact detail or the private notes. A changed detail is unreleased',
+    body: z.strictObject({
+      first_name: name.optional(),
+      last_name: name.optional(),
+      ...typedContact,
+      notes: note,
+    }),
+    answer: answers.member.extend({ notes: answers.maybe }),
+    handle: members.edit,
+  }),
+  decision({
+    call: 'POST /admin/members/:id/end',
+    summary: 'For an owner who has died or left: frees their cars and suspends them',
+    body: z.strictObject({ note, expected_vins: asLastSeen.expected_vins }),
+    handle: members.endMembership,
   }),
   decision({
     call: 'POST /admin/members/:id/reject',

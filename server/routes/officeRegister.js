@@ -9,6 +9,7 @@ const { blankAsAbsent, name, optionalName, vinParam } = inputs;
 
 const vehicleBody = z.strictObject({
   ...inputs.fieldSchemas(rules.VEHICLE),
+  notes: inputs.note.meta({ description: 'Private. They are kept if this is left out' }),
   updated_at: z
     .string()
     .nullish()
@@ -20,14 +21,14 @@ export const officeRegisterRoutes = [
     call: 'GET /admin/vehicles',
     summary: 'Cars by number or by any words in their record',
     query: z.object({ search: blankAsAbsent(name), cursor: inputs.cursor() }),
-    answer: answers.page(answers.vehicle, { total: z.number() }),
+    answer: answers.page(answers.officeVehicle, { total: z.number() }),
     handle: office.listVehicles,
   },
   {
     call: 'GET /admin/vehicles/:vin_number',
     summary: 'A car’s record',
     params: vinParam,
-    answer: answers.vehicle,
+    answer: answers.officeVehicle,
     refusals: ['invalid_number', 'no_record'],
     handle: office.showVehicle,
   },
@@ -36,7 +37,7 @@ export const officeRegisterRoutes = [
     summary: 'Creates or replaces a car’s record',
     params: vinParam,
     body: vehicleBody,
-    answer: answers.vehicle,
+    answer: answers.officeVehicle,
     refusals: ['invalid_number', 'edit_conflict'],
     handle: office.saveVehicle,
   },

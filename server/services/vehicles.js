@@ -6,7 +6,7 @@ import * as vehicles from '../models/vehicles.js';
 import { orNotFound, Refusal, refuseFields } from '../refusal.js';
 import { changesPlace, loadPlaces, settlePlaces } from './placeTree.js';
 
-export const blankVehicle = (vin_number) => ({ ...blankRecord(VEHICLE), vin_number });
+export const blankVehicle = (vin_number) => ({ ...blankRecord(VEHICLE), notes: null, vin_number });
 
 /** Always later than the stamp it replaces, since editors tell versions apart by it. */
 const nextStamp = (replaced) =>
@@ -31,7 +31,7 @@ export const saveVehicle = async (trx, actor, given, seenVersion) => {
     throw refuseFields({ full_vin: 'vin_mismatch' });
   }
   const stored = await vehicles.find(trx, vin_number);
-  const typed = { ...blankVehicle(vin_number), ...given };
+  const typed = { ...blankVehicle(vin_number), notes: stored?.notes ?? null, ...given };
   const vehicle = { ...typed, ...(await settlePlace(trx, stored, typed)) };
   const changes = history.difference(stored ?? blankVehicle(vin_number), vehicle);
   if (stored && Object.keys(changes.after).length === 0) return stored;

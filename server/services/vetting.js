@@ -1,17 +1,16 @@
 // The administrator's decisions about members. Each is one transaction with its history entry and
 // the messages it releases. `scope` is `{trx, notify, actor}`.
 import { LIMITS } from '#rules';
-import { DAY, fromNow } from '../clock.js';
+import { DAY, fromNow, now } from '../clock.js';
 import * as credentials from '../models/credentials.js';
 import * as declinedRequests from '../models/declinedRequests.js';
 import * as heldMessages from '../models/heldMessages.js';
 import * as history from '../models/history.js';
 import * as holdings from '../models/holdings.js';
 import * as members from '../models/members.js';
-import { correspondentsOf } from '../models/messages.js';
 import * as sessions from '../models/sessions.js';
 import { Refusal, refuseFields } from '../refusal.js';
-import { announceChange, releaseHeld } from './delivery.js';
+import { releaseHeld } from './delivery.js';
 import { eraseMember } from './erasure.js';
 import { handOn, requireSeen, takeBack } from './holdings.js';
 import { endInvitationsOf, supersedeInvitations } from './invitations.js';
@@ -129,18 +128,22 @@ export const suspend = async (scope, member, { withdraw_held, note }) => {
   await endInvitationsOf(scope.trx, member);
   if (withdraw_held) await heldMessages.withdraw(scope.trx, { sender_member_id: member.id });
   const action = withdraw_held ? 'suspend_and_withdraw' : 'suspend';
-  return change(scope, member, { status: 'suspended' }, { action, note });
+  return change(scope, member, { status: 'suspended', left_at: null }, { action, note });
+};
+
+/** For an owner who has died or left the club. Their cars are free, and their record is kept. */
+export const endMembership = async (scope, member, { note, expected_vins }) => {
+  requireStatus(member, 'verified', 'suspended');
+  requireSameCars(member, expected_vins);
+  await sessions.endAll(scope.trx, member.id);
+  await endInvitationsOf(scope.trx, member);
+  const changes = { status: 'suspended', vins: [], left_at: now() };
+  return change(scope, member, changes, { action: 'end_membership', note });
 };
 
 export const reinstate = (scope, member, { note }) => {
   requireStatus(member, 'suspended');
   return change(scope, member, { status: 'verified' }, { action: 'reinstate', note });
-};
-
-export const rename = async (scope, member, names) => {
-  scope.notify(member.id, { type: 'member.changed' });
-  await announceChange(scope.trx, scope.notify, ...(await correspondentsOf(scope.trx, member.id)));
-  return change(scope, member, names, { action: 'rename_member' });
 };
 
 export const assignVins = async (scope, member, { vins, expected_vins, ...request }) => {

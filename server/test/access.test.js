@@ -30,13 +30,14 @@ const TABLE = [
     `GET /directory, GET /members/:id, POST /messages, GET /messages, GET /messages/:id,
      GET /messages/:id/thread, DELETE /messages/:id,
      POST /messages/read, POST /messages/:id/read, POST /messages/:id/report, GET /me/blocks, PUT /me/blocks/:member_id,
-     DELETE /me/blocks/:member_id, POST /updates`,
+     DELETE /me/blocks/:member_id, POST /updates, GET /updates, POST /updates/seen`,
   ],
   [
     [NO_TOKEN, ENDED, ENDED, ENDED, ENDED, IN],
     `GET /admin/members, GET /admin/members/:id, PATCH /admin/members/:id, DELETE /admin/members/:id,
      POST /admin/members/:id/verify, POST /admin/members/:id/unverify, PUT /admin/members/:id/vins,
-     GET /admin/members/:id/cars, GET /admin/cars,
+     GET /admin/members/export, POST /admin/members/:id/end, GET /admin/waiting,
+     POST /admin/waiting/reminders, GET /admin/members/:id/cars, GET /admin/cars,
      POST /admin/members/:id/suspend, POST /admin/members/:id/reinstate,
      POST /admin/members/:id/reject, POST /admin/members/:id/reset-code, GET /admin/updates,
      POST /admin/updates/:id/resolve, GET /admin/history, GET /admin/overview,
@@ -110,7 +111,7 @@ test('an unknown /admin path checks the token before it says so', async (t) => {
   assert.equal((await office.get('/admin/nothing')).code, 'not_found');
 });
 
-test('no owner data reaches a non-member, and no unreleased field reaches anyone', async (t) => {
+test('no owner data reaches a non-member, and no unreleased field or note reaches anyone', async (t) => {
   const club = await clubFor(t);
   const secrets = {
     email: 'secret-mail@example.org',
@@ -125,7 +126,8 @@ test('no owner data reaches a non-member, and no unreleased field reaches anyone
     login_id: 'hidden77',
     vins: [525],
   });
-  await club.addCars([{ vin_number: 525, country: 'Canada' }]);
+  await club.office.put('/admin/vehicles/525', { country: 'Canada', notes: 'Private note' });
+  await club.office.patch(`/admin/members/${owner.id}`, { notes: 'Private note' });
   const member = await club.addMember({ vins: [600] });
   const pending = await club.addMember({ status: 'pending', vins: [525] });
   const { body: message } = await owner.send(600);
@@ -142,11 +144,24 @@ test('no owner data reaches a non-member, and no unreleased field reaches anyone
       '/directory?last_name=ha',
       '/directory?last_name=harpre',
       '/messages?box=sent',
+      '/directory?country=Canada',
+      '/car/525',
     );
   const allSeenBy = async (client) =>
     JSON.stringify(
-      (await Promise.all(paths.map((path) => client.get(path)))).map(({ body }) => body),
+      (await Promise.all(paths.map((path) => client.get(path)))).map(({ body }) =>
+        Buffer.isBuffer(body) ? String(body) : body,
+      ),
     );
+  const ownWrites = [
+    await owner.patch('/me', {}),
+    await owner.patch('/me/released', { withdraw: ['city'] }),
+    await owner.delete('/me/vins/1'),
+  ];
+  assert.doesNotMatch(
+    JSON.stringify(ownWrites.map(({ body }) => body)) + (await allSeenBy(owner)),
+    /Private note|\bnotes\b/,
+  );
 
   await fc.assert(
     fc.asyncProperty(fc.subarray(RELEASABLE_FIELDS), async (released) => {
@@ -158,9 +173,9 @@ test('no owner data reaches a non-member, and no unreleased field reaches anyone
         assert.equal(byMember.includes(String(value)), released.includes(field), field);
         for (const seen of byOthers) assert.ok(!seen.includes(String(value)), field);
       }
-      assert.doesNotMatch(byMember, /hidden77|argon2/);
+      assert.doesNotMatch(byMember, /hidden77|argon2|Private note/);
       for (const seen of byOthers)
-        assert.doesNotMatch(seen, new RegExp(`Harper|${owner.id}|"owner"`));
+        assert.doesNotMatch(seen, new RegExp(`Harper|${owner.id}|"owner"|Private note`));
     }),
     { numRuns: 12, examples: [[[]], [RELEASABLE_FIELDS]] },
   );

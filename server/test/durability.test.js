@@ -73,10 +73,9 @@ test('a failing disk gives a 5xx, saves nothing partial, and lookups go on', asy
     if (answer.status === 200) acknowledged.push(number);
   }
   assert.equal(answer.code, 'server_error');
-  assert.equal(
-    (await office.post('/admin/import', Buffer.from('vin,exterior\n7,Saved'))).status,
-    500,
-  );
+  const rows = Array.from({ length: 15_000 }, (_, at) => `${5000 + at},Saved`);
+  const file = Buffer.from(['vin,exterior', ...rows].join('\n'));
+  assert.equal((await office.post('/admin/import', file)).status, 500);
   assert.equal((await clientFor(address).get('/vehicles/525')).status, 200);
   assert.deepEqual(await savedCars(office), acknowledged);
   await stop('SIGKILL');

@@ -28,11 +28,12 @@ export const checked = (check, text) => {
 
 export const quoted = (text) => JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text);
 
+export const withoutApostrophe = (text) =>
+  text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
+
 /** A cell without what programs put around its text. ="00525" makes Excel keep leading zeros. */
-export const unwrapped = (cell = '') => {
-  const text = tidyLine(cell).replace(/^="([^"]*)"$/, '$1');
-  return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
-};
+export const unwrapped = (cell = '') =>
+  withoutApostrophe(tidyLine(cell).replace(/^="([^"]*)"$/, '$1'));
 
 /** A cell as one line of text, or undefined when it says nothing. What fits `literal` always counts. */
 export const cleanCell = (cell, literal) => {

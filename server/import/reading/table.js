@@ -70,8 +70,10 @@ const readChoices = (choices, headings, layout) =>
     }),
   );
 
-const askAboutRepeat = ({ fields, labels }) => {
-  const repeat = fields.findIndex((field, at) => field && fields.indexOf(field) < at);
+const askAboutRepeat = ({ fields, labels }, { repeatable }) => {
+  const repeat = fields.findIndex(
+    (field, at) => field && field !== repeatable && fields.indexOf(field) < at,
+  );
   if (repeat === -1) return null;
   const first = labels[fields.indexOf(fields[repeat])];
   return `The columns "${first}" and "${labels[repeat]}" both mean ${fields[repeat]}. Choose one to ignore.`;
@@ -82,6 +84,7 @@ const askAboutRepeat = ({ fields, labels }) => {
  * - `fields`: what a column can be taken for. Each is also its own heading
  * - `headings`: other headings for each field, as "a, b, c"
  * - `keys`: the fields of which a table needs one, and `keyName`: what to call them
+ * - `repeatable`, optional: a field that several columns may fill
  * - `settle(table, chosen)`, optional: gives `{fields, question?}` where headings alone mislead.
  *   It leaves alone the columns in the Map `chosen`
  *
@@ -110,7 +113,7 @@ export const findTable = (sheets, layout, { sheet: sheetName, column: choices = 
     (_, column) => named[column] ?? '',
   );
   const chosen = readChoices(choices, headings, layout);
-  const taken = new Set(chosen.values());
+  const taken = new Set([...chosen.values()].filter((field) => field !== layout.repeatable));
   const found = (column) => (taken.has(header.fields[column]) ? null : header.fields[column]);
   const table = {
     sheet: sheet.name ?? null,
@@ -122,7 +125,7 @@ export const findTable = (sheets, layout, { sheet: sheetName, column: choices = 
   };
   Object.assign(table, layout.settle?.(table, chosen));
   table.question ??= table.fields.some((field) => layout.keys.includes(field))
-    ? askAboutRepeat(table)
+    ? askAboutRepeat(table, layout)
     : `No column is taken for the ${layout.keyName}. Choose the one that holds them.`;
   return table;
 };

@@ -85,6 +85,7 @@ export const createModel = (standIn, office) => {
     const expected = [
       person.status === 'pending' && 'awaiting_verification',
       ...refusals,
+      person.blocks.has(message.to) && 'unblock_first',
       message.to?.blocks.has(person) && 'blocked',
       model.messages.filter(({ from }) => from === person).length >= 20 && 'daily_limit',
     ];

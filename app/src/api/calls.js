@@ -22,7 +22,7 @@ export const saveContactDetails = (details) => client.patch('/me', details);
 export const changeReleased = (change, token) => client.patch('/me/released', change, { token });
 export const changePassword = (passwords) => client.post('/me/password', passwords);
 export const deleteAccount = (confirmation) => client.delete('/me', { data: confirmation });
-export const giveUpCar = (number) => client.delete(`/me/vins/${number}`);
+export const giveUpCar = (number, sale) => client.delete(`/me/vins/${number}`, { data: sale });
 
 export const searchDirectory = (query, signal) => get('/directory', query, signal);
 export const fetchProfile = (id) => get(`/members/${part(id)}`);
@@ -41,3 +41,6 @@ export const block = (id) => client.put(`/me/blocks/${part(id)}`);
 export const unblock = (id) => client.delete(`/me/blocks/${part(id)}`);
 
 export const sendUpdate = (update, key) => client.post('/updates', update, idempotent(key));
+
+export const fetchUpdates = (query, signal) => get('/updates', query, signal);
+export const markSeen = (ids) => client.post('/updates/seen', { ids });

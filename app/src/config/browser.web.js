@@ -1,6 +1,9 @@
 /** Safari on iOS does so, unless the site is on the Home Screen. No other browser has `standalone`. */
 export const erasesUnusedSites = navigator.standalone === false;
 
-export const showTitle = (title) => {
-  document.title = title;
+/** The number of `unread` messages goes before the title, and on an installed app's icon. */
+export const showTitle = (title, unread) => {
+  document.title = unread ? `(${unread}) ${title}` : title;
+  // Safari refuses, unless the site may send notifications.
+  navigator.setAppBadge?.(unread).catch(() => {});
 };

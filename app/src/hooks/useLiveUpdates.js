@@ -9,7 +9,8 @@ import { SHOWING_ME, useMe } from './useMe';
 
 // What each event outdates. After `ready`, anything may have been missed.
 const STALE_AFTER = {
-  ready: ['me', 'messages', 'blocks'],
+  ready: ['me', 'messages', 'blocks', 'updates'],
+  'update.changed': ['updates'],
   'message.new': ['messages'],
   'message.changed': ['messages', 'blocks', 'profile'],
   'message.released': ['messages'],

@@ -1,5 +1,6 @@
 import { checkUpdate, needsNumber, readNumber } from '@owners/rules';
 import { sendUpdate } from '../api/calls';
+import { refresh } from '../api/queryClient';
 import { useOnline } from '../stores/connection';
 import { discardSent } from '../stores/drafts';
 import { useAction } from './useAction';
@@ -12,7 +13,9 @@ export const useUpdateDraft = (kind, type, params = {}) => {
   const online = useOnline();
   const sending = useAction(
     ({ type, number, text, key }) =>
-      sendUpdate({ type, vin_number: readNumber(number), text }, key),
+      sendUpdate({ type, vin_number: readNumber(number), text }, key).finally(
+        () => void refresh('updates'),
+      ),
     (_, sent) => discardSent(sent),
   );
   const numberFits = readNumber(draft.number) || (!needsNumber(draft.type) && !draft.number.trim());

@@ -15,6 +15,7 @@ import { column, corners, palette, space, TOUCH_TARGET } from '../../constants/t
 import { useMe } from '../../hooks/useMe';
 import { useMessageBox } from '../../hooks/useMessages';
 import { useClub } from '../../hooks/usePublicData';
+import { useUpdates } from '../../hooks/useUpdates';
 import { useStatus } from '../../stores/session';
 import { OnDevice } from './OnDevice';
 import { Tile } from './Tile';
@@ -28,6 +29,7 @@ export const Home = ({ navigation }) => {
   const club = useClub();
   const me = useMe();
   const inbox = useMessageBox('inbox');
+  const answers = useUpdates().data?.unseen;
   const name = me.data && fullName(me.data);
   const locked = status !== 'verified';
 
@@ -73,7 +75,14 @@ export const Home = ({ navigation }) => {
             <Tile screen="Locations" icon={MapPin} red />
             <Tile screen="DirectorySearch" icon={Users} locked={locked} />
             <Tile screen="Messages" icon={Mail} locked={locked} badge={inbox.data?.unread} />
-            <Tile screen="SendUpdate" icon={FilePen} locked={locked} red />
+            <Tile
+              screen="SendUpdate"
+              params={answers ? { tab: 'sent' } : undefined}
+              icon={FilePen}
+              locked={locked}
+              badge={answers}
+              red
+            />
           </View>
           {status === 'visitor' && (
             <Button

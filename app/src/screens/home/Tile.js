@@ -7,7 +7,7 @@ import { corners, palette, softShadow, space } from '../../constants/theme';
 
 const TALL_SCREEN = 800;
 
-export const Tile = ({ screen, icon: Icon, red, locked, badge = 0 }) => {
+export const Tile = ({ screen, params, icon: Icon, red, locked, badge = 0 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
@@ -21,7 +21,7 @@ export const Tile = ({ screen, icon: Icon, red, locked, badge = 0 }) => {
   return (
     <Pressable
       role="button"
-      onPress={() => navigation.navigate(screen)}
+      onPress={() => navigation.navigate(screen, params)}
       style={({ pressed }) => [
         styles.tile,
         largeText ? styles.wholeRow : roomy && styles.tall,

@@ -14,6 +14,7 @@ import { chooseLanguage, useLanguage } from '../../stores/language';
 import { useStatus } from '../../stores/session';
 import { CopyId } from '../account/CopyId';
 import { ReleaseSwitches } from './ReleaseSwitches';
+import { Reminders } from './Reminders';
 import { SignOut } from './SignOut';
 import { YourCars } from './YourCars';
 
@@ -47,6 +48,7 @@ const Membership = () => {
       </Loaded>
       {Boolean(query.data || query.error) && <ReleaseSwitches me={query.data} />}
       {query.data && <YourCars me={query.data} />}
+      {query.data?.status === 'verified' && <Reminders me={query.data} />}
     </>
   );
 };

@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { ADD_CAR, checkNumber, checkUpdate, LIMITS, optional, UPDATE_TYPES } from '@owners/rules';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { RadioGroup } from '../../components/Choice';
+import { RadioGroup, Tabs } from '../../components/Choice';
 import { CountedField, NumberField } from '../../components/Field';
 import { Failure } from '../../components/Notice';
 import { ResumedDraft } from '../../components/ResumedDraft';
-import { Screen } from '../../components/Screen';
+import { Pinned, Screen } from '../../components/Screen';
 import { Empty } from '../../components/States';
 import { AppText } from '../../components/AppText';
 import { CircleCheck, Send } from '../../constants/icons';
 import { palette } from '../../constants/theme';
 import { useUpdateDraft } from '../../hooks/useUpdateDraft';
+import { OwnUpdates } from './OwnUpdates';
 
-/** `children` go above the number and the text. */
-const Submission = ({ update, numberLabel, textLabel, children }) => {
+/** `tabs` go above the form, and `children` above its number and text. */
+const Submission = ({ update, tabs, numberLabel, textLabel, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { draft, edit, sending, canSend, send } = update;
@@ -36,6 +37,7 @@ const Submission = ({ update, numberLabel, textLabel, children }) => {
   }
   return (
     <Screen keepsDraft>
+      {tabs}
       <ResumedDraft onStartAnother={update.startAnother} disabled={sending.busy} />
       <Card>
         {children}
@@ -67,11 +69,32 @@ const Submission = ({ update, numberLabel, textLabel, children }) => {
   );
 };
 
-export const SendUpdate = ({ route }) => {
+export const SendUpdate = ({ route, navigation }) => {
   const { t } = useTranslation();
   const update = useUpdateDraft('update', UPDATE_TYPES[0], route.params);
+  const tab = route.params?.tab === 'sent' ? 'sent' : 'write';
+  const tabs = (
+    <Tabs
+      options={['write', 'sent'].map((one) => [one, t(`update.tabs.${one}`)])}
+      value={tab}
+      onChange={(chosen) => navigation.setParams({ tab: chosen })}
+    />
+  );
+  if (tab === 'sent') {
+    return (
+      <Screen scrolls={false}>
+        <Pinned>{tabs}</Pinned>
+        <OwnUpdates />
+      </Screen>
+    );
+  }
   return (
-    <Submission update={update} numberLabel={t('update.number')} textLabel={t('update.text')}>
+    <Submission
+      update={update}
+      tabs={tabs}
+      numberLabel={t('update.number')}
+      textLabel={t('update.text')}
+    >
       <RadioGroup
         label={t('update.type')}
         options={UPDATE_TYPES.map((type) => [type, t(`update.${type}`)])}

@@ -5,6 +5,7 @@ import {
   expect,
   field,
   fill,
+  inDialog,
   inspect,
   NETWORK_DOWN,
   openOffice,
@@ -94,7 +95,7 @@ test('the seller, claims and invitations show before a car is given', async ({ o
 test('Resolve confirms in view, however far down the list it was', async ({ open, club }) => {
   for (let at = 0; at < 20; at++) await club.alex.post('/updates', { type: 'comment', text: 'Hi' });
   const page = await openOffice(open, club, 'updates');
-  await button(row(page, 'UPD-0020'), 'Resolve').click();
+  await inDialog(page, button(row(page, 'UPD-0020'), 'Resolve'), 'Resolve');
   await expect(text(page, 'UPD-0020 is resolved')).toBeInViewport();
   await inspect(page, 'office-resolved-in-view');
 });

@@ -114,7 +114,7 @@ test('the queue: correct a car, grant one, and suspend a reported sender', async
   await inspect(page, 'office-queue');
   await inDialog(page, button(page, 'Suspend sender'), 'Suspend');
   await inDialog(page, button(page, 'Open car'), 'Save', { Exterior: 'Gold' });
-  await button(row(page, 'UPD-0002'), 'Resolve').click();
+  await inDialog(page, button(row(page, 'UPD-0002'), 'Resolve'), 'Resolve');
   await expect(row(page, 'UPD-0002')).toBeHidden();
 
   await button(page, 'Add the car').click();
@@ -128,8 +128,8 @@ test('the queue: correct a car, grant one, and suspend a reported sender', async
   await page.getByRole('link', { name: 'Sam Harding' }).click();
   await inDialog(page, button(page, 'Reinstate'), 'Reinstate');
   await expect(text(page, 'They stay verified until you decide')).toBeVisible();
-  await inDialog(page, button(page, 'Edit name'), 'Save', { 'Last name': 'Hardinge' });
-  await expect(row(page, 'Edited a name')).toContainText('Harding → Hardinge');
+  await inDialog(page, button(page, 'Edit details'), 'Save', { 'Last name': 'Hardinge' });
+  await expect(row(page, 'Edited a member’s details')).toContainText('Harding → Hardinge');
   await inspect(page, 'office-member');
   await button(page, 'Reset code').click();
   await button(page, 'Issue code').click();

@@ -18,12 +18,12 @@ test('a double click resolves one update, and Reopen undoes it', async ({ open, 
   const page = await openOffice(open, club, 'updates');
   const { x, y } = await button(row(page, 'UPD-0001'), 'Resolve').boundingBox();
   await page.mouse.dblclick(x + 10, y + 10);
-  await page.mouse.click(x + 10, y + 10, { delay: 100 });
+  await button(page.getByRole('dialog'), 'Resolve').dblclick();
   await expect(text(page, 'UPD-0001 is resolved')).toBeVisible();
   expect(await openUpdates(club)).toBe(2);
   await inspect(page, 'office-resolved');
   await button(page, 'Resolved').click();
-  await button(row(page, 'UPD-0001'), 'Reopen').click();
+  await inDialog(page, button(row(page, 'UPD-0001'), 'Reopen'), 'Reopen');
   await expect(text(page, 'UPD-0001 is open')).toBeVisible();
   expect(await openUpdates(club)).toBe(3);
 });
@@ -102,6 +102,6 @@ test('on a phone, a request is found and verified, and an update resolved', asyn
   await page.getByRole('link', { name: 'Updates' }).click();
   await expect(button(page, 'Resolve')).toBeInViewport({ ratio: 1 });
   await inspect(page, 'office-phone-updates');
-  await button(page, 'Resolve').click();
+  await inDialog(page, button(page, 'Resolve'), 'Resolve');
   await expect.poll(() => openUpdates(club)).toBe(0);
 });

@@ -245,7 +245,7 @@ test('the office’s forms keep what another administrator changed meanwhile', a
   club,
 }) => {
   const page = await openOffice(open, club, `members/${club.sam.id}`);
-  await button(page, 'Edit name').click();
+  await button(page, 'Edit details').click();
   await field(page, 'Last name').fill('Hardinge');
   await club.office.patch(`/admin/members/${club.sam.id}`, { first_name: 'Samuel' });
   await button(page, 'Save').click();

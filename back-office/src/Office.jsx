@@ -16,6 +16,7 @@ import { SetUp, SignIn, SignInForm } from './pages/SignIn.jsx';
 import { Updates } from './pages/Updates.jsx';
 import { Vehicle } from './pages/Vehicle.jsx';
 import { Vehicles } from './pages/Vehicles.jsx';
+import { Waiting } from './pages/Waiting.jsx';
 import { useLeaveGuard } from './useLeaveGuard.js';
 
 const Pages = () => (
@@ -26,6 +27,7 @@ const Pages = () => (
     <Route path="members/:id" element={<Member />} />
     <Route path="invitations" element={<Invitations />} />
     <Route path="updates" element={<Updates />} />
+    <Route path="waiting" element={<Waiting />} />
     <Route path="vehicles" element={<Vehicles />} />
     <Route path="vehicles/:number" element={<Vehicle />} />
     <Route path="places" element={<Places />} />

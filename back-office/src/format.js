@@ -27,6 +27,10 @@ export const FIELD_LABELS = {
   name: 'Name',
   contact: 'Contact',
   rules: 'Rules',
+  notes: 'Private notes',
+  released: 'Released',
+  reply: 'Reply',
+  left_at: 'Left',
 };
 
 export const CHOICE_LABELS = {

@@ -22,6 +22,13 @@ export const LIVE = { refetchInterval: 5000 };
 export const useData = (path, params, options) =>
   useQuery({ queryKey: [path, params], queryFn: () => client.get(path, { params }), ...options });
 
+/** The club's details, with the `address` that links for members start with. */
+export const useClub = () => ({
+  name: 'the owners directory',
+  address: location.origin,
+  ...useData('/club').data,
+});
+
 /** A paged list, whose `data.items` grows with `fetchNextPage`. */
 export const useList = (path, params, options) =>
   useInfiniteQuery({

@@ -2,7 +2,11 @@ import { formatCount, formatPeriod } from '../format.js';
 import { Pill } from './Page.jsx';
 import { CarLink, MemberLink, Table } from './Table.jsx';
 
-const ENDINGS = { sold: 'Sold', mistake: 'A mistake', deleted: 'The member was deleted' };
+const ENDINGS = {
+  sold: 'Sold or given up',
+  mistake: 'A mistake',
+  deleted: 'The member was deleted',
+};
 
 const COLUMNS = {
   Held: formatPeriod,

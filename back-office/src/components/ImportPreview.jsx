@@ -19,6 +19,7 @@ import { Changes } from './Table.jsx';
 
 const COLUMN_LABELS = {
   ...mapFields(VEHICLE, (_, field) => FIELD_LABELS[field]),
+  notes: FIELD_LABELS.notes,
   row_version: 'Version of an exported row',
 };
 const DATE_ORDERS = [
@@ -59,7 +60,12 @@ const ADDED = {
   Number: (car) => car.vin_number,
   'Full VIN': (car) => formatValue(car.full_vin),
   ...Object.fromEntries(fieldsOfKind(VEHICLE, 'date').map(dateColumn)),
-  Details: formatDetails,
+  Details: (car) => (
+    <>
+      {formatDetails(car)}
+      <div className="text quiet">{car.notes}</div>
+    </>
+  ),
   Place: (car) => formatValue(formatPlace(car)),
 };
 

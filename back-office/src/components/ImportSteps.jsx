@@ -103,7 +103,9 @@ export const ReadingChoices = ({ importing: { lastReport, choices, reread }, lab
   const sheet = choices.sheet ?? lastReport.sheet;
   const chosen = Object.fromEntries((choices.column ?? []).map((one) => one.split('=')));
   const take = (number, field) => {
-    const others = Object.entries(chosen).filter(([, one]) => one === IGNORE || one !== field);
+    const others = Object.entries(chosen).filter(
+      ([, one]) => [IGNORE, 'notes'].includes(one) || one !== field,
+    );
     const all = { ...Object.fromEntries(others), [number]: field };
     reread({ column: Object.entries(all).map((pair) => pair.join('=')) });
   };

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { QRCodeSVG } from 'qrcode.react';
 import { createPortal } from 'react-dom';
 import { fullName } from '@owners/rules';
-import { useData } from '../api/data.js';
+import { useClub } from '../api/data.js';
 import { pluralize } from '../format.js';
 import { mailto } from './MailLink.jsx';
 import { LetterText, placeholders, saveMergeFile } from './MailMerge.jsx';
@@ -23,8 +23,6 @@ const rowFor = ({ first_name, last_name, email, vins, code, expires_at }) => ({
   code,
   valid_until: dayjs(expires_at).format('D MMMM YYYY'),
 });
-
-const useClub = () => useData('/club').data ?? { name: 'the owners directory' };
 
 const mailFor = (row, club) => ({
   subject: `Your invitation to ${club.name}`,

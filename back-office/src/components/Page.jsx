@@ -41,6 +41,7 @@ const TONES = {
   expired: 'bad',
   revoked: 'bad',
   suspended: 'bad',
+  left: 'waiting',
 };
 
 export const Pill = ({ children, tone = TONES[children] }) => (

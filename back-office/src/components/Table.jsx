@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { Link } from 'react-router';
+import { LIMITS } from '@owners/rules';
 import { FIELD_LABELS, formatValue } from '../format.js';
 import { Loaded } from './Page.jsx';
 
@@ -42,6 +44,18 @@ export const ShowMore = ({ list }) =>
     </button>
   );
 
+/** For `rows` that are all at hand, but may be too many to draw at once. */
+export const PagedTable = ({ rows, ...table }) => {
+  const [shown, setShown] = useState(LIMITS.page);
+  const list = { hasNextPage: shown < rows.length, fetchNextPage: () => setShown(shown * 4) };
+  return (
+    <>
+      <Table rows={rows.slice(0, shown)} {...table} />
+      <ShowMore list={list} />
+    </>
+  );
+};
+
 export const ListTable = ({ list, ...table }) => (
   <Loaded query={list}>
     {({ items }) => (
@@ -66,7 +80,7 @@ export const CarLink = ({ number }) => (
 export const Changes = ({ before, after }) => (
   <ul className="changes">
     {Object.keys({ ...before, ...after }).map((field) => (
-      <li key={field}>
+      <li key={field} className="text">
         <span className="quiet">{FIELD_LABELS[field]}:</span>{' '}
         {[before, after]
           .filter(Boolean)

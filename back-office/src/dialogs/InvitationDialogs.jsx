@@ -72,13 +72,13 @@ export const Reissue = ({ invitation, ...dialog }) => (
   </ResultDialog>
 );
 
-export const ReissueAll = ({ status, search, count, ...dialog }) => (
+export const ReissueAll = ({ filter, filter: { status, search }, count, ...dialog }) => (
   <ResultDialog
     wide
     title={`Reissue ${pluralize(count, `${status} invitation`)}`}
     submitLabel="Reissue all"
     perform={async () => {
-      const { items } = await client.post('/admin/invitations/reissue', { status, search });
+      const { items } = await client.post('/admin/invitations/reissue', filter);
       if (items.length === 0) throw new Error(`There are no ${status} invitations.`);
       saveMailMerge(items);
       return items;

@@ -15,6 +15,7 @@ import { useData } from '../api/data.js';
 import { FIELD_LABELS, formatValue } from '../format.js';
 import { FormDialog, DialogLoader } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
+import { NotesField } from '../components/Notes.jsx';
 import { Notice } from '../components/Page.jsx';
 import { Changes } from '../components/Table.jsx';
 
@@ -51,7 +52,7 @@ const NewerRecord = ({ number, opened, record, deleted }) => {
     );
   }
   const before = opened ?? blankRecord(VEHICLE);
-  const differing = ['full_vin', ...DETAILS].filter(
+  const differing = ['full_vin', ...DETAILS, 'notes'].filter(
     (name) => formatValue(before[name]) !== formatValue(record[name]),
   );
   return (
@@ -85,7 +86,11 @@ const VehicleForm = ({ number, vehicle: current, children, ...dialog }) => {
     );
     const updated_at = (!newer?.deleted && vehicle?.updated_at) || null;
     try {
-      const saved = await client.put(`/admin/vehicles/${target}`, { ...values, updated_at });
+      const saved = await client.put(`/admin/vehicles/${target}`, {
+        ...values,
+        notes: typed.notes,
+        updated_at,
+      });
       return { saved, typed: values };
     } catch (error) {
       if (error.code !== 'edit_conflict') throw error;
@@ -124,6 +129,7 @@ const VehicleForm = ({ number, vehicle: current, children, ...dialog }) => {
           <DetailField key={name} name={name} value={vehicle?.[name]} />
         ))}
       </div>
+      <NotesField notes={vehicle?.notes} />
       {newer && <NewerRecord {...newer} opened={opened} />}
     </FormDialog>
   );

@@ -1,12 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { Link } from 'react-router';
 import { download } from '../api/client.js';
 import { MOST_MB, useImport } from '../api/useImport.js';
 import { DialogButton, FormDialog } from '../components/Dialog.jsx';
+import { DownloadButton } from '../components/DownloadButton.jsx';
 import { Field } from '../components/Form.jsx';
 import { ImportPreview } from '../components/ImportPreview.jsx';
 import { FileChooser } from '../components/ImportSteps.jsx';
-import { Failure, Notice, Page } from '../components/Page.jsx';
+import { Notice, Page } from '../components/Page.jsx';
 import { formatCount } from '../format.js';
 
 const Import = () => {
@@ -36,24 +36,18 @@ const Import = () => {
   );
 };
 
-const Export = () => {
-  const { mutate, isPending, error } = useMutation({ mutationFn: () => download('/admin/export') });
-  return (
-    <section className="card">
-      <h2>Export</h2>
-      <p>
-        Every car, as a file that opens in Excel and imports again. It holds no members. Leave its
-        last column as it is: by it, an import takes only what you edited, and undoes no later work.
-      </p>
-      <Failure error={error} />
-      <div className="tools">
-        <button disabled={isPending} onClick={() => mutate()}>
-          Download CSV
-        </button>
-      </div>
-    </section>
-  );
-};
+const Export = () => (
+  <section className="card">
+    <h2>Export</h2>
+    <p>
+      The file has every car, with your private notes on them. It opens in Excel and imports again.
+      Leave its last column as it is, so that an import takes only what you edited.
+    </p>
+    <div className="tools">
+      <DownloadButton path="/admin/export">Download CSV</DownloadButton>
+    </div>
+  </section>
+);
 
 const ConfirmBackup = (dialog) => (
   <FormDialog

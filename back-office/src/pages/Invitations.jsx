@@ -1,6 +1,7 @@
 import { fullName, INVITATION_STATUSES } from '@owners/rules';
 import { useList } from '../api/data.js';
 import { DialogButton } from '../components/Dialog.jsx';
+import { Checkbox } from '../components/Form.jsx';
 import { MailLink } from '../components/MailLink.jsx';
 import { MemberListImport } from '../components/MemberListImport.jsx';
 import { Filter, Page, Pill, SearchBox } from '../components/Page.jsx';
@@ -52,7 +53,9 @@ const COLUMNS = {
 export const Invitations = () => {
   const [search, setSearch] = useAddressState('search');
   const [status, setStatus] = useAddressState('status');
-  const list = useList('/admin/invitations', { search: search.trim(), status });
+  const [thisWeek, setThisWeek] = useAddressState('this_week');
+  const filter = { search: search.trim(), status, this_week: Boolean(thisWeek) };
+  const list = useList('/admin/invitations', filter);
   return (
     <Page
       title="Invitations"
@@ -62,14 +65,16 @@ export const Invitations = () => {
       <div className="tools">
         <SearchBox label="Name, e-mail or car" value={search} onChange={setSearch} />
         <Filter label="Status" options={STATUSES} value={status} onChange={setStatus} />
+        <Checkbox checked={filter.this_week} onChange={() => setThisWeek(thisWeek ? '' : 'yes')}>
+          Used or expiring within a week
+        </Checkbox>
         {['open', 'expired'].includes(status) &&
           list.data?.reissuable > 0 &&
           !list.isPlaceholderData && (
             <DialogButton
               dialog={ReissueAll}
               label={`Reissue all ${status}`}
-              status={status}
-              search={search.trim()}
+              filter={filter}
               count={list.data.reissuable}
             />
           )}
@@ -78,7 +83,9 @@ export const Invitations = () => {
         label="Invitations"
         list={list}
         columns={COLUMNS}
-        empty={search || status ? 'No invitation matches.' : 'Nobody has been invited yet.'}
+        empty={
+          search || status || thisWeek ? 'No invitation matches.' : 'Nobody has been invited yet.'
+        }
       />
     </Page>
   );

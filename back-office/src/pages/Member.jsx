@@ -1,5 +1,5 @@
 import { useNavigate, useParams } from 'react-router';
-import { CONTACT, fullName, RELEASABLE_FIELDS } from '@owners/rules';
+import { CONTACT, fullName, RELEASABLE_FIELDS, standingOf } from '@owners/rules';
 import { queryClient, useData } from '../api/data.js';
 import { DialogButton } from '../components/Dialog.jsx';
 import { Evidence } from '../components/Evidence.jsx';
@@ -7,10 +7,12 @@ import { HistoryTable } from '../components/HistoryTable.jsx';
 import { HoldingsOfMember } from '../components/Holdings.jsx';
 import { MailLink } from '../components/MailLink.jsx';
 import { MemberCars } from '../components/MemberCars.jsx';
+import { Notes } from '../components/Notes.jsx';
 import { Loaded, Notice, Page, Pill } from '../components/Page.jsx';
 import { DeleteMember } from '../dialogs/DeleteMember.jsx';
 import { EditCars } from '../dialogs/EditCars.jsx';
-import { EditName } from '../dialogs/EditName.jsx';
+import { EditMember } from '../dialogs/EditMember.jsx';
+import { EndMembership } from '../dialogs/EndMembership.jsx';
 import { Reinstate } from '../dialogs/Reinstate.jsx';
 import { Reject } from '../dialogs/Reject.jsx';
 import { ResetCode } from '../dialogs/ResetCode.jsx';
@@ -41,7 +43,7 @@ const Details = ({ member }) => {
     },
   };
   const facts = {
-    Status: <Pill>{status}</Pill>,
+    Status: <Pill>{standingOf(member)}</Pill>,
     'Member ID': member.login_id,
     ...Object.fromEntries(
       RELEASABLE_FIELDS.map((field) => [FIELD_LABELS[field], contactValue(member, field)]),
@@ -70,16 +72,19 @@ const Details = ({ member }) => {
         <div className="tools">
           {status === 'pending' && offer('Verify', Verify, { main: true })}
           {status === 'suspended' && offer('Reinstate', Reinstate, { main: true })}
-          {offer('Edit name', EditName)}
+          {offer('Edit details', EditMember)}
           {offer('Edit cars', EditCars)}
           {offer('Reset code', ResetCode)}
           {status === 'verified' && offer('Suspend', Suspend)}
+          {!['pending', 'left'].includes(standingOf(member)) &&
+            offer('End membership', EndMembership)}
           {status !== 'pending' && offer('Verified in error', Unverify)}
           {status === 'pending'
             ? offer('Reject', Reject, leaving)
             : offer('Delete', DeleteMember, leaving)}
         </div>
       </section>
+      <Notes notes={member.notes} />
       <h2>Cars</h2>
       <MemberCars member={member} />
       <h2>Holdings</h2>

@@ -1,5 +1,6 @@
-import { fullName } from '@owners/rules';
+import { fullName, standingOf } from '@owners/rules';
 import { useList } from '../api/data.js';
+import { DownloadButton } from '../components/DownloadButton.jsx';
 import { Checkbox } from '../components/Form.jsx';
 import { Filter, Page, Pill, SearchBox } from '../components/Page.jsx';
 import { ListTable, MemberLink } from '../components/Table.jsx';
@@ -10,12 +11,12 @@ const STATUSES = [
   ['', 'All'],
   ['verified', 'Verified'],
   ['pending', 'Pending'],
-  ['suspended', 'Suspended'],
+  ['suspended', 'Suspended or left'],
 ];
 
 const COLUMNS = {
   Name: (member) => <MemberLink member={{ id: member.id, name: fullName(member) }} />,
-  Status: (member) => <Pill>{member.status}</Pill>,
+  Status: (member) => <Pill>{standingOf(member)}</Pill>,
   Cars: ({ vins }) => (vins.length > 0 ? vins.join(', ') : <Pill tone="bad">No car</Pill>),
   'Member ID': (member) => member.login_id,
   'E-mail': (member) => formatValue(member.email),
@@ -25,13 +26,17 @@ export const Members = () => {
   const [search, setSearch] = useAddressState('search');
   const [status, setStatus] = useAddressState('status');
   const [withoutCar, setWithoutCar] = useAddressState('without_car');
-  const list = useList('/admin/members', {
-    search: search.trim(),
-    status,
-    without_car: Boolean(withoutCar),
-  });
+  const filter = { search: search.trim(), status, without_car: Boolean(withoutCar) };
+  const list = useList('/admin/members', filter);
   return (
-    <Page title="Members">
+    <Page
+      title="Members"
+      actions={
+        <DownloadButton path="/admin/members/export" params={filter}>
+          Download this list
+        </DownloadButton>
+      }
+    >
       <div className="tools">
         <SearchBox label="Name, e-mail, ID or car" value={search} onChange={setSearch} />
         <Filter label="Status" options={STATUSES} value={status} onChange={setStatus} />

@@ -12,13 +12,39 @@ const CountryChart = lazy(() =>
   import('../components/CountryChart.jsx').catch(() => ({ default: NoChart })),
 );
 
-const COUNTS = [
-  ['cars', 'Cars', '/vehicles'],
-  ['members', 'Verified members', '/members'],
+const TO_DO = [
   ['waiting_requests', 'Waiting requests', '/requests'],
   ['open_updates', 'Open updates', '/updates'],
-  ['held_messages', 'Held messages'],
+  ['unread_members', 'Members with unread messages', '/waiting'],
+  ['held_messages', 'Held messages', '/waiting'],
+  [
+    'invitations_expiring',
+    'Invitations that expire within a week',
+    '/invitations?status=open&this_week=yes',
+  ],
 ];
+const CLUB = [
+  ['cars', 'Cars', '/vehicles'],
+  ['members', 'Verified members', '/members?status=verified'],
+  [
+    'invitations_used',
+    'Invitations used in the last week',
+    '/invitations?status=used&this_week=yes',
+  ],
+];
+
+const Counts = ({ title, figures, overview }) => (
+  <>
+    <h2>{title}</h2>
+    <div className="counts">
+      {figures.map(([name, label, to]) => (
+        <Link key={name} to={to} className={overview[name] === 0 ? 'none' : undefined}>
+          <b>{formatCount(overview[name])}</b> {label}
+        </Link>
+      ))}
+    </div>
+  </>
+);
 
 const BackupState = ({ made_at, failure }) => {
   const last = made_at
@@ -76,17 +102,9 @@ export const Overview = () => (
       {(overview) => (
         <>
           {overview.restore && <RestoreNotice {...overview.restore} />}
+          <Counts title="What needs you today" figures={TO_DO} overview={overview} />
           <BackupState {...overview.backup} />
-          <div className="counts">
-            {COUNTS.map(([name, label, to]) => {
-              const Card = to ? Link : 'div';
-              return (
-                <Card key={name} to={to}>
-                  <b>{formatCount(overview[name])}</b> {label}
-                </Card>
-              );
-            })}
-          </div>
+          <Counts title="The club" figures={CLUB} overview={overview} />
           {overview.cars === 0 ? (
             <Notice>
               The register is empty. Start with <Link to="/import">importing your spreadsheet</Link>
@@ -95,7 +113,9 @@ export const Overview = () => (
             </Notice>
           ) : (
             <section className="card">
-              <h2>Cars by country</h2>
+              <h2>
+                <Link to="/places">Cars by country</Link>
+              </h2>
               <Suspense fallback={<Loading />}>
                 <CountryChart countries={overview.countries} />
               </Suspense>

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { ADD_CAR, REPORT } from '@owners/rules';
-import { client } from '../api/client.js';
-import { LIVE, useChange, useList } from '../api/data.js';
+import { ADD_CAR, REPORT, SALE } from '@owners/rules';
+import { LIVE, useList } from '../api/data.js';
 import { DialogButton } from '../components/Dialog.jsx';
-import { Failure, Filter, Notice, Page, Pill } from '../components/Page.jsx';
+import { Filter, Notice, Page, Pill } from '../components/Page.jsx';
 import { ListTable, MemberLink } from '../components/Table.jsx';
 import { EditVehicle } from '../dialogs/VehicleDialog.jsx';
 import { EditCars } from '../dialogs/EditCars.jsx';
+import { Reopen, Resolve } from '../dialogs/ResolveUpdate.jsx';
 import { Suspend } from '../dialogs/Suspend.jsx';
 import { formatDateTime } from '../format.js';
 import { useAddressState } from '../useAddressState.js';
@@ -17,19 +17,21 @@ const TYPES = {
   suggestion: 'Suggestion',
   [ADD_CAR]: 'Add a car',
   [REPORT]: 'Reported message',
+  [SALE]: 'Sold',
 };
-
-// A row stays for this long, or a second tap that is not reported as double would hit the next.
-const SECOND_TAP_MS = 500;
-const pause = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 const Text = ({ update }) => (
   <>
     <b>
       {TYPES[update.type]}
-      {update.vin_number && `, No. ${update.vin_number}`}
+      {update.vin_number && `${update.type === REPORT ? ' from' : ','} No. ${update.vin_number}`}
     </b>
-    <div className="text">{update.text}</div>
+    <div className="text">
+      {update.type === SALE &&
+        (update.text ? 'It went to: ' : 'The seller did not say where it went.')}
+      {update.text}
+    </div>
+    {update.reply && <div className="text quiet">Reply: {update.reply}</div>}
     {update.type === REPORT && (
       <>
         <blockquote className="text">{update.reported_text}</blockquote>
@@ -75,20 +77,6 @@ export const Updates = () => {
   const [status, setStatus] = useAddressState('status', 'open');
   const list = useList('/admin/updates', { status }, LIVE);
   const [moved, setMoved] = useState(null);
-  const moving = useChange(
-    ({ id, action }) =>
-      Promise.all([client.post(`/admin/updates/${id}/${action}`), pause(SECOND_TAP_MS)]),
-    ([update]) => setMoved(update),
-  );
-  const moveButton = ({ id, status: from }, main) => (
-    <button
-      className={main ? 'main' : undefined}
-      disabled={moving.isPending}
-      onClick={() => moving.mutate({ id, action: from === 'open' ? 'resolve' : 'reopen' })}
-    >
-      {from === 'open' ? 'Resolve' : 'Reopen'}
-    </button>
-  );
   const columns = {
     Reference: (update) => (
       <>
@@ -106,7 +94,17 @@ export const Updates = () => {
     Actions: (update) => (
       <>
         <UpdateActions update={update} />
-        {moveButton(update, update.status === 'open')}
+        {update.status === 'open' ? (
+          <DialogButton
+            dialog={Resolve}
+            label="Resolve"
+            update={update}
+            onSuccess={setMoved}
+            main
+          />
+        ) : (
+          <DialogButton dialog={Reopen} label="Reopen" update={update} onSuccess={setMoved} />
+        )}
       </>
     ),
   };
@@ -123,10 +121,9 @@ export const Updates = () => {
           onChange={setStatus}
         />
       </div>
-      <Failure error={moving.error} />
       {moved && (
         <Notice tone="good">
-          {moved.reference} is {moved.status}. {moved.status === 'resolved' && moveButton(moved)}
+          {moved.reference} is {moved.status}.
         </Notice>
       )}
       <ListTable

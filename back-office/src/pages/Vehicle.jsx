@@ -4,6 +4,7 @@ import { DialogButton } from '../components/Dialog.jsx';
 import { HistoryTable } from '../components/HistoryTable.jsx';
 import { HoldersOfCar } from '../components/Holdings.jsx';
 import { CarsInQuestion } from '../components/MemberCars.jsx';
+import { Notes } from '../components/Notes.jsx';
 import { Loaded, Page } from '../components/Page.jsx';
 import { EditVehicle } from '../dialogs/VehicleDialog.jsx';
 
@@ -20,6 +21,7 @@ export const Vehicle = () => {
         {() => (
           <>
             <CarsInQuestion label="This car" cars={[car]} />
+            <Notes notes={car.vehicle?.notes} />
             <h2>Holders</h2>
             <HoldersOfCar holdings={car.holdings} />
             <h2>History</h2>

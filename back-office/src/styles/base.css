@@ -214,3 +214,7 @@ legend {
   background: #fef2f2;
   color: var(--red-pressed);
 }
+
+a.button {
+  text-decoration: none;
+}

@@ -186,6 +186,11 @@ td.buttons > :is(button, a) {
 .counts > :nth-child(even) {
   background: var(--near-black);
 }
+.counts > .none {
+  background: white;
+  color: var(--text);
+  box-shadow: inset 0 0 0 1px var(--border);
+}
 .counts b {
   display: block;
   font-size: 32px;

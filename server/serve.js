@@ -5,7 +5,7 @@ import { openContext } from './context.js';
 import { createHttpServer } from './http.js';
 import { createLog } from './log.js';
 import * as administrators from './models/administrators.js';
-import { startUpkeep } from './services/upkeep.js';
+import { startUpkeep } from './upkeep.js';
 import { clearLeftovers } from './storage/backups.js';
 import { claimFolder, databaseIn, openDatabase } from './storage/dataFolder.js';
 import { refuseLostClub } from './storage/lostClub.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { DAY, fromNow, HOUR } from '../clock.js';
-import { clearExpired } from '../services/upkeep.js';
+import { clearExpired } from '../upkeep.js';
 import { clientFor, clubFor, joinRequest, PASSWORD, tally, times } from './support/index.js';
 
 const NEW_PASSWORD = 'another long password';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { DAY, fromNow } from '../clock.js';
-import { clearExpired } from '../services/upkeep.js';
+import { clearExpired } from '../upkeep.js';
 import { clubFor, joinRequest, PASSWORD, times } from './support/index.js';
 
 const clubWithApplicant = async (t, details) => {

@@ -8,7 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { HOUR } from '../clock.js';
 import { isIntact } from '../models/files.js';
-import { startUpkeep } from '../services/upkeep.js';
+import { startUpkeep } from '../upkeep.js';
 import { databaseIn, openDatabase } from '../storage/dataFolder.js';
 import {
   ADMINISTRATOR,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { DAY, fromNow } from '../clock.js';
 import { endSessionsAndCodes } from '../models/restoring.js';
-import { clearExpired } from '../services/upkeep.js';
+import { clearExpired } from '../upkeep.js';
 import { clientFor, clubFor, joinRequest, PASSWORD, tally, times } from './support/index.js';
 
 const { password: _, ...ROBIN } = joinRequest();

@@ -1,13 +1,13 @@
-import { HOUR } from '../clock.js';
-import * as administrators from '../models/administrators.js';
-import { forgetChanges } from '../models/changes.js';
-import * as credentials from '../models/credentials.js';
-import * as declinedRequests from '../models/declinedRequests.js';
-import * as idempotencyKeys from '../models/idempotencyKeys.js';
-import * as invitations from '../models/invitations.js';
-import * as sessions from '../models/sessions.js';
-import { backUpDaily } from '../storage/backups.js';
-import { rewriteDaily } from '../storage/scrubber.js';
+import { HOUR } from './clock.js';
+import * as administrators from './models/administrators.js';
+import { forgetChanges } from './models/changes.js';
+import * as credentials from './models/credentials.js';
+import * as declinedRequests from './models/declinedRequests.js';
+import * as idempotencyKeys from './models/idempotencyKeys.js';
+import * as invitations from './models/invitations.js';
+import * as sessions from './models/sessions.js';
+import { backUpDaily } from './storage/backups.js';
+import { rewriteDaily } from './storage/scrubber.js';
 
 const EXPIRING = [
   sessions,

@@ -22,13 +22,16 @@ const overLimit = (need) =>
 /**
  * Calls `name(input, onProgress)` from the module at `url`, and gives its result. Work on a user's file
  * has a `limit`: it is refused if it fills the heap, or takes more `seconds` to reach the step `until`.
+ * A `signal` ends it at once.
  */
-export const runInChildProcess = (url, name, input, { onProgress, limit } = {}) =>
+export const runInChildProcess = (url, name, input, { onProgress, limit, signal } = {}) =>
   new Promise((resolve, reject) => {
     const child = fork(THIS_FILE, {
       execArgv: [`--max-old-space-size=${HEAP_MB}`],
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
+      signal,
+      killSignal: 'SIGKILL',
     });
     // A crash leaves its cause nowhere else.
     const errorOutput = text(child.stderr).catch(() => '');
@@ -42,7 +45,7 @@ export const runInChildProcess = (url, name, input, { onProgress, limit } = {}) 
     });
     child.on('error', reject).on('exit', async (code, killedBy) => {
       clearTimeout(timer);
-      if (child.killed) return reject(overLimit(`more than ${limit.seconds} seconds`));
+      if (limit && child.killed) return reject(overLimit(`more than ${limit.seconds} seconds`));
       // This is how Node ends when its heap is full.
       if (limit && killedBy === 'SIGABRT') return reject(overLimit('too much memory'));
       if (!outcome) return reject(cutShort(code, killedBy, await errorOutput));

@@ -30,6 +30,8 @@ export const openContext = async ({ db, file, settings, log }) => {
     setupTokenHash: null,
     /** Set while an import runs. */
     importStep: null,
+    /** Has the server back up soon, once its upkeep has started. */
+    requestUpkeep() {},
 
     /**
      * Runs `work(trx, notify)` as one transaction. Once it commits, memory catches up and the events

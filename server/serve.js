@@ -1,15 +1,15 @@
 import { once } from 'node:events';
-import { isIPv6 } from 'node:net';
 import { setFlagsFromString } from 'node:v8';
 import { openContext } from './context.js';
 import { createHttpServer } from './http.js';
 import { createLog } from './log.js';
 import * as administrators from './models/administrators.js';
-import { startUpkeep } from './upkeep.js';
-import { clearLeftovers } from './storage/backups.js';
+import { localAddress } from './settings.js';
+import { backupFolder, clearLeftovers } from './storage/backups.js';
 import { claimFolder, databaseIn, openDatabase } from './storage/dataFolder.js';
 import { refuseLostClub } from './storage/lostClub.js';
 import { digest, randomToken } from './tokens.js';
+import { startUpkeep } from './upkeep.js';
 
 const FINISH_WAIT_MS = 30_000;
 
@@ -19,8 +19,7 @@ const listen = async (server, { PORT, HOST }) => {
   } catch (error) {
     throw new Error(`Cannot listen on ${HOST} port ${PORT} (${error.code}): set HOST or PORT.`);
   }
-  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`;
+  return localAddress(HOST, server.address().port);
 };
 
 /** Stops taking requests, and waits for the open ones. */
@@ -44,7 +43,7 @@ export const serve = async (settings, { demo, prepare } = {}) => {
   const file = databaseIn(settings.DATA_DIR);
   await prepare?.(file);
   refuseLostClub(settings.DATA_DIR);
-  clearLeftovers(file);
+  clearLeftovers(backupFolder(file));
   const db = await openDatabase(file, { demo });
   const context = await openContext({ db, file, settings, log: createLog() });
   const setupToken = (await administrators.all(db)).length === 0 && randomToken();
@@ -61,5 +60,8 @@ export const serve = async (settings, { demo, prepare } = {}) => {
     release();
   };
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (stopping ??= stop()));
-  return { address, setupLink: setupToken && `${address}/office/setup#${setupToken}` };
+  return {
+    address,
+    setupLink: setupToken && `${settings.PUBLIC_URL ?? address}/office/setup#${setupToken}`,
+  };
 };

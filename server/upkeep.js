@@ -1,3 +1,5 @@
+// What the server does by itself: clearing, scrubbing and backing up.
+import pLimit from 'p-limit';
 import { HOUR } from './clock.js';
 import * as administrators from './models/administrators.js';
 import { forgetChanges } from './models/changes.js';
@@ -6,7 +8,8 @@ import * as declinedRequests from './models/declinedRequests.js';
 import * as idempotencyKeys from './models/idempotencyKeys.js';
 import * as invitations from './models/invitations.js';
 import * as sessions from './models/sessions.js';
-import { backUpDaily } from './storage/backups.js';
+import { backUpIfDue } from './storage/backups.js';
+import { copyBackups } from './storage/copies.js';
 import { rewriteDaily } from './storage/scrubber.js';
 
 const EXPIRING = [
@@ -26,20 +29,32 @@ export const clearExpired = (context) =>
     await forgetChanges(trx, context.memory.seen);
   });
 
-/** Runs now and every hour. Gives a function that stops it and waits for a round under way. */
+/**
+ * Runs now, every half hour, and whenever `context.requestUpkeep` is called. Gives a function that
+ * stops it and waits for a round under way.
+ */
 export const startUpkeep = (context) => {
-  const report = (what) => (error) => context.log.error(error, what);
+  const { db, file, log, settings } = context;
+  const stopping = new AbortController();
+  const [rounds, copies] = [pLimit(1), pLimit(1)];
+  const report = (what) => (error) => log.error(error, what);
+  const copy = () =>
+    copyBackups(file, settings.BACKUP_COPY_DIR, stopping).catch(
+      report('The backup was not copied'),
+    );
   const runRound = async () => {
     await clearExpired(context).catch(report('Expired records could not be cleared'));
-    await backUpDaily(context.file).catch(report('The daily backup failed'));
-    await rewriteDaily(context.db, context.file).catch(
-      report('The file could not be written anew'),
-    );
+    await rewriteDaily(db, file).catch(report('The file could not be written anew'));
+    await backUpIfDue(file).catch(report('The backup failed'));
+    // Not awaited, so that a folder that hangs holds up no backup.
+    if (settings.BACKUP_COPY_DIR && copies.pendingCount === 0) copies(copy);
   };
-  let round = runRound();
-  const timer = setInterval(() => (round = runRound()), HOUR).unref();
+  context.requestUpkeep = () => void (rounds.pendingCount === 0 && rounds(runRound));
+  context.requestUpkeep();
+  const timer = setInterval(context.requestUpkeep, HOUR / 2).unref();
   return () => {
     clearInterval(timer);
-    return round;
+    stopping.abort();
+    return rounds(() => {});
   };
 };

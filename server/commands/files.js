@@ -5,7 +5,7 @@ import { exportVehicles, importVehicles } from '../import/index.js';
 import { requireWithin } from '../import/reading/limits.js';
 import { isDamage } from '../models/files.js';
 import { COMMAND_LINE } from '../services/administrators.js';
-import { backUp } from '../storage/backups.js';
+import { backUp, backUpIfDue } from '../storage/backups.js';
 import { recordFailure } from '../storage/backupState.js';
 import { databaseIn, openDatabase } from '../storage/dataFolder.js';
 import { existingDatabase, withRecoveryAdvice } from '../storage/lostClub.js';
@@ -40,6 +40,9 @@ export const importFile = async (settings, path, options) => {
   const obstacles = listObstacles(report, choices);
   console.log(describeImport(report, choices, obstacles.length > 0).join('\n'));
   if (obstacles.length > 0) throw new Error([...obstacles, 'Nothing was saved.'].join('\n'));
+  // The cars are saved whatever becomes of this, so it does not fail the command.
+  if (report.saved)
+    await backUpIfDue(file).catch(({ message }) => console.error(`No backup was made: ${message}`));
 };
 
 export const exportFile = async (settings, path) => {

@@ -18,6 +18,7 @@ export const importingWith =
       };
       const report = await run(job, (step) => (context.importStep = step));
       await context.memory.catchUp();
+      if (report.saved) context.requestUpkeep();
       return report;
     } finally {
       context.importStep = null;

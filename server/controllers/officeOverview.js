@@ -5,8 +5,9 @@ import * as members from '../models/members.js';
 import * as updates from '../models/updates.js';
 import { countUnreadMembers } from '../models/waiting.js';
 import { backupStatus } from '../storage/backups.js';
+import { copyStatus } from '../storage/copies.js';
 
-export const show = async ({ db, file, memory: { register } }) => ({
+export const show = async ({ db, file, settings, memory: { register } }) => ({
   cars: register.size,
   members: await members.count(db, 'verified'),
   waiting_requests: await members.count(db, 'pending'),
@@ -18,6 +19,7 @@ export const show = async ({ db, file, memory: { register } }) => ({
   countries: register.locations([]),
   restore: await readRestoreNotice(db),
   backup: await backupStatus(file),
+  copy: await copyStatus(file, settings.BACKUP_COPY_DIR),
 });
 
 export const dismissRestore = (context) => context.write((trx) => setRestoreNotice(trx, null));

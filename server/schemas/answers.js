@@ -21,14 +21,25 @@ const fieldShape = (rule, text = maybe) => FIELD_SHAPES[rule.kind]?.(rule) ?? te
 export const list = (item, more) => shape({ items: z.array(item), ...more });
 export const page = (item, more) => list(item, { next: maybe, ...more });
 
-export const club = shape({ name: string, contact: string, rules: string, demo: z.boolean() });
+export const club = shape({
+  name: string,
+  contact: string,
+  rules: string,
+  demo: z.boolean(),
+  address: string.optional().meta({ description: 'PUBLIC_URL, if it is set' }),
+});
 export const person = shape({ id: string, name: string });
 export const receipt = shape({ reference: string });
 export const token = shape({ access_token: string, expires_at: time });
 export const session = token.extend({ member_id: string, status });
 export const joinRequest = shape({ member_id: string, login_id: string, status });
 export const resetCode = shape({ login_id: string, code: string, expires_at: time });
-export const administrator = shape({ id: string, login_id: string, created_at: time });
+export const administrator = shape({
+  id: string,
+  login_id: string,
+  created_at: time,
+  signed_in_at: time.nullable(),
+});
 
 const listed = shape({ id: string, first_name: string, last_name: string, vins: numbers });
 const directoryRow = listed.extend({ city: string.optional() });
@@ -204,6 +215,8 @@ export const historyEntry = shape({
   created_at: time,
 });
 
+const failure = shape({ failed_at: time, cause: string }).nullable();
+
 export const overview = shape({
   cars: count,
   members: count,
@@ -225,10 +238,8 @@ export const overview = shape({
       administrators: count,
     }).nullable(),
   }).nullable(),
-  backup: shape({
-    made_at: time.nullable(),
-    failure: shape({ failed_at: time, cause: string }).nullable(),
-  }),
+  backup: shape({ made_at: time.nullable(), failure }),
+  copy: shape({ copied_at: time.nullable(), downloaded_at: time.nullable(), failure }),
 });
 
 export const refusal = shape({

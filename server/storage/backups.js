@@ -4,12 +4,14 @@ import { isDeepStrictEqual } from 'node:util';
 import { now, today } from '../clock.js';
 import { inspectFile } from '../models/files.js';
 import { runInChildProcess } from '../childProcess.js';
-import { readBackupState, recordBackup, recordFailure } from './backupState.js';
+import { readBackupState, recordFailure, updateBackupState } from './backupState.js';
 import { writeWhole } from './wholeFile.js';
 
 const DAYS_KEPT = 14;
+const RECENT_KEPT = 6;
 const NAME = /^(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d)(\d{3})Z-(.+)\.sqlite$/;
-const LEFTOVER = /\.unfinished|-download\.sqlite$/;
+// By our own form of name, since the folder for copies may hold other people's files.
+const LEFTOVER = /^[\dT-]+Z-.*(\.unfinished|-download\.sqlite$)/;
 
 export const backupFolder = (file) => join(dirname(file), 'backups');
 
@@ -33,12 +35,14 @@ export const describeBackup = (path) => {
 };
 
 /** Newest first. Those dated in the future come last: the clock was wrong, or is now. */
-export const listBackups = (file) =>
-  pathsIn(backupFolder(file))
+const backupsIn = (folder) =>
+  pathsIn(folder)
     .filter((path) => path.endsWith('.sqlite') && !LEFTOVER.test(basename(path)))
     .filter(existsSync)
     .map(describeBackup)
     .sort((a, b) => a.future - b.future || b.madeAt.localeCompare(a.madeAt));
+
+export const listBackups = (file) => backupsIn(backupFolder(file));
 
 /** `to` appears checked and on disk, or not at all. */
 export const backUp = (from, to) =>
@@ -59,15 +63,16 @@ export const backUpToFolder = async (file, reason) => {
   }
 };
 
-/** Only dailies count towards the days kept. A file dated in the future neither counts nor goes. */
-const removeExpired = (file) => {
-  const past = listBackups(file).filter(({ future }) => !future);
-  const days = new Set(past.filter(({ reason }) => reason === 'daily').map(({ day }) => day));
-  if (days.size < DAYS_KEPT) return;
-  const oldestKept = [...days][DAYS_KEPT - 1];
-  for (const { path, reason, day } of past) {
-    if (['daily', 'before-migration'].includes(reason) && day < oldestKept) rmSync(path);
-  }
+/** Only daily backups count towards the days kept. A file dated in the future is left alone. */
+export const removeExpired = (folder) => {
+  const past = backupsIn(folder).filter(({ future }) => !future);
+  const madeFor = (...reasons) => past.filter(({ reason }) => reasons.includes(reason));
+  const oldestKept = [...new Set(madeFor('daily').map(({ day }) => day))][DAYS_KEPT - 1] ?? '';
+  const tooOld = madeFor('daily', 'recent', 'before-migration').filter(
+    ({ day }) => day < oldestKept,
+  );
+  for (const { path } of [...tooOld, ...madeFor('recent').slice(RECENT_KEPT)])
+    rmSync(path, { force: true });
 };
 
 /** Gives `{made_at, failure}`: the last checked backup's time, and what has failed since. */
@@ -77,15 +82,28 @@ export const backupStatus = async (file) => {
   return { made_at: last?.madeAt ?? null, failure };
 };
 
+const hasDailyForToday = (file) =>
+  listBackups(file).some(
+    ({ reason, day, future }) => reason === 'daily' && day === today() && !future,
+  );
+
+/** The day's first backup is its daily one. Those after it are kept for a shorter time. */
 export const backUpNow = async (file) => {
-  await recordBackup(file, basename(await backUpToFolder(file, 'daily')));
-  removeExpired(file);
+  const path = await backUpToFolder(file, hasDailyForToday(file) ? 'recent' : 'daily');
+  await updateBackupState(file, { name: basename(path), failure: null });
+  removeExpired(backupFolder(file));
 };
 
-/** Makes today's backup if it is still to be made, and tries again after a failure. */
-export const backUpDaily = async (file) => {
+const changedSince = (file, time) =>
+  [file, `${file}-wal`]
+    .map((path) => statSync(path, { throwIfNoEntry: false }))
+    .some((stats) => stats?.size > 0 && stats.mtime.toISOString() >= time);
+
+/** Backs up on a new day, after a change, and after a failure. */
+export const backUpIfDue = async (file) => {
   const { made_at, failure } = await backupStatus(file);
-  if (!made_at?.startsWith(today()) || failure) await backUpNow(file);
+  if (!made_at?.startsWith(today()) || failure || changedSince(file, made_at))
+    await backUpNow(file);
 };
 
 const migrationsOf = (path) => {
@@ -104,6 +122,6 @@ export const backUpBeforeMigration = async (file) => {
 };
 
 /** Removes what a killed server left half made. Only for the holder of the folder's lock. */
-export const clearLeftovers = (file) => {
-  for (const path of pathsIn(backupFolder(file))) if (LEFTOVER.test(basename(path))) rmSync(path);
+export const clearLeftovers = (folder) => {
+  for (const path of pathsIn(folder)) if (LEFTOVER.test(basename(path))) rmSync(path);
 };

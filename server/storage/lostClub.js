@@ -1,5 +1,6 @@
 // Tells a folder that never held a club from one that has lost its database, and says what to do.
 import { isDamage, isIntact } from '../models/files.js';
+import { forShell } from '../shell.js';
 import { backupFolder, listBackups } from './backups.js';
 import { databaseIn, examine, isBlank } from './dataFolder.js';
 
@@ -10,9 +11,6 @@ const isGood = ({ path }) => {
     return false;
   }
 };
-
-const forShell = (word) =>
-  /^[\w/.:@-]+$/.test(word) ? word : `'${word.replaceAll("'", "'\\''")}'`;
 
 /** Names the newest good backup, and the command that restores it. */
 const recoveryAdvice = (folder) => {

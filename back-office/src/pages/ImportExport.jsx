@@ -75,7 +75,7 @@ const Backup = () => (
     <h2>Backup</h2>
     <p>
       The whole database, with members’ details and messages: keep it somewhere private. The server
-      also makes one each day, and keeps the last 14.
+      makes its own backups too, but this one would outlive its disk.
     </p>
     <div className="tools">
       <DialogButton dialog={ConfirmBackup} label="Download backup" />

@@ -2,6 +2,7 @@ import { lazy, Suspense } from 'react';
 import { Link } from 'react-router';
 import { client } from '../api/client.js';
 import { useChange, useData } from '../api/data.js';
+import { BackupState } from '../components/BackupState.jsx';
 import { Failure, Loaded, Loading, Notice, Page } from '../components/Page.jsx';
 import { formatCount, formatDate, formatDateTime, pluralize } from '../format.js';
 
@@ -46,22 +47,6 @@ const Counts = ({ title, figures, overview }) => (
   </>
 );
 
-const BackupState = ({ made_at, failure }) => {
-  const last = made_at
-    ? `Last good backup: ${formatDateTime(made_at)}.`
-    : 'There is no checked backup yet.';
-  if (!failure) return <p className="quiet">{last}</p>;
-  return (
-    <Notice tone="bad">
-      <b>Backups are failing.</b> {last} Tell whoever runs the club’s server.
-      <div className="text">
-        Last try, {formatDateTime(failure.failed_at)}: {failure.cause}
-      </div>
-      The server tries again every hour.
-    </Notice>
-  );
-};
-
 const LOST = {
   members: 'new member',
   sales: 'sale',
@@ -103,7 +88,7 @@ export const Overview = () => (
         <>
           {overview.restore && <RestoreNotice {...overview.restore} />}
           <Counts title="What needs you today" figures={TO_DO} overview={overview} />
-          <BackupState {...overview.backup} />
+          <BackupState {...overview} />
           <Counts title="The club" figures={CLUB} overview={overview} />
           {overview.cars === 0 ? (
             <Notice>

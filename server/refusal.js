@@ -38,6 +38,7 @@ export const REFUSALS = {
   withdrawn_since: [409, 'That was withdrawn after this request was made. Nothing was released.'],
   edit_conflict: [409, 'Someone else changed this in the meantime. Nothing was saved.'],
   last_administrator: [409, 'The last administrator cannot be removed.'],
+  no_successor: [409, 'No other administrator has signed in yet. Stay until one of them has.'],
   import_running: [409, 'Another import is running. Try again when it ends.'],
   too_large: [413, 'The request is too large.'],
   daily_limit: [429, 'Daily limit reached'],

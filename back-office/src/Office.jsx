@@ -12,7 +12,7 @@ import { Member } from './pages/Member.jsx';
 import { Members } from './pages/Members.jsx';
 import { Overview } from './pages/Overview.jsx';
 import { Places } from './pages/Places.jsx';
-import { SetUp, SignIn, SignInForm } from './pages/SignIn.jsx';
+import { ForgotPassword, SetUp, SignIn, SignInForm } from './pages/SignIn.jsx';
 import { Updates } from './pages/Updates.jsx';
 import { Vehicle } from './pages/Vehicle.jsx';
 import { Vehicles } from './pages/Vehicles.jsx';
@@ -61,6 +61,7 @@ const SignedInPages = () => {
 export const Office = () => (
   <Routes>
     <Route path="setup" element={<SetUp />} />
+    <Route path="reset" element={<ForgotPassword />} />
     <Route path="*" element={<SignedInPages />} />
   </Routes>
 );

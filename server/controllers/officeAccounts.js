@@ -1,22 +1,28 @@
 import * as administrators from '../models/administrators.js';
-import * as history from '../models/history.js';
 import { orNotFound, Refusal } from '../refusal.js';
 import {
   addAdministrator,
   confirmAdministrator,
   findAdministratorByPassword,
+  removeAdministrator,
   setAdministratorPassword,
   startAdministratorSession,
 } from '../services/administrators.js';
+import { hashCode } from '../services/codes.js';
 import { hashChosenPassword } from '../services/passwords.js';
+import * as resetCodes from '../services/resetCodes.js';
 import { digest } from '../tokens.js';
 
 export const signIn = async (context, { body: { login_id, password }, address }) => {
-  const { id, password_hash } = await findAdministratorByPassword(context, {
-    login_id,
-    password,
-    address,
-  });
+  const { id, password_hash } = await findAdministratorByPassword(
+    context.db,
+    context.throttles.passwords,
+    {
+      login_id,
+      password,
+      address,
+    },
+  );
   if (!id) throw new Refusal('wrong_credentials');
   return context.write(async (trx) => {
     const unchanged = await administrators.find(trx, { id, password_hash });
@@ -40,7 +46,11 @@ export const setUp = async (context, { body: { token, login_id, password } }) =>
 
 export const changePassword = async (context, { body, administrator, address }) => {
   const { login_id } = administrator;
-  await confirmAdministrator(context, { login_id, password: body.current_password, address });
+  await confirmAdministrator(context.db, context.throttles.passwords, {
+    login_id,
+    password: body.current_password,
+    address,
+  });
   const passwordHash = await hashChosenPassword(body.password);
   await context.write((trx) =>
     setAdministratorPassword(trx, login_id, administrator, passwordHash),
@@ -58,11 +68,28 @@ export const add = async (context, { body: { login_id, password }, administrator
 };
 
 export const remove = (context, { params, administrator }) =>
+  context.write((trx) => removeAdministrator(trx, administrator.login_id, params.id));
+
+export const issueResetCode = (context, { params: { id }, administrator }) =>
   context.write(async (trx) => {
-    const all = await administrators.all(trx);
-    const { id, login_id } = orNotFound(all.find((one) => one.id === params.id));
-    if (all.length === 1) throw new Refusal('last_administrator');
-    await administrators.remove(trx, id);
-    const entry = { action: 'remove_administrator', before: { login_id } };
-    await history.record(trx, administrator.login_id, entry);
+    // One's own password is changed only with the present one.
+    const other = orNotFound(id !== administrator.id && (await administrators.find(trx, { id })));
+    return resetCodes.issueForAdministrator(trx, administrator.login_id, other);
   });
+
+export const resetPassword = async (context, { body: { login_id, code, password }, address }) => {
+  const { db, throttles } = context;
+  const account = `office ${login_id}`;
+  const findByCode = (within) => administrators.findByResetCode(within, login_id, hashCode(code));
+  if (!(await throttles.codes.attempt(account, address, () => findByCode(db))))
+    throw new Refusal('wrong_code');
+  const passwordHash = await hashChosenPassword(password);
+  const session = await context.write(async (trx) => {
+    const administrator = await findByCode(trx);
+    if (!administrator) throw new Refusal('wrong_code');
+    await setAdministratorPassword(trx, login_id, administrator, passwordHash);
+    return startAdministratorSession(trx, administrator.id);
+  });
+  await throttles.passwords.lift([account], address);
+  return session;
+};

@@ -1,10 +1,11 @@
 import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { today } from '../clock.js';
+import { now, today } from '../clock.js';
 import * as history from '../models/history.js';
 import { Refusal } from '../refusal.js';
 import { confirmAdministrator } from '../services/administrators.js';
 import { backUpToFolder } from '../storage/backups.js';
+import { updateBackupState } from '../storage/backupState.js';
 import { randomId } from '../tokens.js';
 
 /** It holds every private message, so none leaves without the password and a line in History. */
@@ -12,7 +13,11 @@ export const download = async (
   context,
   { body: { password }, administrator: { login_id }, address },
 ) => {
-  await confirmAdministrator(context, { login_id, password, address });
+  await confirmAdministrator(context.db, context.throttles.passwords, {
+    login_id,
+    password,
+    address,
+  });
   const copy = await backUpToFolder(context.file, `${randomId()}-download`).catch(({ message }) => {
     throw new Refusal('server_error', { message: `No backup could be made: ${message}` });
   });
@@ -25,5 +30,8 @@ export const download = async (
     await remove();
     throw error;
   }
-  return { name: `club-${today()}.sqlite`, stream: createReadStream(copy).on('close', remove) };
+  const stream = createReadStream(copy)
+    .on('end', () => updateBackupState(context.file, { downloaded_at: now() }))
+    .on('close', remove);
+  return { name: `club-${today()}.sqlite`, stream };
 };

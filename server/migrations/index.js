@@ -12,6 +12,7 @@ import * as dailyRewrite from './011-daily-rewrite.js';
 import * as restores from './012-restores.js';
 import * as invitationDetails from './013-invitation-details.js';
 import * as followUps from './014-follow-ups.js';
+import * as handover from './015-handover.js';
 
 // Knex insists on a way down, and the first migration's refuses.
 const { down } = firstRelease;
@@ -32,4 +33,5 @@ export const MIGRATIONS = Object.entries({
   '012-restores.js': restores,
   '013-invitation-details.js': invitationDetails,
   '014-follow-ups.js': followUps,
+  '015-handover.js': handover,
 }).map(([name, { up }]) => ({ name, up, down }));

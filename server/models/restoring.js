@@ -10,9 +10,11 @@ import { inBatches, insertAll } from './queries.js';
 export const endSessionsAndCodes = async (db) => {
   await db('sessions').delete();
   await db('administrator_sessions').delete();
-  await db('members')
-    .whereNotNull('reset_code_hash')
-    .update({ reset_code_hash: null, reset_expires_at: null });
+  for (const table of ['members', 'administrators']) {
+    await db(table)
+      .whereNotNull('reset_code_hash')
+      .update({ reset_code_hash: null, reset_expires_at: null });
+  }
   await invitations.expireAll(db);
 };
 

@@ -4,6 +4,7 @@ import * as answers from '../schemas/answers.js';
 import {
   idParam,
   loginId,
+  name,
   newAdministrator,
   newPassword,
   typedPassword,
@@ -53,9 +54,26 @@ export const officeAccountRoutes = [
   },
   {
     call: 'DELETE /admin/administrators/:id',
-    summary: 'Removes an administrator, but never the last',
+    summary: 'Removes an administrator, if one who has signed in remains',
     params: idParam,
-    refusals: ['not_found', 'last_administrator'],
+    refusals: ['not_found', 'last_administrator', 'no_successor'],
     handle: accounts.remove,
+  },
+  {
+    call: 'POST /admin/administrators/:id/reset-code',
+    summary: 'Issues a one-time code for another administrator’s forgotten password',
+    params: idParam,
+    answer: answers.resetCode,
+    refusals: ['not_found'],
+    handle: accounts.issueResetCode,
+  },
+  {
+    call: 'POST /admin/reset',
+    summary: 'Sets an administrator’s password with a one-time code, and signs them in',
+    access: 'open',
+    body: newAdministrator.extend({ code: name }),
+    answer: answers.token,
+    refusals: ['wrong_code'],
+    handle: accounts.resetPassword,
   },
 ].map((route) => ({ access: 'administrator', ...route }));

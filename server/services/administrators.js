@@ -1,7 +1,7 @@
 import { fromNow, HOUR, now } from '../clock.js';
 import * as administrators from '../models/administrators.js';
 import * as history from '../models/history.js';
-import { Refusal, refuseFields } from '../refusal.js';
+import { orNotFound, Refusal, refuseFields } from '../refusal.js';
 import { digest, randomId, randomToken } from '../tokens.js';
 import { passwordMatches } from './passwords.js';
 
@@ -12,7 +12,7 @@ export const COMMAND_LINE = '(command line)';
 
 export const addAdministrator = async (trx, actor, { login_id, password_hash }) => {
   if (await administrators.find(trx, { login_id })) throw refuseFields({ login_id: 'taken' });
-  const administrator = { id: randomId(), login_id, created_at: now() };
+  const administrator = { id: randomId(), login_id, created_at: now(), signed_in_at: null };
   await administrators.add(trx, { ...administrator, password_hash });
   await history.record(trx, actor, { action: 'add_administrator', after: { login_id } });
   return administrator;
@@ -33,14 +33,26 @@ export const startAdministratorSession = async (trx, administrator_id) => {
   return { access_token, expires_at };
 };
 
+/** Someone who has shown that they can sign in must remain. */
+export const removeAdministrator = async (trx, actor, id) => {
+  const all = await administrators.all(trx);
+  const { login_id } = orNotFound(all.find((one) => one.id === id));
+  const others = all.filter((one) => one.id !== id);
+  if (others.length === 0) throw new Refusal('last_administrator');
+  if (!others.some(({ signed_in_at }) => signed_in_at)) throw new Refusal('no_successor');
+  await administrators.remove(trx, id);
+  await history.record(trx, actor, { action: 'remove_administrator', before: { login_id } });
+};
+
 /** The administrator, or false for a wrong password, which counts against `address`. */
-export const findAdministratorByPassword = ({ db, throttles }, { login_id, password, address }) =>
-  throttles.passwords.attempt(`office ${login_id}`, address, async () => {
+export const findAdministratorByPassword = (db, guesses, { login_id, password, address }) =>
+  guesses.attempt(`office ${login_id}`, address, async () => {
     const administrator = await administrators.find(db, { login_id });
     return (await passwordMatches(administrator, password)) && administrator;
   });
 
 /** For what an unattended browser or a stolen token must not be enough for. */
-export const confirmAdministrator = async (context, attempt) => {
-  if (!(await findAdministratorByPassword(context, attempt))) throw new Refusal('wrong_password');
+export const confirmAdministrator = async (db, guesses, attempt) => {
+  if (!(await findAdministratorByPassword(db, guesses, attempt)))
+    throw new Refusal('wrong_password');
 };

@@ -17,7 +17,7 @@ const TABLE = [
     [IN, IN, IN, IN, IN, IN],
     `GET /health, GET /club, GET /register,
      POST /members/join-requests, POST /auth/login, POST /auth/reset,
-     POST /invitations/lookup, POST /admin/login, POST /admin/setup`,
+     POST /invitations/lookup, POST /admin/login, POST /admin/setup, POST /admin/reset`,
   ],
   [[IN, IN, IN, ENDED, ENDED, ENDED], 'GET /vehicles/:vin_number, GET /locations'],
   [
@@ -52,7 +52,7 @@ const TABLE = [
      POST /admin/invitations/:id/reissue, POST /admin/invitations/:id/revoke,
      POST /admin/invitations/import, POST /admin/updates/:id/reopen,
      POST /admin/password, GET /admin/administrators, POST /admin/administrators,
-     DELETE /admin/administrators/:id, PUT /admin/club`,
+     POST /admin/administrators/:id/reset-code, DELETE /admin/administrators/:id, PUT /admin/club`,
   ],
 ].flatMap(([outcomes, calls]) => calls.split(/,\s+/).map((call) => ({ call, outcomes })));
 

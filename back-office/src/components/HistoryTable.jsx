@@ -43,6 +43,7 @@ const ACTIONS = {
   remove_administrator: 'Removed an administrator',
   administrator_password: 'Set an administrator’s password',
   export_members: 'Exported members',
+  administrator_reset_code: 'Issued an administrator’s reset code',
   edit_club: 'Edited the club',
   download_backup: 'Downloaded a backup',
   restore: 'Restored a backup',

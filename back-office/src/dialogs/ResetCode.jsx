@@ -6,12 +6,12 @@ import { Notice } from '../components/Page.jsx';
 import { FIELD_LABELS, formatDate, formatDateTime } from '../format.js';
 import { postDecision } from './memberCalls.js';
 
-const showCode = ({ code, login_id, expires_at }) => (
+export const showCode = ({ code, login_id, expires_at }) => (
   <>
     <p className="code">{code}</p>
     <p>
-      They enter it under “Forgot password”, with their member ID <b>{login_id}</b>. It works once,
-      until {formatDateTime(expires_at)}, and is not shown again.
+      They enter it under “Forgot password”, with their ID <b>{login_id}</b>. It works once, until{' '}
+      {formatDateTime(expires_at)}, and is not shown again.
     </p>
   </>
 );

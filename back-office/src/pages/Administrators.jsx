@@ -1,11 +1,13 @@
 import { useState } from 'react';
+import { Link } from 'react-router';
 import { client } from '../api/client.js';
-import { useData } from '../api/data.js';
+import { useClub, useData } from '../api/data.js';
 import { endSession } from '../api/session.js';
-import { FormDialog, DialogButton } from '../components/Dialog.jsx';
+import { FormDialog, DialogButton, ResultDialog } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
 import { Loaded, Notice, Page } from '../components/Page.jsx';
 import { Table } from '../components/Table.jsx';
+import { showCode } from '../dialogs/ResetCode.jsx';
 import { formatDateTime } from '../format.js';
 import { NewPasswordFields, postWithPassword } from './SignIn.jsx';
 
@@ -40,6 +42,25 @@ const ChangePassword = (dialog) => (
   </FormDialog>
 );
 
+const ClubContact = () => (
+  <Notice tone="waiting">
+    Members who need help are sent to “{useClub().contact}”. If that is this person, first change it
+    under <Link to="/club">Club</Link>.
+  </Notice>
+);
+
+const ResetCode = ({ administrator: { id, login_id }, onClose }) => (
+  <ResultDialog
+    title={`Reset code for ${login_id}`}
+    submitLabel="Issue code"
+    perform={() => client.post(`/admin/administrators/${id}/reset-code`)}
+    showResult={showCode}
+    onClose={onClose}
+  >
+    <p>Whoever has the code can do all that you can, so make sure who is asking.</p>
+  </ResultDialog>
+);
+
 const Remove = ({ administrator: { id, login_id }, ...dialog }) => (
   <FormDialog
     title={`Remove ${login_id}`}
@@ -48,6 +69,7 @@ const Remove = ({ administrator: { id, login_id }, ...dialog }) => (
     {...dialog}
   >
     <p>They are signed out at once. What they did stays in the history.</p>
+    <ClubContact />
   </FormDialog>
 );
 
@@ -56,6 +78,7 @@ export const Administrators = () => {
   const columns = ({ items, you }) => ({
     ID: ({ id, login_id }) => (id === you ? `${login_id} (you)` : login_id),
     Added: ({ created_at }) => formatDateTime(created_at),
+    'Last signed in': ({ signed_in_at }) => (signed_in_at ? formatDateTime(signed_in_at) : 'Never'),
     Actions: (one) => (
       <>
         {one.id === you && (
@@ -64,6 +87,9 @@ export const Administrators = () => {
             label="Change password"
             onSuccess={() => setChanged(true)}
           />
+        )}
+        {one.id !== you && (
+          <DialogButton dialog={ResetCode} label="Reset code" administrator={one} />
         )}
         {items.length > 1 && (
           <DialogButton

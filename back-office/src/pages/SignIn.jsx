@@ -1,4 +1,4 @@
-import { useLocation, useNavigate } from 'react-router';
+import { Link, useLocation, useNavigate } from 'react-router';
 import { client } from '../api/client.js';
 import { startSession } from '../api/session.js';
 import { Field, Form } from '../components/Form.jsx';
@@ -38,6 +38,9 @@ export const SignInForm = () => (
 export const SignIn = () => (
   <SignInLayout title="Back office">
     <SignInForm />
+    <p>
+      <Link to="/reset">Forgot password</Link>
+    </p>
     <p className="quiet">New club? Use the set-up link that the server printed when it started.</p>
   </SignInLayout>
 );
@@ -70,14 +73,33 @@ export const postWithPassword =
     return client.post(path, { ...values, ...more });
   };
 
-export const SetUp = () => {
+const useEntering = () => {
   const navigate = useNavigate();
-  // After the #, so that it reaches no server's log.
-  const token = useLocation().hash.slice(1);
-  const enter = (session) => {
+  return (session) => {
     startSession(session);
     navigate('/', { replace: true });
   };
+};
+
+export const ForgotPassword = () => (
+  <SignInLayout title="Forgot password">
+    <p>Ask another administrator for a reset code. They find it under Administrators.</p>
+    <Form
+      submitLabel="Set new password"
+      perform={postWithPassword('/admin/reset')}
+      onSuccess={useEntering()}
+    >
+      <IdField />
+      <Field label="Reset code" name="code" required />
+      <NewPasswordFields label="New password" />
+    </Form>
+  </SignInLayout>
+);
+
+export const SetUp = () => {
+  // After the #, so that it reaches no server's log.
+  const token = useLocation().hash.slice(1);
+  const enter = useEntering();
   return (
     <SignInLayout title="Set up your club">
       <p>Choose the ID and password of the first administrator. You can add others later.</p>
@@ -89,6 +111,10 @@ export const SetUp = () => {
         <IdField />
         <NewPasswordFields />
       </Form>
+      <p className="quiet">
+        If this server replaces a lost one, do not start a new club. Follow “Restoring on a new
+        machine” in the manual’s page on backups, docs/backups.md.
+      </p>
     </SignInLayout>
   );
 };

@@ -5,6 +5,7 @@ import {
   button,
   expect,
   field,
+  fill,
   inDialog,
   inspect,
   openOffice,
@@ -124,4 +125,55 @@ test('the office keeps a member’s address and notes, exports the list, and end
   await page.goto('/office/vehicles/525');
   await inDialog(page, button(page, 'Edit'), 'Save', { 'Private notes': 'In a barn' });
   await expect(page.getByRole('paragraph').filter({ hasText: 'In a barn' })).toBeVisible();
+});
+
+test('an administrator hands over: a reset code, the club’s contact, and stepping down', async ({
+  open,
+  club,
+}) => {
+  await club.office.post('/admin/administrators', {
+    login_id: 'deputy',
+    password: 'a password nobody remembers',
+  });
+  const page = await openOffice(open, club, 'administrators', /409/);
+  const leave = button(page.getByRole('dialog'), 'Remove');
+  await button(row(page, '(you)'), 'Remove').click();
+  await expect(text(page, 'sent to “The club’s registrar”')).toBeVisible();
+  await leave.click();
+  await expect(text(page, 'No other administrator has signed in yet')).toBeVisible();
+  await inspect(page, 'office-stepping-down');
+  await button(page, 'Cancel').click();
+  await button(page, 'Reset code').click();
+  await button(page, 'Issue code').click();
+
+  const deputy = await open(club, '/office');
+  await deputy.getByRole('link', { name: 'Forgot password' }).click();
+  const password = 'a password of my own';
+  await fill(deputy, {
+    'Administrator ID': 'deputy',
+    'Reset code': await page.locator('.code').innerText(),
+    'New password': password,
+    'The same again': password,
+  });
+  await inspect(deputy, 'office-forgot');
+  await button(deputy, 'Set new password').click();
+  await expect(text(deputy, 'No copy has left the server’s disk yet')).toBeVisible();
+  await inspect(deputy, 'office-no-copy');
+  await button(page, 'Done').click();
+  await button(row(page, '(you)'), 'Remove').click();
+  await leave.click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('the office says which address its links will have', async ({ open, club }) => {
+  const page = await openOffice(open, club, 'invitations');
+  await expect(text(page, `will start with ${club.address}`)).toBeVisible();
+  await inspect(page, 'office-link-address');
+  club.context.settings.PUBLIC_URL = 'https://owners.example.org';
+  await page.reload();
+  await button(page, 'Invite an owner').click();
+  await fill(page, { 'First name': 'Jo', 'Last name': 'Quist', 'Numbers or VINs': '77' });
+  await button(page, 'Invite').click();
+  await expect(text(page, 'https://owners.example.org/join#')).toBeVisible();
+  await expect(text(page, 'will start with')).toBeHidden();
 });

@@ -1,7 +1,10 @@
 import { readClub, updateClub } from '../models/club.js';
 import * as history from '../models/history.js';
 
-export const show = ({ db }) => readClub(db);
+export const show = async ({ db, settings }) => ({
+  ...(await readClub(db)),
+  address: settings.PUBLIC_URL,
+});
 
 export const checkHealth = async ({ memory }) => {
   await memory.catchUp();

@@ -13,13 +13,13 @@ const LISTING =
   'Being listed lets other verified owners find you by name or car, and write to you. They see no contact detail unless you release it.';
 
 /** An invitation as a row of the mail-merge file. */
-const rowFor = ({ first_name, last_name, email, vins, code, expires_at }) => ({
+const rowFor = ({ first_name, last_name, email, vins, code, expires_at }, club) => ({
   first_name,
   last_name,
   email,
   cars: vins.join('; '),
   // After the #, so that it reaches no log and no referrer.
-  link: `${location.origin}/join#${code}`,
+  link: `${club.address}/join#${code}`,
   code,
   valid_until: dayjs(expires_at).format('D MMMM YYYY'),
 });
@@ -69,7 +69,7 @@ const PrintLetters = ({ invitations }) => {
       {createPortal(
         <div className="letters">
           {invitations.map((one) => (
-            <Letter key={one.id} row={rowFor(one)} club={club} />
+            <Letter key={one.id} row={rowFor(one, club)} club={club} />
           ))}
         </div>,
         document.body,
@@ -81,8 +81,9 @@ const PrintLetters = ({ invitations }) => {
 const addressesOf = ({ email, second_email }) => [email, second_email].filter(Boolean);
 
 export const OneLink = ({ invitation }) => {
-  const row = rowFor(invitation);
-  const mail = mailFor(row, useClub());
+  const club = useClub();
+  const row = rowFor(invitation, club);
+  const mail = mailFor(row, club);
   return (
     <>
       <p className="text">
@@ -105,24 +106,25 @@ export const OneLink = ({ invitation }) => {
 };
 
 /** One row for each address. Whoever has none gets a row too, so that their code is on file. */
-export const saveMailMerge = (invitations) =>
+export const saveMailMerge = (invitations, club) =>
   saveMergeFile(
     'invitations',
     invitations.flatMap((one) =>
-      (one.email ? addressesOf(one) : [null]).map((email) => rowFor({ ...one, email })),
+      (one.email ? addressesOf(one) : [null]).map((email) => rowFor({ ...one, email }, club)),
     ),
   );
 
 /** The file is saved as soon as it is made. This says so, and offers it again. */
 export const MailMerge = ({ invitations }) => {
   const byPost = invitations.filter(({ email }) => !email);
-  const columns = placeholders(...Object.keys(rowFor(invitations[0])));
+  const club = useClub();
+  const columns = placeholders(...Object.keys(rowFor(invitations[0], club)));
   return (
     <>
       <Notice tone="good">
         The links for {pluralize(invitations.length, 'invitation')} are in the file that has just
         been downloaded. Send them with your mail program’s mail merge, then delete the file.{' '}
-        <button onClick={() => saveMailMerge(invitations)}>Download it again</button>
+        <button onClick={() => saveMailMerge(invitations, club)}>Download it again</button>
       </Notice>
       {byPost.length > 0 && (
         <Notice tone="waiting">
@@ -130,7 +132,7 @@ export const MailMerge = ({ invitations }) => {
           <PrintLetters invitations={byPost} />
         </Notice>
       )}
-      <LetterText {...mailFor(columns, useClub())} />
+      <LetterText {...mailFor(columns, club)} />
     </>
   );
 };

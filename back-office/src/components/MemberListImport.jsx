@@ -1,4 +1,5 @@
 import { fullName, KNOWN_FIELDS } from '@owners/rules';
+import { useClub } from '../api/data.js';
 import { useImport } from '../api/useImport.js';
 import { FIELD_LABELS, formatCount, formatValue, pluralize } from '../format.js';
 import { Checkbox } from './Form.jsx';
@@ -95,9 +96,10 @@ const Preview = ({ importing }) => {
 };
 
 export const MemberListImport = () => {
+  const club = useClub();
   // Also if the page has been left by then: the codes cannot be had again.
   const importing = useImport('/admin/invitations/import', ({ invitations }) =>
-    saveMailMerge(invitations),
+    saveMailMerge(invitations, club),
   );
   const { lastReport } = importing;
   return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { checkNumbers, fullName, KNOWN_FIELDS, LIMITS, readNumbers } from '@owners/rules';
 import { client } from '../api/client.js';
+import { useClub } from '../api/data.js';
 import { FormDialog, ResultDialog } from '../components/Dialog.jsx';
 import { Field } from '../components/Form.jsx';
 import { MailMerge, OneLink, saveMailMerge } from '../components/InvitationLinks.jsx';
@@ -72,27 +73,30 @@ export const Reissue = ({ invitation, ...dialog }) => (
   </ResultDialog>
 );
 
-export const ReissueAll = ({ filter, filter: { status, search }, count, ...dialog }) => (
-  <ResultDialog
-    wide
-    title={`Reissue ${pluralize(count, `${status} invitation`)}`}
-    submitLabel="Reissue all"
-    perform={async () => {
-      const { items } = await client.post('/admin/invitations/reissue', filter);
-      if (items.length === 0) throw new Error(`There are no ${status} invitations.`);
-      saveMailMerge(items);
-      return items;
-    }}
-    showResult={(items) => <MailMerge invitations={items} />}
-    {...dialog}
-  >
-    <p>
-      {search && `These are the ones that fit “${search}”. `}
-      You get a file of new links, good for {LIMITS.invitationDays} days.
-      {status === 'open' && ' The links that you have sent so far stop working.'}
-    </p>
-  </ResultDialog>
-);
+export const ReissueAll = ({ filter, filter: { status, search }, count, ...dialog }) => {
+  const club = useClub();
+  return (
+    <ResultDialog
+      wide
+      title={`Reissue ${pluralize(count, `${status} invitation`)}`}
+      submitLabel="Reissue all"
+      perform={async () => {
+        const { items } = await client.post('/admin/invitations/reissue', filter);
+        if (items.length === 0) throw new Error(`There are no ${status} invitations.`);
+        saveMailMerge(items, club);
+        return items;
+      }}
+      showResult={(items) => <MailMerge invitations={items} />}
+      {...dialog}
+    >
+      <p>
+        {search && `These are the ones that fit “${search}”. `}
+        You get a file of new links, good for {LIMITS.invitationDays} days.
+        {status === 'open' && ' The links that you have sent so far stop working.'}
+      </p>
+    </ResultDialog>
+  );
+};
 
 export const Revoke = ({ invitation, ...dialog }) => (
   <FormDialog

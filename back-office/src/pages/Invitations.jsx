@@ -2,6 +2,7 @@ import { fullName, INVITATION_STATUSES } from '@owners/rules';
 import { useList } from '../api/data.js';
 import { DialogButton } from '../components/Dialog.jsx';
 import { Checkbox } from '../components/Form.jsx';
+import { WithLinkAddress } from '../components/LinkAddress.jsx';
 import { MailLink } from '../components/MailLink.jsx';
 import { MemberListImport } from '../components/MemberListImport.jsx';
 import { Filter, Page, Pill, SearchBox } from '../components/Page.jsx';
@@ -61,32 +62,34 @@ export const Invitations = () => {
       title="Invitations"
       actions={<DialogButton dialog={Invite} label="Invite an owner" main />}
     >
-      <MemberListImport />
-      <div className="tools">
-        <SearchBox label="Name, e-mail or car" value={search} onChange={setSearch} />
-        <Filter label="Status" options={STATUSES} value={status} onChange={setStatus} />
-        <Checkbox checked={filter.this_week} onChange={() => setThisWeek(thisWeek ? '' : 'yes')}>
-          Used or expiring within a week
-        </Checkbox>
-        {['open', 'expired'].includes(status) &&
-          list.data?.reissuable > 0 &&
-          !list.isPlaceholderData && (
-            <DialogButton
-              dialog={ReissueAll}
-              label={`Reissue all ${status}`}
-              filter={filter}
-              count={list.data.reissuable}
-            />
-          )}
-      </div>
-      <ListTable
-        label="Invitations"
-        list={list}
-        columns={COLUMNS}
-        empty={
-          search || status || thisWeek ? 'No invitation matches.' : 'Nobody has been invited yet.'
-        }
-      />
+      <WithLinkAddress>
+        <MemberListImport />
+        <div className="tools">
+          <SearchBox label="Name, e-mail or car" value={search} onChange={setSearch} />
+          <Filter label="Status" options={STATUSES} value={status} onChange={setStatus} />
+          <Checkbox checked={filter.this_week} onChange={() => setThisWeek(thisWeek ? '' : 'yes')}>
+            Used or expiring within a week
+          </Checkbox>
+          {['open', 'expired'].includes(status) &&
+            list.data?.reissuable > 0 &&
+            !list.isPlaceholderData && (
+              <DialogButton
+                dialog={ReissueAll}
+                label={`Reissue all ${status}`}
+                filter={filter}
+                count={list.data.reissuable}
+              />
+            )}
+        </div>
+        <ListTable
+          label="Invitations"
+          list={list}
+          columns={COLUMNS}
+          empty={
+            search || status || thisWeek ? 'No invitation matches.' : 'Nobody has been invited yet.'
+          }
+        />
+      </WithLinkAddress>
     </Page>
   );
 };

@@ -3,6 +3,7 @@ import { Link } from 'react-router';
 import { fullName, LIMITS } from '@owners/rules';
 import { client } from '../api/client.js';
 import { DialogButton } from '../components/Dialog.jsx';
+import { WithLinkAddress } from '../components/LinkAddress.jsx';
 import { Loaded, Page } from '../components/Page.jsx';
 import { canBeReminded, RemindAll, RemindOne } from '../components/Reminders.jsx';
 import { CarLink, MemberLink, PagedTable } from '../components/Table.jsx';
@@ -55,7 +56,7 @@ export const Waiting = () => (
       {({ unread, held }) => {
         const reachable = unread.filter(canBeReminded);
         return (
-          <>
+          <WithLinkAddress>
             <h2>Unread for over {LIMITS.unreadDays} days</h2>
             {reachable.length > 0 && (
               <div className="tools">
@@ -82,7 +83,7 @@ export const Waiting = () => (
               rowKey="vin_number"
               empty="No message is held."
             />
-          </>
+          </WithLinkAddress>
         );
       }}
     </Loaded>

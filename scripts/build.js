@@ -34,7 +34,7 @@ const build = (folder, sources, command, { environment, complete } = {}) =>
 
 build(
   'app',
-  ['App.js', 'app.json', 'index.js', 'metro.config.js', 'assets', 'public', 'src'],
+  ['App.js', 'app.json', 'app.config.js', 'index.js', 'metro.config.js', 'assets', 'public', 'src'],
   'npx expo export --platform web',
   { environment: { ...QUIET_EXPO, ...TREE_SHAKING }, complete: completeExport },
 );

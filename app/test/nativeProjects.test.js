@@ -6,13 +6,16 @@ import { Platform } from 'react-native';
 
 const APP = join(__dirname, '..');
 const { NODE_ENV: _, EXPO_PUBLIC_SERVER_URL: _address, ...environment } = process.env;
+const BUILD = require('../package.json').version.replace(/\.(\d+)/g, (_, part) =>
+  part.padStart(2, '0'),
+);
 let project;
 
 // A copy inside the app's folder, where its packages are found.
 beforeAll(() => {
   mkdirSync(join(APP, '.expo'), { recursive: true });
   project = mkdtempSync(join(APP, '.expo/project-'));
-  for (const name of ['app.json', 'package.json', 'metro.config.js', 'assets']) {
+  for (const name of ['app.json', 'app.config.js', 'package.json', 'metro.config.js', 'assets']) {
     cpSync(join(APP, name), join(project, name), { recursive: true });
   }
 });
@@ -37,6 +40,10 @@ const CHECKS = {
     const plist = read('ios/OwnersDirectory/Info.plist');
     expect(plist).toContain('UIApplicationSceneManifest');
     expect(plist).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Light/);
+    expect(plist).toMatch(new RegExp(`CFBundleVersion</key>\\s*<string>${BUILD}<`));
+    expect(read('ios/OwnersDirectory/OwnersDirectory.entitlements')).toContain(
+      'applinks:owners.example.org',
+    );
     expect(plist).not.toMatch(/UsageDescription/);
     expect(read('ios/OwnersDirectory/SplashScreen.storyboard')).toContain('SplashScreenLogo');
   },
@@ -45,13 +52,18 @@ const CHECKS = {
       .match(/<uses-permission [^>]*>/g)
       .filter((tag) => !tag.includes('tools:node="remove"'));
     expect(asked).toEqual([expect.stringContaining('permission.INTERNET')]);
+    expect(read('android/app/build.gradle')).toContain(`versionCode ${BUILD}\n`);
+    expect(read('android/app/src/main/AndroidManifest.xml')).toMatch(
+      /autoVerify="true"[^]*host="owners.example.org" android:pathPrefix="\/car\/"/,
+    );
     const values = (name) => read(`android/app/src/main/res/values/${name}.xml`);
     expect(values('colors')).toMatch(/splashscreen_background">#DC2626/);
     expect(values('strings')).toMatch(/user_interface_style"[^>]*>light/);
   },
 };
 
-test('the generated project launches with a splash screen, and asks only for the network', () => {
+test('the generated project has its build number, links and splash screen, and asks only for the network', () => {
+  writeFileSync(join(project, '.env'), 'EXPO_PUBLIC_SERVER_URL=https://owners.example.org');
   expect(expo(`prebuild --no-install --platform ${Platform.OS}`)).toMatchObject({ status: 0 });
   CHECKS[Platform.OS]();
 });

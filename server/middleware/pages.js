@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import express from 'express';
 import serveCompressed from 'express-static-gzip';
 import helmet from 'helmet';
+import { appLinks } from '../pages/appLinks.js';
 import { PAGE_STYLE, serveManifest, servePage } from '../pages/servePage.js';
 
 // react-native-web adds one empty <style> element and fills it through the CSS object model.
@@ -61,5 +62,6 @@ export const pages = (context, appFolder = builtIn('app')) =>
     .Router()
     .use(securityHeaders)
     .use('/office', singlePage(builtIn('back-office')))
+    .use('/.well-known', appLinks(context.settings))
     .get('/manifest.json', serveManifest(context, appFolder))
     .use(singlePage(appFolder, servePage(context, appFolder)));

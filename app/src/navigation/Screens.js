@@ -8,6 +8,7 @@ import { useLayoutEffect, useState } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { watchAddress } from '../config/invitationLink';
 import { takeOverPage } from '../config/servedPage';
+import { serverAddress } from '../config/server';
 import { palette } from '../constants/theme';
 import { noteLink } from '../stores/invitationLink';
 import { Background } from './Background';
@@ -22,7 +23,7 @@ watchAddress(noteLink);
 const STRAY_PERCENT = /%(?![\da-f]{2})/gi;
 
 const linking = {
-  prefixes: ['ownersdirectory://'],
+  prefixes: ['ownersdirectory://', serverAddress],
   getStateFromPath: (path, config) =>
     getStateFromPath(noteLink(path) ? 'join' : path.replace(STRAY_PERCENT, ''), config),
   config: {

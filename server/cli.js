@@ -1,23 +1,47 @@
 #!/usr/bin/env node
+import { statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { Option, program } from 'commander';
 import { requireDriver } from './models/driver.js';
-import { readSettings } from './settings.js';
+import {
+  INSTALLED_SETTINGS,
+  readSettings,
+  SETTING_NAMES,
+  withInstalledSettings,
+} from './settings.js';
 
 // All that this program writes is people's data: for its owner's eyes only.
 process.umask(0o077);
 
+/** Files that root made in the data folder would lock the server out, so root acts as its owner. */
+const actAsOwnerOf = (folder) => {
+  const owner = process.getuid?.() === 0 && statSync(folder, { throwIfNoEntry: false });
+  if (!owner?.uid) return;
+  process.setgroups([]);
+  process.setgid(owner.gid);
+  process.setuid(owner.uid);
+};
+
+const clubSettings = () => readSettings(withInstalledSettings(process.env));
+
+// The demo's backups must never be mixed with a club's.
+const demoSettings = () => {
+  const settings = readSettings({ ...process.env, BACKUP_COPY_DIR: '' });
+  return { ...settings, DATA_DIR: join(settings.DATA_DIR, 'demo') };
+};
+
 /** Each command loads only the code it needs, and says which folder it used. */
 const run =
-  (module, name, subfolder = '') =>
+  (module, name, getSettings = clubSettings) =>
   async (...input) => {
-    const settings = readSettings(process.env);
-    const DATA_DIR = join(settings.DATA_DIR, subfolder);
+    const settings = getSettings();
     try {
-      await (await import(`./commands/${module}.js`))[name]({ ...settings, DATA_DIR }, ...input);
+      const command = (await import(`./commands/${module}.js`))[name];
+      actAsOwnerOf(settings.DATA_DIR);
+      await command(settings, ...input);
     } finally {
-      console.log(`Data folder: ${DATA_DIR}`);
+      console.log(`Data folder: ${settings.DATA_DIR}`);
     }
   };
 
@@ -31,7 +55,16 @@ program
 program
   .command('demo')
   .description('the same on made-up data, in a folder of its own')
-  .action(run('serving', 'serveDemo', 'demo'));
+  .action(run('serving', 'serveDemo', demoSettings));
+program
+  .command('setup <domain>')
+  .description('write the files that put a club on this server, and print what to do with them')
+  .requiredOption('--out <folder>', 'where to write them')
+  .action(async (...input) => (await import('./commands/setup.js')).writeRecipe(...input));
+program
+  .command('status')
+  .description('say whether the server, its backups and its disk are well; exits 1 if not')
+  .action(run('status', 'showStatus'));
 
 const admin = program.command('admin').description('manage administrators');
 admin
@@ -78,8 +111,7 @@ program
 
 program.addHelpText(
   'after',
-  '\nSettings, from the environment:\n' +
-    '  PORT, HOST, DATA_DIR, TRUST_PROXY, CORS_ORIGINS, JOIN_LIMIT, DIRECTORY_LIMIT',
+  `\nSettings, from the environment or ${INSTALLED_SETTINGS}:\n  ${SETTING_NAMES.join('\n  ')}`,
 );
 
 try {

@@ -8,7 +8,7 @@ const addresses = (address) => `App:         ${address}\nBack office: ${address}
 
 export const serveClub = async (settings) => {
   const { address, setupLink } = await withRecoveryAdvice(settings.DATA_DIR, () => serve(settings));
-  const firstRun = `\nThere is no administrator yet. Create one with this link, which works once:\n${setupLink}\n`;
+  const firstRun = `\nThere is no administrator yet. Create one with this link, which works once:\n${setupLink}\nTo bring a club back from a backup instead, see "Restoring on a new machine" in docs/backups.md.\n`;
   process.stdout.write(addresses(address) + (setupLink ? firstRun : ''));
 };
 

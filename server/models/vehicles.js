@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { HIGHEST_NUMBER } from '#rules';
 import { noteChange } from './changes.js';
-import { insertAll } from './queries.js';
+import { countRows, insertAll } from './queries.js';
 
 const fromRow = (row) => Object.assign(row, { options: JSON.parse(row.options) });
 const toRow = (vehicle) => ({ ...vehicle, options: JSON.stringify(vehicle.options) });
@@ -10,6 +10,8 @@ export const find = async (db, vin_number) => {
   const row = await db('vehicles').where({ vin_number }).first();
   return row && fromRow(row);
 };
+
+export const count = (db) => countRows(db('vehicles'));
 
 const SLICE = 1000;
 

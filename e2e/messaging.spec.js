@@ -21,6 +21,7 @@ test('reading clears the badge, and Reply writes back between the same two cars'
   const page = await open(club, '/', { member: club.alex });
   await tile(page, 'Messages', '1 unread').click();
   await button(page, /<b>Plain<\/b> text/).click();
+  await expect.poll(async () => (await club.alex.read('/messages')).unread).toBe(0);
   await field(page, 'Reply').fill('Thanks');
   await button(page, 'Send').dblclick();
   await expect(page.getByTestId('bubble')).toHaveCount(2);

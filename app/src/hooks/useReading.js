@@ -21,23 +21,25 @@ const measure = (view) =>
 const overlap = ([top, bottom], [otherTop, otherBottom]) =>
   Math.min(bottom, otherBottom) - Math.max(top, otherTop);
 
-/** Gives the props for the screen's scroll view, for each message's bubble and for what follows them. */
+/** Gives the props for the screen's scroll view and for each message's bubble. */
 export const useReading = ({ data, dataUpdatedAt }) => {
   const isWatched = [useIsFocused(), useInForeground()].every(Boolean);
-  const [scroller, foot] = [useRef(), useRef()];
-  const atFoot = useRef(false);
+  const scroller = useRef();
   const [bubbles, placed, marked] = [useRef(new Map()), useRef(new Set()), useRef(new Set())];
   const [moved, setMoved] = useState(false);
 
+  const isOnScreen = async (id) => {
+    const views = [scroller.current, bubbles.current.get(id)];
+    return (
+      views.every(Boolean) && overlap(...(await Promise.all(views.map(measure)))) >= SEEN_HEIGHT
+    );
+  };
+
   const look = useEffectEvent(async () => {
-    if (!scroller.current || !foot.current) return;
-    const screen = await measure(scroller.current);
-    const shows = async (view) => view && overlap(screen, await measure(view)) >= SEEN_HEIGHT;
-    atFoot.current = await shows(foot.current);
+    const unread = data?.items.filter(({ received, read_at }) => received && !read_at) ?? [];
     const ids = [];
-    for (const { id, received, read_at } of data.items) {
-      const isNew = received && !read_at && !marked.current.has(id);
-      if (isNew && (await shows(bubbles.current.get(id)))) ids.push(id);
+    for (const { id } of unread) {
+      if (!marked.current.has(id) && (await isOnScreen(id))) ids.push(id);
     }
     if (ids.length === 0) return;
     for (const id of ids) marked.current.add(id);
@@ -56,23 +58,18 @@ export const useReading = ({ data, dataUpdatedAt }) => {
     return () => clearTimeout(timer);
   }, [isWatched, moved, dataUpdatedAt]);
 
-  /** The screen opens at the start, and follows a new message only for a reader who is at the foot. */
-  const place = ({ id }, { y }) => {
+  /** The screen opens at the start, and follows a new message only if that arrives in view. */
+  const place = async ({ id }, { y }) => {
     if (placed.current.has(id)) return;
-    const ids = data.items.map((one) => one.id);
-    const hasArrived = ids.indexOf(id) < ids.indexOf(data.startId);
     placed.current.add(id);
-    if (id === data.startId || (hasArrived && atFoot.current)) {
-      scroller.current.scrollTo({ y: y - ROOM_ABOVE, animated: false });
-      atFoot.current = false;
-    }
+    if (id === data.startId || (id === data.arrivedId && (await isOnScreen(id))))
+      scroller.current?.scrollTo({ y: y - ROOM_ABOVE, animated: false });
     setMoved(true);
   };
 
   const onMove = () => setMoved(true);
   return {
     scrolling: { ref: scroller, onScroll: onMove, onLayout: onMove, scrollEventThrottle: 100 },
-    foot: { ref: foot, collapsable: false },
     bubble: (message) => ({
       ref: (view) => void bubbles.current.set(message.id, view),
       onLayout: ({ nativeEvent }) => place(message, nativeEvent.layout),

@@ -14,6 +14,7 @@ const withPushedOff = (items, earlier) => [
 /**
  * The conversation that a message belongs to. Its `data` comes once it reaches back to that message
  * and to the first unread one: the `items`, newest first, and the earlier of those two as `startId`.
+ * `arrivedId` is the first of the messages that came last, while the conversation was open.
  */
 export const useThread = (id) => {
   const thread = useServerList(['messages', 'thread'], fetchThread, { id }, { gcTime: 0 });
@@ -29,7 +30,9 @@ export const useThread = (id) => {
 
   if (fetched && !isShort && fetched !== shown?.fetched) {
     const items = shown && hasNextPage ? withPushedOff(fetched.items, shown.items) : fetched.items;
-    setShown({ fetched, items, startId: shown?.startId ?? found.at(-1)?.id });
+    const arrived = items[items.findIndex((one) => one.id === shown?.items[0]?.id) - 1];
+    const startId = shown?.startId ?? found.at(-1)?.id;
+    setShown({ fetched, items, startId, arrivedId: arrived?.id ?? shown?.arrivedId });
   }
   return { ...thread, data: shown };
 };

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Send, User } from '../../constants/icons';
-import { space } from '../../constants/theme';
 import { useIsBlocked } from '../../hooks/useMessages';
 import { useReading } from '../../hooks/useReading';
 import { useMessage, useThread } from '../../hooks/useThread';
@@ -76,9 +74,7 @@ const Exchange = ({ opened, thread, other, reading }) => {
           )}
         </Bubble>
       ))}
-      <View {...reading.foot} style={styles.foot}>
-        <Foot opened={opened} items={items} other={other} />
-      </View>
+      <Foot opened={opened} items={items} other={other} />
     </>
   );
 };
@@ -110,5 +106,3 @@ export const OpenedMessage = ({ route: { params } }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({ foot: { gap: space.medium } });

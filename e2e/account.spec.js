@@ -127,7 +127,8 @@ test('selling a car, and asking to add one', async ({ open, club }) => {
     'When did you get it, and what proof do you have?': 'Today',
   });
   await button(page, 'Send').click();
-  await expect(text(page, 'UPD-0001')).toBeVisible();
+  // The sale was the first update.
+  await expect(text(page, 'UPD-0002')).toBeVisible();
 });
 
 test('a forgotten password, a changed one, and deleting the account by its address', async ({

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import knex from 'knex';
+import { LRUCache } from 'lru-cache';
 import { MIGRATIONS } from '../migrations/index.js';
 
 const LOCK_WAIT_MS = 20_000;
@@ -13,9 +14,19 @@ const PRAGMAS = [
   'cache_size = -4000',
 ];
 
+/** Knex prepares every query anew, which is a quarter of what a write costs. */
+const reuseStatements = (connection) => {
+  const prepare = connection.prepare.bind(connection);
+  const recent = new LRUCache({ max: 200, memoMethod: (sql) => prepare(sql) });
+  // A long one is a batch, which seldom comes again. A pragma may act as it is prepared.
+  const isReusable = (sql) => sql.length < 1000 && /^(select|insert|update|delete)/.test(sql);
+  connection.prepare = (sql) => (isReusable(sql) ? recent.memo(sql) : prepare(sql));
+};
+
 const prepareConnection = (connection, done) => {
   try {
     for (const pragma of PRAGMAS) connection.pragma(pragma);
+    reuseStatements(connection);
     done(null, connection);
   } catch (error) {
     done(error, connection);

@@ -59,7 +59,10 @@ const withCars = async (context, listed) => {
 
 const filterOf = ({ memory }, { search: text = '', ...query }) => {
   const vin_number = numberSearchedFor(text);
-  const search = text && !vin_number && { text, ids: memory.memberIdsNamed(text) };
+  const search =
+    text && !vin_number
+      ? { text, idsNamed: (range) => memory.memberIdsNamed(text, range) }
+      : undefined;
   return { ...query, vin_number, search };
 };
 

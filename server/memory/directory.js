@@ -73,8 +73,8 @@ export class Directory {
     return this.#byVin.get(vinNumber)?.row;
   }
 
-  idsNamed(query) {
-    return this.#names.idsNamed(query);
+  idsNamed(query, isInRange) {
+    return this.#names.idsNamed(query, isInRange);
   }
 
   /** One page of those who fit `name`, `place` (a path), `city` and `preference`: one or more. */

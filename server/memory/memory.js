@@ -44,8 +44,8 @@ export class Memory extends EventEmitter {
   }
 
   /** For the back office: members of any status whose name, or first name alone, fits `query`. */
-  memberIdsNamed(query) {
-    return this.directory.idsNamed(query).concat(this.#unlisted.idsNamed(query));
+  memberIdsNamed(query, isInRange = () => true) {
+    return [this.directory, this.#unlisted].flatMap((some) => some.idsNamed(query, isInRange));
   }
 
   /** Never fails: if the database cannot be read, memory is behind until a later try succeeds. */

@@ -22,7 +22,7 @@ export class Unlisted {
     }
   }
 
-  idsNamed(query) {
-    return this.#names.idsNamed(query);
+  idsNamed(query, isInRange) {
+    return this.#names.idsNamed(query, isInRange);
   }
 }

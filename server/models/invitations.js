@@ -2,7 +2,7 @@ import { KNOWN_FIELDS, LIMITS } from '#rules';
 import { DAY, fromNow, now } from '../clock.js';
 import { fold, spellingsOfText } from '../search/fold.js';
 import { bulkInsert } from './bulkInsert.js';
-import { countRows, inBatches, readPage } from './queries.js';
+import { containing, countRows, inBatches, readPage } from './queries.js';
 import { eraseRows } from './scrubbing.js';
 
 /** All that an invitation says of its person, besides their cars. */
@@ -57,9 +57,7 @@ const matching = (db, { status, this_week, words = [], vin_number }) => {
   const query = withStatus(db, status);
   // Using or revoking an invitation sets its expiry to that moment.
   if (this_week) query.whereBetween('expires_at', [fromNow(-7 * DAY), fromNow(7 * DAY)]);
-  for (const word of vin_number ? [carWord(vin_number)] : words) {
-    query.whereRaw("search_text like ? escape '!'", [`%${word.replace(/[!%_]/g, '!$&')}%`]);
-  }
+  for (const word of vin_number ? [carWord(vin_number)] : words) query.where(containing(word));
   return query;
 };
 
@@ -91,7 +89,7 @@ export const unusedLike = (db, { last_name, email }) =>
       .whereNot({ state: 'used' })
       .where((either) => {
         for (const word of [last_name, email].filter(Boolean).map(fold)) {
-          either.orWhereLike('search_text', `%${word}%`);
+          either.orWhere(containing(word));
         }
       }),
   );

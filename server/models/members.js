@@ -2,7 +2,7 @@ import { RELEASABLE_FIELDS } from '#rules';
 import { sortKey } from '../search/fold.js';
 import { noteChange } from './changes.js';
 import * as holdings from './holdings.js';
-import { countRows, insertAll, readPage } from './queries.js';
+import { containing, countRows, insertAll, readPage } from './queries.js';
 
 const OWN_COLUMNS = [
   'id',
@@ -161,17 +161,15 @@ export const verifiedOwnersOf = async (db, numbers) =>
 
 export const count = (db, status) => countRows(db('members').where({ status }));
 
-/** `search` keeps those with its `text` in their member ID or e-mail address, and those among its `ids`. */
-const matching = (db, { status, search, vin_number, without_car }) => {
+/** A `search` keeps those with its `text` in their member ID or e-mail address, and the `named`. */
+const matching = (db, { status, search, vin_number, without_car }, named = search?.idsNamed()) => {
   const query = db('members').select('id');
   if (without_car) query.whereNotIn('id', db('member_vins').select('member_id'));
   if (vin_number) query.whereIn('id', db('member_vins').select('member_id').where({ vin_number }));
-  if (search) {
-    const pattern = `%${search.text.toLowerCase().replace(/[!%_]/g, '!$&')}%`;
+  if (search)
     query.where((either) =>
-      either.whereRaw("search_text like ? escape '!'", [pattern]).orWhereIn('id', search.ids),
+      either.where(containing(search.text.toLowerCase())).orWhereIn('id', named),
     );
-  }
   // As an expression, the status cannot draw SQLite away from the index that gives the order.
   if (status) query.whereRaw(status === 'pending' ? 'status = ?' : "status || '' = ?", [status]);
   return query;
@@ -183,7 +181,14 @@ export const idsMatching = (db, filter) =>
 /** The back office's list: waiting requests oldest first, anyone else by name. */
 export const list = async (db, { cursor, ...filter }) => {
   const column = filter.status === 'pending' ? 'seq' : 'sort_key';
-  const { rows, next } = await readPage(matching(db, filter), { column, cursor });
+  const readWith = (named) => readPage(matching(db, filter, named), { column, cursor });
+  let named;
+  if (filter.search && column === 'sort_key') {
+    // A single letter names thousands. Only those up to where the addresses fill the page can be on it.
+    const { next: end } = await readWith([]);
+    named = filter.search.idsNamed((key) => key > (cursor ?? '') && (!end || key <= end));
+  }
+  const { rows, next } = await readWith(named);
   return {
     items: await findAll(
       db,

@@ -72,10 +72,14 @@ const newestFirst = async (db, memberId, filter, { column = 'messages.seq', curs
 
 export const listFor = (db, memberId, { box, from, cursor }) => {
   if (box === 'sent') return newestFirst(db, memberId, { sender_member_id: memberId }, { cursor });
-  const filter = from
-    ? { recipient_member_id: memberId, sender_member_id: from }
-    : inInboxOf(db, memberId);
-  return newestFirst(db, memberId, filter, { column: 'arrival', cursor });
+  if (from)
+    return newestFirst(
+      db,
+      memberId,
+      { sender_member_id: from, recipient_member_id: memberId },
+      { cursor },
+    );
+  return newestFirst(db, memberId, inInboxOf(db, memberId), { column: 'arrival', cursor });
 };
 
 const inThreadOf = (db, memberId, { id, state, target_vin, other_party }) => {

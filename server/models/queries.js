@@ -21,6 +21,10 @@ export const insertAll = (trx, table, rows, key) =>
 
 export const countRows = async (query) => Number((await query.count({ rows: '*' }))[0].rows);
 
+/** A condition: `search_text` has `text` in it, where % and _ stand for themselves. */
+export const containing = (text) => (query) =>
+  query.whereRaw("search_text like ? escape '!'", [`%${text.replace(/[!%_]/g, '!$&')}%`]);
+
 /** One page in the order of a unique column. Rows added or removed meanwhile shift nothing. */
 export const readPage = async (query, { column, descending = false, cursor }) => {
   if (cursor !== undefined) query.where(column, descending ? '<' : '>', cursor);

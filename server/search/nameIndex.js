@@ -97,20 +97,16 @@ export class NameIndex {
     return matches.concat([...others.values()]);
   }
 
-  /** The ids of those whom `query` matches, and of those whose first name alone it fits. */
-  idsNamed(query) {
+  /** The ids of those whom `query` matches, or whose first name alone it fits, by their `order`. */
+  idsNamed(query, isInRange) {
     const words = readWords(query);
     const initials = initialsOf(words[0]?.spellings ?? []);
     const byFirstName = this.#forms.filter(
-      (form) => form.firstInitials & initials && fit(words, form.listing.first),
+      ({ firstInitials, order, listing }) =>
+        firstInitials & initials && isInRange(order) && fit(words, listing.first),
     );
-    return [
-      ...new Set(
-        this.match(query)
-          .concat(byFirstName)
-          .map(({ listing }) => listing.row.id),
-      ),
-    ];
+    const byLastName = this.match(query).filter(({ order }) => isInRange(order));
+    return [...new Set(byLastName.concat(byFirstName).map(({ listing }) => listing.row.id))];
   }
 
   #matchLastName(query) {

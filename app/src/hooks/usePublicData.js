@@ -5,7 +5,7 @@ import { fetchClub, fetchLocations, fetchVehicle } from '../api/calls';
 import { queryClient, viewerOf } from '../api/queryClient';
 import { clubInPage, vehicleInPage } from '../config/servedPage';
 import { useOnline } from '../stores/connection';
-import { keepClub, useCache, viewedEarlier } from '../stores/publicCache';
+import { keepClub, useCache } from '../stores/publicCache';
 import { useCopy, useRegisterCopy } from '../stores/registerCopy';
 import { useSession } from '../stores/session';
 import { checkRegisterNow, useRegisterCheck } from './useRegisterCheck';
@@ -42,13 +42,12 @@ const vehicleQuery = (number) => ({
 /** Gives a function that says what is known of a car without asking the server. */
 export const useKnownVehicles = () => {
   const copy = useCopy();
-  const cache = useCache();
   const viewer = useSession(viewerOf);
   return (number) =>
     newest(
       answerOf(queryClient.getQueryState(['vehicle', number, viewer]) ?? {}),
       vehicleInPage(number),
-      copy ? { data: copy.find(number), at: copy.at } : viewedEarlier(['vehicle', number])(cache),
+      copy && { data: copy.find(number), at: copy.at },
     );
 };
 
@@ -75,13 +74,13 @@ export const lookUpVehicle = (number) =>
 /** Every level is counted from the one copy, so they add up. Until there is one, the server counts. */
 export const useLocations = (place) => {
   const path = pathTo(place);
-  const key = ['locations', ...path];
   const copy = useCopy();
   const checkError = useRegisterCheck();
-  const query = useServerData(key, () => fetchLocations(place), { enabled: !copy });
-  const viewed = useCache(viewedEarlier(key));
+  const query = useServerData(['locations', ...path], () => fetchLocations(place), {
+    enabled: !copy,
+  });
   const counted = copy && { data: { items: copy.locations(path) }, at: copy.at };
-  return useShown(counted || answerOf(query) || viewed, copy ? checkError : query.error);
+  return useShown(counted || answerOf(query), copy ? checkError : query.error);
 };
 
 const fetchAndKeepClub = async () => {

@@ -32,7 +32,6 @@ export const useRefused = create(() => false);
 const store = async (copy) => {
   const stored = await useRegisterCopy.setState({ copy });
   useRefused.setState(!stored, true);
-  if (stored) await useCache.setState({ viewed: {} });
 };
 
 /** Fails, and leaves the copy as it was, unless `download` is a whole register. */

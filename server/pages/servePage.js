@@ -25,7 +25,8 @@ const readerOf = async (request, db, folder) => {
       .reduce((within, part) => within[part], words)
       .replace(/{{(\w+)}}/g, (_, name) => values[name]);
   const club = await readClub(db);
-  return { ...more, language, t, club, clubName: translateClub(club, t).name };
+  const clubName = translateClub(club, translations.en.words.club, t).name;
+  return { ...more, language, t, club, clubName };
 };
 
 const lookUp = (register, typed) => {

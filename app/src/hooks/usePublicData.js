@@ -4,6 +4,7 @@ import { pathTo, translateClub, VEHICLE_FIELDS } from '@owners/rules';
 import { fetchClub, fetchLocations, fetchVehicle } from '../api/calls';
 import { queryClient, viewerOf } from '../api/queryClient';
 import { clubInPage, vehicleInPage } from '../config/servedPage';
+import en from '../locales/en.json';
 import { useOnline } from '../stores/connection';
 import { keepClub, useCache } from '../stores/publicCache';
 import { useCopy, useRegisterCopy } from '../stores/registerCopy';
@@ -94,5 +95,5 @@ export const useClub = () => {
   const kept = useCache(({ club }) => club);
   const { t } = useTranslation();
   const shown = useShown(answerOf(query) || newest(clubInPage, kept), query.error);
-  return { ...shown, data: shown.data && translateClub(shown.data, t) };
+  return { ...shown, data: shown.data && translateClub(shown.data, en.club, t) };
 };

@@ -1,8 +1,9 @@
 // Who may make a call. Each gate takes the bearer token, if any, and gives the caller.
+import { HOUR } from '../clock.js';
 import * as administrators from '../models/administrators.js';
 import { Refusal } from '../refusal.js';
 import { requireVetted } from '../services/membership.js';
-import { renewInBackground } from '../services/sessions.js';
+import { renewalDueAt, renewSession } from '../services/sessions.js';
 import { digest } from '../tokens.js';
 
 const live = async (authorization, find) => {
@@ -10,6 +11,16 @@ const live = async (authorization, find) => {
   const session = await find(digest(authorization.replace(/^bearer +/i, '')));
   if (!session) throw new Refusal('session_expired');
   return session;
+};
+
+/** This is not awaited, since no call should wait for a renewal or fail with it. */
+const renewInBackground = (context, session) => {
+  if (Date.now() < (session.nextRenewal ?? renewalDueAt(session))) return;
+  // Memory drops this copy of the session once the renewal is saved.
+  session.nextRenewal = Date.now() + HOUR;
+  context
+    .write((trx) => renewSession(trx, session))
+    .catch((error) => context.log.error(error, 'A session could not be renewed'));
 };
 
 const member = async (context, authorization) => {

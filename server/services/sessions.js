@@ -1,4 +1,4 @@
-import { DAY, fromNow, HOUR } from '../clock.js';
+import { DAY, fromNow } from '../clock.js';
 import * as credentials from '../models/credentials.js';
 import * as sessions from '../models/sessions.js';
 import { digest, randomToken } from '../tokens.js';
@@ -18,15 +18,8 @@ export const setPassword = async (trx, memberId, passwordHash, { except } = {}) 
   await sessions.endAll(trx, memberId, { except });
 };
 
-/**
- * Gives a session in use its full length again, at most once a day. Not awaited: no call should
- * wait for it, or fail with it.
- */
-export const renewInBackground = (context, session) => {
-  if (Date.now() < (session.nextRenewal ?? session.expiresAt - SESSION_LENGTH + DAY)) return;
-  // Memory drops this copy of the session once the renewal is saved.
-  session.nextRenewal = Date.now() + HOUR;
-  context
-    .write((trx) => sessions.extend(trx, session, fromNow(SESSION_LENGTH)))
-    .catch((error) => context.log.error(error, 'A session could not be renewed'));
-};
+/** When a session in use is next given its full length again, which is at most once a day. */
+export const renewalDueAt = (session) => session.expiresAt - SESSION_LENGTH + DAY;
+
+export const renewSession = (trx, session) =>
+  sessions.extend(trx, session, fromNow(SESSION_LENGTH));

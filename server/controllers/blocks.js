@@ -3,7 +3,7 @@ import * as blocks from '../models/blocks.js';
 import * as members from '../models/members.js';
 import * as messages from '../models/messages.js';
 import { orNotFound, refuseFields } from '../refusal.js';
-import { vettedMember } from '../services/membership.js';
+import { isVetted, vettedMember } from '../services/membership.js';
 
 export const list = async ({ db }, { session }) => {
   const blocked = await blocks.blockedBy(db, session.member_id);
@@ -15,7 +15,7 @@ export const block = (context, { session, params: { member_id } }) =>
     const blocker = await vettedMember(trx, session);
     if (member_id === blocker.id) throw refuseFields({ member_id: 'invalid' });
     // The list of blocks shows names, so it takes only people whom the blocker can already see.
-    const listed = (await members.find(trx, member_id))?.status === 'verified';
+    const listed = isVetted(await members.find(trx, member_id));
     orNotFound(listed || (await messages.hasWrittenTo(trx, member_id, blocker.id)));
     await blocks.add(trx, blocker.id, member_id);
     notify(blocker.id, { type: 'member.changed' });

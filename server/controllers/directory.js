@@ -1,8 +1,9 @@
-import { PLACE_LEVELS, releasedView } from '#rules';
+import { pathTo, releasedView } from '#rules';
 import * as blocks from '../models/blocks.js';
 import * as members from '../models/members.js';
 import { orNotFound, Refusal } from '../refusal.js';
 import { writeCursor } from '../schemas/inputs.js';
+import { isVetted } from '../services/membership.js';
 import { phoneLink } from '../services/phoneLinks.js';
 
 const pageJson = ({ itemsJson, total, next, suggestions, town_total }) => {
@@ -12,7 +13,7 @@ const pageJson = ({ itemsJson, total, next, suggestions, town_total }) => {
 
 export const search = async ({ memory, throttles }, { query, session }) => {
   const { last_name: name, lives_in: city, preference, vin, cursor } = query;
-  const place = PLACE_LEVELS.map((level) => query[level]).filter(Boolean);
+  const place = pathTo(query);
   if (!vin === !(name || place[0] || city || preference)) {
     const message = 'Give vin alone, or any of last_name, country, lives_in and preference.';
     throw new Refusal('invalid_input', { message });
@@ -27,7 +28,7 @@ export const search = async ({ memory, throttles }, { query, session }) => {
 export const showProfile = async ({ db, throttles }, { params, session }) => {
   await throttles.directory(session.member_id);
   const member = await members.find(db, params.id);
-  orNotFound(member?.status === 'verified');
+  orNotFound(isVetted(member));
   const viewerIsBlocked = await blocks.exists(db, member.id, session.member_id);
   const profile = releasedView(member, { viewerIsBlocked });
   return { ...profile, phone_link: profile.phone && phoneLink(profile.phone) };

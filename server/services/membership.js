@@ -3,8 +3,10 @@ import * as sessions from '../models/sessions.js';
 import { Refusal } from '../refusal.js';
 
 /** Membership of the directory is the only vetting there is. */
-export const requireVetted = ({ status }) => {
-  if (status !== 'verified') throw new Refusal('awaiting_verification');
+export const isVetted = (member) => member?.status === 'verified';
+
+export const requireVetted = (member) => {
+  if (!isVetted(member)) throw new Refusal('awaiting_verification');
 };
 
 /**

@@ -8,14 +8,14 @@ import { orNotFound, refuseFields } from '../refusal.js';
 import { countryCode, placeName, twinKey } from './placeNames.js';
 import { loadPlaces, settlePlaces } from './placeTree.js';
 
-const pathTo = (place, depth) =>
-  Object.fromEntries(PLACE_LEVELS.slice(0, depth).map((level) => [level, place[level]]));
+const firstParts = (place, count) =>
+  Object.fromEntries(PLACE_LEVELS.slice(0, count).map((level) => [level, place[level]]));
 
 /** The known places at `depth` as they are spelled, each `{parent, name, cars}`, the fullest first. */
 const placesAt = (inUse, depth) => {
   const found = new Map();
   for (const row of inUse) {
-    const [parent, name] = [pathTo(row, depth), row[PLACE_LEVELS[depth]]];
+    const [parent, name] = [firstParts(row, depth), row[PLACE_LEVELS[depth]]];
     const key = JSON.stringify([parent, name]);
     if (name) found.set(key, { parent, name, cars: row.cars + (found.get(key)?.cars ?? 0) });
   }
@@ -41,7 +41,7 @@ export const findTwins = (inUse) =>
 const planRename = async (db, path, typed) => {
   const depth = PLACE_LEVELS.findLastIndex((level) => path[level]);
   const level = PLACE_LEVELS[depth];
-  const place = pathTo(path, depth + 1);
+  const place = firstParts(path, depth + 1);
   for (const part of Object.keys(place)) if (place[part] === UNKNOWN) place[part] = null;
 
   const { world, inUse, merges } = await loadPlaces(db);

@@ -70,6 +70,7 @@ export default [
   layer('server', ['routes'], ['services', 'models', 'memory', 'storage', 'import'], SQL),
   layer('server', ['middleware', 'controllers', 'pages'], ['routes'], SQL),
   layer('server', BELOW_HTTP, HTTP, SQL),
+  layer('server', ['storage'], [...HTTP, 'services', 'commands'], SQL),
   layer('server', ['schemas', 'search'], [...HTTP, ...BELOW_HTTP, 'models'], SQL),
   layer('server', ['models', 'migrations'], [...HTTP, ...BELOW_HTTP]),
 ];

@@ -1,6 +1,6 @@
 import { backUpNow, listBackups } from '../storage/backups.js';
 import { databaseIn, hasBytes } from '../storage/dataFolder.js';
-import { restore } from '../storage/restore.js';
+import { restore } from '../services/restoring/restore.js';
 import { requireFile } from './files.js';
 
 const CARRIED = {

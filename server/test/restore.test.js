@@ -17,7 +17,7 @@ import { HOUR } from '../clock.js';
 import { MIGRATIONS } from '../migrations/index.js';
 import { isIntact } from '../models/files.js';
 import { databaseIn } from '../storage/dataFolder.js';
-import { restore } from '../storage/restore.js';
+import { restore } from '../services/restoring/restore.js';
 import {
   addBackups,
   assertRefused,

@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import { RELEASABLE_FIELDS } from '#rules';
 import { setPassword } from '../services/sessions.js';
 import { databaseIn } from '../storage/dataFolder.js';
-import { restore } from '../storage/restore.js';
+import { restore } from '../services/restoring/restore.js';
 import { createModel } from './support/clubModel.js';
 import { OPENING, step, VINS } from './support/clubSteps.js';
 import { PASSWORD, readAll, startStandIn, temporaryFolder } from './support/index.js';

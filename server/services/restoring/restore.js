@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { copyFile, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { now } from '../clock.js';
-import { setRestoreNotice } from '../models/club.js';
-import { connect, migrate, transact } from '../models/database.js';
+import { now } from '../../clock.js';
+import { setRestoreNotice } from '../../models/club.js';
+import { connect, migrate, transact } from '../../models/database.js';
 import {
   copyDatabase,
   foldLog,
@@ -11,19 +11,19 @@ import {
   isDamage,
   lastReference,
   stampCopy,
-} from '../models/files.js';
-import * as history from '../models/history.js';
+} from '../../models/files.js';
+import * as history from '../../models/history.js';
 import {
   continueReferencesAfter,
   endSessionsAndCodes,
   readAccess,
   wentOnFrom,
-} from '../models/restoring.js';
-import { COMMAND_LINE } from '../services/administrators.js';
-import { carryForward } from '../services/restoring/carryForward.js';
-import { backupPath, describeBackup, listBackups } from './backups.js';
-import { claimFolder, databaseIn, examine, hasBytes } from './dataFolder.js';
-import { removeSideFiles, syncFolder, writeWhole } from './wholeFile.js';
+} from '../../models/restoring.js';
+import { COMMAND_LINE } from '../administrators.js';
+import { carryForward } from './carryForward.js';
+import { backupPath, describeBackup, listBackups } from '../../storage/backups.js';
+import { claimFolder, databaseIn, examine, hasBytes } from '../../storage/dataFolder.js';
+import { removeSideFiles, syncFolder, writeWhole } from '../../storage/wholeFile.js';
 
 /** What `look` gives, or undefined for a file that is missing, empty or unreadable. */
 const ifReadable = (file, look) => {

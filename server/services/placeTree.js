@@ -10,6 +10,9 @@ const obtain = (map, key, make) => {
 
 const add = (counts, key, amount) => counts.set(key, (counts.get(key) ?? 0) + amount);
 
+const spellingsByUse = ({ spellings }) =>
+  [...spellings.keys()].sort((a, b) => spellings.get(b) - spellings.get(a));
+
 /** The world, or a place in it under all its spellings. */
 class Place {
   /** How many of the register's cars are here, by the spelling they have. */
@@ -56,6 +59,22 @@ class Place {
       const { mergedInto, spellings } = meant.place;
       return mergedInto && spellings.size === 0 ? this.meaning(mergedInto) : meant;
     });
+  }
+
+  /** What the place that is spelled `old` in here becomes when it is renamed to `typed`. */
+  renaming(old, typed) {
+    const own = this.within(old);
+    // Giving a place its earlier name back must not lead, by that merge, to its present name.
+    const meant = this.read(typed).place === own ? this.meaning(typed) : this.read(typed);
+    // A place that already has cars keeps its spelling, unless that would be corrected, as TX is.
+    const usual = spellingsByUse(meant.place).find(
+      (name) => name && name !== old && this.meaning(name).name === name,
+    );
+    return {
+      name: meant.place.spellings.has(meant.name) ? meant.name : (usual ?? meant.name),
+      place: meant.place,
+      nation: meant.place === own ? this.meaning(old).nation : meant.nation,
+    };
   }
 }
 
@@ -113,7 +132,7 @@ const spell = (place, cars, leaving) => {
   }
   const corrected = (name) => (holdouts.get(name) === 0 && corrections.get(name)) || name;
 
-  const [mostUsed] = [...place.spellings].sort((a, b) => b[1] - a[1])[0] ?? [];
+  const [mostUsed] = spellingsByUse(place);
   const usual = mostUsed ?? (cars.find(({ name }) => isMixedCase(name)) ?? cars[0]).name;
   for (const car of cars.filter(({ listed }) => !listed)) {
     const stays = car.from === place && car.stored;

@@ -46,24 +46,16 @@ const planRename = async (db, path, typed) => {
 
   const { world, inUse, merges } = await loadPlaces(db);
   const [parent, own] = [world, ...world.wayTo(place)].slice(depth);
-  // Giving a place its earlier name back must not lead to itself again.
-  const meant = parent.read(typed).place === own ? parent.meaning(typed) : parent.read(typed);
-  if (!meant.name) throw refuseFields({ name: 'invalid' });
+  const { name, nation, place: target } = parent.renaming(place[level], typed);
+  if (!name) throw refuseFields({ name: 'invalid' });
 
   const above = PLACE_LEVELS.slice(0, depth);
   const siblings = inUse.filter((row) => above.every((part) => row[part] === place[part]));
   const carsIn = (name) =>
     siblings.reduce((sum, row) => sum + (row[level] === name ? row.cars : 0), 0);
   const cars = orNotFound(carsIn(place[level]));
-  // A neighbour's spelling is taken, unless it is one that would itself be corrected, such as TX.
-  const neighbour = placesAt(siblings, depth).find(({ name }) => {
-    const its = parent.meaning(name);
-    return name !== place[level] && its.place === meant.place && its.name === name;
-  });
-  const name = carsIn(meant.name) || !neighbour ? meant.name : neighbour.name;
   const joins = name === place[level] ? 0 : carsIn(name);
-  const nation = meant.place === own ? parent.meaning(place[level]).nation : meant.nation;
-  return { world, merges, depth, level, place, parent, own, meant, nation, name, cars, joins };
+  return { world, merges, depth, level, place, parent, own, target, nation, name, cars, joins };
 };
 
 export const previewRename = async (db, path, typed) => {
@@ -71,21 +63,21 @@ export const previewRename = async (db, path, typed) => {
   return { name, cars, joins };
 };
 
-/** Keeps each remembered merge one step from a place that exists, and adds this one. */
+/** Remembers this merge, and points the earlier ones that led to the old name at the new one. */
 const rememberMerge = async (trx, rename) => {
-  const { world, merges, depth, level, place, parent, own, meant } = rename;
-  const name = meant.nation ?? rename.name;
+  const { world, merges, depth, level, place, parent, own, target } = rename;
+  const name = (target !== own && rename.nation) || rename.name;
   for (const merge of merges) {
     const [itsParent, itsPlace] = [world, ...world.wayTo(merge)].slice(depth);
     if (PLACE_LEVELS.indexOf(merge.level) > depth) {
       if (itsPlace === own) await places.updateMerge(trx, merge.id, { [level]: rename.name });
     } else if (merge.level === level && itsParent === parent) {
-      if (itsPlace === own || itsPlace === meant.place) await places.removeMerge(trx, merge.id);
+      if (itsPlace === own || itsPlace === target) await places.removeMerge(trx, merge.id);
       else if (parent.within(merge.name) === own) await places.updateMerge(trx, merge.id, { name });
     }
   }
-  // Another spelling of the same name needs no reminder.
-  if (place[level] && meant.place !== own) await places.addMerge(trx, { ...place, level, name });
+  // A new spelling of the same name is not a merge, so there is nothing to remember.
+  if (place[level] && target !== own) await places.addMerge(trx, { ...place, level, name });
 };
 
 const changePlace = async (trx, actor, where, after) => {

@@ -30,10 +30,11 @@ const member = async (context, authorization) => {
 };
 
 export const gates = {
-  /** Anyone; a token is ignored. */
-  open: () => ({}),
-  /** Anyone; but a token that is sent must be a member's live one. */
-  public: (context, authorization) => (authorization ? member(context, authorization) : {}),
+  /** A token is ignored. */
+  anyone: () => ({}),
+  /** No token is needed, but one that is sent must be a member's live one. */
+  member_optional: (context, authorization) =>
+    authorization ? member(context, authorization) : {},
   member,
   verified: async (context, authorization) => {
     const caller = await member(context, authorization);

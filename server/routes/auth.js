@@ -7,7 +7,7 @@ export const authRoutes = [
   {
     call: 'POST /auth/login',
     summary: 'Signs in with a member ID or an e-mail address',
-    access: 'open',
+    access: 'anyone',
     body: z.strictObject({ login_id: loginId, password: typedPassword }),
     answer: answers.session,
     refusals: ['wrong_credentials', 'suspended', 'declined'],
@@ -16,7 +16,7 @@ export const authRoutes = [
   {
     call: 'POST /auth/reset',
     summary: 'Sets a new password with a one-time code, and ends every session',
-    access: 'open',
+    access: 'anyone',
     body: z.strictObject({ login_id: loginId, code: name, password: newPassword }),
     refusals: ['wrong_code'],
     handle: auth.resetPassword,

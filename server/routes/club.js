@@ -8,14 +8,14 @@ export const clubRoutes = [
   {
     call: 'GET /club',
     summary: 'The club’s name, contact and rules',
-    access: 'open',
+    access: 'anyone',
     answer: answers.club,
     handle: club.show,
   },
   {
     call: 'GET /health',
     summary: 'Whether the database answers, and memory is up to date with it',
-    access: 'open',
+    access: 'anyone',
     answer: z.strictObject({ ok: z.boolean() }),
     refusals: ['unavailable'],
     handle: club.checkHealth,

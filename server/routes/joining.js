@@ -15,7 +15,7 @@ export const joiningRoutes = [
     call: 'POST /members/join-requests',
     summary:
       'Asks to join. Without a good invitation, it needs an email and is pending until verified',
-    access: 'open',
+    access: 'anyone',
     body: personSchema({
       password: newPassword,
       proof: clearable(checkProof, LIMITS.proof, prose),
@@ -35,7 +35,7 @@ export const joiningRoutes = [
     call: 'POST /invitations/lookup',
     summary:
       'Whom an open invitation is for, to fill the join form in. It does not use the code up',
-    access: 'open',
+    access: 'anyone',
     body: z.strictObject({ code }),
     answer: answers.invitationLookup,
     refusals: ['wrong_code'],

@@ -14,7 +14,7 @@ export const officeAccountRoutes = [
   {
     call: 'POST /admin/login',
     summary: 'Signs an administrator in, for 12 hours',
-    access: 'open',
+    access: 'anyone',
     body: z.strictObject({ login_id: loginId, password: typedPassword }),
     answer: answers.token,
     refusals: ['wrong_credentials'],
@@ -23,7 +23,7 @@ export const officeAccountRoutes = [
   {
     call: 'POST /admin/setup',
     summary: 'Creates the first administrator, with the token from the set-up link',
-    access: 'open',
+    access: 'anyone',
     body: newAdministrator.extend({ token: z.string() }),
     status: 201,
     answer: answers.token,
@@ -70,7 +70,7 @@ export const officeAccountRoutes = [
   {
     call: 'POST /admin/reset',
     summary: 'Sets an administrator’s password with a one-time code, and signs them in',
-    access: 'open',
+    access: 'anyone',
     body: newAdministrator.extend({ code: name }),
     answer: answers.token,
     refusals: ['wrong_code'],

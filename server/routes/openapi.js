@@ -7,8 +7,8 @@ import { refusalsOf } from './refusals.js';
 
 const MEMBER = { memberToken: [] };
 const SECURITY = {
-  open: [],
-  public: [{}, MEMBER],
+  anyone: [],
+  member_optional: [{}, MEMBER],
   member: [MEMBER],
   verified: [MEMBER],
   administrator: [{ administratorToken: [] }],

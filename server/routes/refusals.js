@@ -1,8 +1,8 @@
 const WITH_SESSION = ['session_expired', 'unavailable'];
 
 const BY_ACCESS = {
-  open: [],
-  public: WITH_SESSION,
+  anyone: [],
+  member_optional: WITH_SESSION,
   member: ['sign_in_required', ...WITH_SESSION],
   verified: ['sign_in_required', ...WITH_SESSION, 'awaiting_verification'],
   administrator: ['sign_in_required', 'session_expired'],

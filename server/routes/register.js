@@ -10,7 +10,7 @@ export const registerRoutes = [
   {
     call: 'GET /vehicles/:vin_number',
     summary: 'A car’s record, with its owner card for a verified member',
-    access: 'public',
+    access: 'member_optional',
     params: vinParam,
     answer: answers.vehicleWithOwner,
     refusals: ['invalid_number', 'no_record'],
@@ -19,7 +19,7 @@ export const registerRoutes = [
   {
     call: 'GET /locations',
     summary: 'Car counts one level below a place, or a city’s vehicle numbers',
-    access: 'public',
+    access: 'member_optional',
     query: z.object({ country: part, region: part, city: part }).superRefine(withoutGaps),
     answer: answers.locations,
     handle: register.listLocations,
@@ -27,7 +27,7 @@ export const registerRoutes = [
   {
     call: 'GET /register',
     summary: 'Every car’s public record, packed in columns, for a device to keep',
-    access: 'open',
+    access: 'anyone',
     answer: packedRegister,
     snapshot: true,
     handle: register.showRegister,

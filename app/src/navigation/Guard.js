@@ -8,12 +8,12 @@ import { useSession } from '../stores/session';
 /**
  * Decides who sees a screen. For a visitor, Sign In takes a member screen's place, so signing in,
  * reloading and going back all leave them where they meant to be. An expired session is met the
- * same way; on a public screen, Sign In opens on top.
+ * same way; where a member is optional, Sign In opens on top.
  */
 export const Guard = ({ access, navigation, children }) => {
   const { session, expired } = useSession();
   const focused = useIsFocused();
-  const mustSignInAgain = expired && focused && access === 'public';
+  const mustSignInAgain = expired && focused && access === 'member_optional';
 
   useEffect(() => {
     if (mustSignInAgain) navigation.navigate('SignIn');
@@ -22,7 +22,7 @@ export const Guard = ({ access, navigation, children }) => {
   const [lastMemberId, setLastMemberId] = useState(session?.member_id);
   if (session && session.member_id !== lastMemberId) setLastMemberId(session.member_id);
 
-  if (access === 'public' || access === 'open') return children;
+  if (access === 'member_optional' || access === 'anyone') return children;
   if (session && access === 'verified' && session.status !== 'verified') {
     return (
       <Screen>

@@ -9,19 +9,19 @@ const screen = (getComponent, path, access) => ({ getComponent, path, access });
 const later = (path, access) => screen(() => LaterScreen, path, access);
 
 /**
- * Each screen with its address, which must not be one of the API's, and who may see it. "open" is
- * for the ways in, which an expired session does not interrupt.
+ * Each screen with its address, which must not be one of the API's, and who may see it. An expired
+ * session interrupts a "member_optional" screen to ask for the password, but not one for "anyone".
  */
 export const SCREENS = {
-  Home: screen(() => Home, '', 'public'),
-  VinSearch: screen(() => VinSearch, 'search', 'public'),
-  VehicleDetail: screen(() => VehicleDetail, 'car/:number', 'public'),
-  Locations: later('places', 'public'),
-  Settings: later('settings', 'public'),
-  Rules: later('rules', 'open'),
-  SignIn: screen(() => SignIn, 'sign-in', 'open'),
-  JoinRequest: later('join', 'open'),
-  ForgotPassword: later('forgot-password', 'open'),
+  Home: screen(() => Home, '', 'member_optional'),
+  VinSearch: screen(() => VinSearch, 'search', 'member_optional'),
+  VehicleDetail: screen(() => VehicleDetail, 'car/:number', 'member_optional'),
+  Locations: later('places', 'member_optional'),
+  Settings: later('settings', 'member_optional'),
+  Rules: later('rules', 'anyone'),
+  SignIn: screen(() => SignIn, 'sign-in', 'anyone'),
+  JoinRequest: later('join', 'anyone'),
+  ForgotPassword: later('forgot-password', 'anyone'),
   ContactDetails: later('contact-details', 'member'),
   ChangePassword: later('password', 'member'),
   DeleteAccount: later('delete-account', 'member'),

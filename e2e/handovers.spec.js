@@ -38,7 +38,7 @@ test('a transfer asks why, and a wrong one is undone in one step', async ({ open
   await page.getByRole('link', { name: '525' }).click();
   await expect(page.getByRole('region', { name: 'Holders' }).getByRole('row')).toContainText([
     /Member/,
-    /Alex Harper.*Still held/,
+    /Alex Harper.*Current/,
     /Impostor.*A mistake/,
     /Alex Harper/,
   ]);
@@ -51,10 +51,10 @@ test('"Verified in error" that was left open shows a car added meanwhile', async
 }) => {
   const page = await openOffice(open, club, `members/${club.sam.id}`, /409/);
   await button(page, 'Verified in error').click();
-  await expect(page.getByLabel('No. 4410, held since')).toBeChecked();
+  await expect(page.getByLabel('No. 4410, listed since')).toBeChecked();
   await club.office.put(`/admin/members/${club.sam.id}/vins`, { vins: [88, 4410] });
   await button(page, 'Make pending').click();
-  await expect(page.getByLabel('No. 88, held since')).toBeChecked();
+  await expect(page.getByLabel('No. 88, listed since')).toBeChecked();
   expect((await club.sam.read('/me')).status).toBe('verified');
 });
 
@@ -69,7 +69,7 @@ test('the seller, claims and invitations show before a car is given', async ({ o
   await page.goto('/office/invitations');
   await button(page, 'Invite an owner').click();
   await fill(page, { 'First name': 'Pat', 'Last name': 'Novak', 'Numbers or VINs': '525; 4410' });
-  await expect(row(page, '4410')).toContainText('Held by Sam Harding');
+  await expect(row(page, '4410')).toContainText('Listed owner Sam Harding');
   await inspect(page, 'office-invite');
   club.fail(/POST \/admin\/invitations$/, { how: 'lost answer', times: 1 });
   await button(page, 'Invite').click();

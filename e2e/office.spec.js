@@ -82,7 +82,7 @@ test('a contested request needs a transfer, and a verification can be undone', a
 }) => {
   const rival = await club.addMember({ first_name: 'Robin', status: 'pending', vins: [77, 525] });
   const page = await openOffice(open, club, 'requests');
-  await expect(row(page, '525')).toContainText('Held by Alex Harper');
+  await expect(row(page, '525')).toContainText('Listed owner Alex Harper');
   await expect(row(page, '77')).toContainText('No record for this number');
   await button(page, 'Verify').click();
   await page.getByRole('checkbox', { name: 'Transfer No. 525 from Alex Harper' }).check();

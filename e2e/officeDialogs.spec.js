@@ -69,8 +69,8 @@ test('removing a car asks why, and only a mistake takes its messages back', asyn
   expect(await inbox(club.alex)).toEqual(['For the seller']);
 
   await button(page, 'Verified in error').click();
-  await expect(page.getByLabel('No. 12, held since')).toBeChecked();
-  await expect(page.getByLabel(/No. 10234, held from .* take back 1 message/)).not.toBeChecked();
+  await expect(page.getByLabel('No. 12, listed since')).toBeChecked();
+  await expect(page.getByLabel(/No. 10234, listed from .* take back 1 message/)).not.toBeChecked();
   await inspect(page, 'office-unverify');
 });
 

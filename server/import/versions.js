@@ -29,7 +29,7 @@ export const noteFor = (version) => version && `From an edited export, version $
 
 /**
  * For each row with a version, by number: `exported`, the car at that version if this register
- * ever held it; `deleted`, the car as it was deleted; and `imported`, the fields that a row of the
+ * ever had it; `deleted`, the car as it was deleted; and `imported`, the fields that a row of the
  * same version has changed since. `register` is a Map by number.
  */
 export const findOrigins = async (db, rows, register) => {

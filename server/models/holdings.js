@@ -68,5 +68,5 @@ const describe = async (db, column, values) => {
 export const ofCars = (db, numbers) => describe(db, 'vin_number', numbers);
 export const ofMember = (db, id) => describe(db, 'member_id', [id]);
 
-export const everHeld = async (db, member_id) =>
+export const everHadACar = async (db, member_id) =>
   Boolean(await db('holdings').where({ member_id }).first());

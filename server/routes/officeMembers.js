@@ -92,7 +92,7 @@ export const officeMemberRoutes = [
   },
   {
     call: 'GET /admin/cars',
-    summary: 'Who holds, held, claims or is invited for each of these cars',
+    summary: 'Who has, had, claims or is invited for each of these cars',
     ...carsInQuestion,
   },
   decision({

@@ -135,7 +135,7 @@ export const loadListCheck = async (db) => {
     }
     if (vins.length === 0) return 'Has no car';
     if (vins.every((number) => holders.has(number))) {
-      return `No. ${vins[0]} is held by ${fullName(holders.get(vins[0]))}`;
+      return `No. ${vins[0]} already belongs to ${fullName(holders.get(vins[0]))}`;
     }
     return (
       promised && `No. ${promised} is in the invitation to ${fullName(invitees.get(promised))}`

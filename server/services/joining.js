@@ -87,7 +87,7 @@ const saveApplicant = async (trx, details, earlier) => {
 const eraseOtherRequests = async (trx, invitation, applicant) => {
   for (const other of await members.pendingLike(trx, invitation)) {
     const isTheirs = other.id !== applicant.id && isSamePerson(other, invitation);
-    if (isTheirs && !(await holdings.everHeld(trx, other.id))) await eraseAccount(trx, other.id);
+    if (isTheirs && !(await holdings.everHadACar(trx, other.id))) await eraseAccount(trx, other.id);
   }
 };
 

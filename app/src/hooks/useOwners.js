@@ -1,4 +1,4 @@
-// Who owns which car. Only verified members ask, and the answers are held in memory alone.
+// Who owns which car. Only verified members ask, and the answers are kept in memory alone.
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { searchDirectory } from '../api/calls';

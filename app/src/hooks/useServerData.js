@@ -28,7 +28,7 @@ export const useViewerKey = (key, refetchIf) => {
   return queryKey;
 };
 
-/** One answer from the server, held in memory for as long as the same person is signed in. */
+/** One answer from the server, kept in memory for as long as the same person is signed in. */
 export const useServerData = (key, fetch, options) =>
   useQuery({ queryKey: useViewerKey(key), queryFn: ({ signal }) => fetch(signal), ...options });
 

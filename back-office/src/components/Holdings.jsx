@@ -9,8 +9,8 @@ const ENDINGS = {
 };
 
 const COLUMNS = {
-  Held: formatPeriod,
-  Ended: ({ end_reason }) => ENDINGS[end_reason] ?? <Pill tone="good">Still held</Pill>,
+  When: formatPeriod,
+  Ended: ({ end_reason }) => ENDINGS[end_reason] ?? <Pill tone="good">Current</Pill>,
   Messages: ({ messages }) => formatCount(messages),
 };
 
@@ -19,7 +19,7 @@ export const HoldingsOfMember = ({ holdings }) => (
     label="Holdings"
     rows={holdings}
     columns={{ Number: ({ vin_number }) => <CarLink number={vin_number} />, ...COLUMNS }}
-    empty="This member has never held a car."
+    empty="This member has never had a car."
   />
 );
 
@@ -28,6 +28,6 @@ export const HoldersOfCar = ({ holdings }) => (
     label="Holders"
     rows={holdings}
     columns={{ Member: ({ member }) => <MemberLink member={member} />, ...COLUMNS }}
-    empty="No member has held this car."
+    empty="No member has had this car."
   />
 );

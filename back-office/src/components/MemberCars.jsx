@@ -18,7 +18,7 @@ const Record = ({ vehicle }) => {
 
 const Seller = ({ holding: { member, end_reason, ended_at } }) => (
   <div>
-    <MemberLink member={member} /> {end_reason === 'sold' ? 'gave it up' : 'held it until deleted'}
+    <MemberLink member={member} /> {end_reason === 'sold' ? 'gave it up' : 'had it until deleted'}
     {ended_at && ` on ${formatDate(ended_at)}`}
   </div>
 );
@@ -31,7 +31,7 @@ const OtherPeople = ({ car: { holder, claimants, invited, holdings }, memberId }
     <>
       {holder && (
         <div>
-          <Pill tone="bad">Held by</Pill> <MemberLink member={holder} />
+          <Pill tone="bad">Listed owner</Pill> <MemberLink member={holder} />
           {holder.status === 'suspended' && ' (suspended)'}
         </div>
       )}

@@ -57,7 +57,7 @@ export const HandOn = ({ cars }) =>
     .map((holding) => (
       <Checkbox key={holding.id} name={`hand_on ${holding.vin_number}`}>
         Hand on {pluralize(holding.messages, 'message')} that a deleted member received while they
-        held No. {holding.vin_number} {formatPeriod(holding)}. Tick this only if that member never
+        had No. {holding.vin_number} {formatPeriod(holding)}. Tick this only if that member never
         owned the car.
       </Checkbox>
     ));
@@ -90,7 +90,7 @@ export const TakeBack = ({ holding }) => {
         checked={ticked}
         onChange={() => setTicked(!ticked)}
       >
-        No. {vin_number}, held {formatPeriod(holding)}: take back {pluralize(messages, 'message')}{' '}
+        No. {vin_number}, listed {formatPeriod(holding)}: take back {pluralize(messages, 'message')}{' '}
         for its true owner
       </Checkbox>
       {ticked && <GiveBack holding={holding} />}

@@ -1,4 +1,4 @@
-// The sizes that a file is held to. Below them, the work grows only as fast as the file does.
+// The limits on a file's size. Below them, the work grows only as fast as the file does.
 import { LIMITS } from '#rules';
 import { Refusal } from '../../refusal.js';
 

@@ -8,7 +8,10 @@ export const WAYS_TO_REACH = fieldsOfKind(CONTACT, 'email', 'phone');
 
 export const fullName = (member) => `${member.first_name} ${member.last_name}`;
 
-/** A member's status in the back office's words. One who has left is locked out as a suspended one is. */
+/**
+ * A member's status in the back office's words. One who has left is locked out as a suspended one
+ * is.
+ */
 export const standingOf = ({ status, left_at }) =>
   status === 'suspended' && left_at ? 'left' : status;
 

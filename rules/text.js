@@ -13,7 +13,10 @@ export const normalize = (text, form = 'NFC') =>
 /** Text as it is stored and counted. Text with nothing to see is empty. */
 export const tidy = (text) => (INVISIBLE.test(text) ? '' : normalize(text).trim());
 
-/** The same for one line. Direction marks come with pasted text, and could reverse what is beside it. */
+/**
+ * The same for one line. Direction marks come with pasted text, and could reverse what is beside
+ * it.
+ */
 export const tidyLine = (text) => tidy(text.replace(DIRECTION_MARKS, ''));
 
 /** A character is a Unicode code point, so the app's counter and the server always agree. */

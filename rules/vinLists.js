@@ -4,7 +4,7 @@ import { isNumberSearch, readFullVin, readNumber } from './vin.js';
 
 const BETWEEN_CARS = /[;\n\r&+/|]|,(?!\d)|\b(?:and|und|et)\b/i;
 const LABEL = /\b(?:no|nr|vin)(?![a-z])\.?|\bn°/gi;
-// Ten thousand and some, or two cars?
+// "12,345" could be one car or two.
 const EITHER = /^\D*\d{1,2}[, ]\d{3}\D*$/;
 
 const isProse = (word) => /\p{L}/u.test(word) && !isNumberSearch(word);

@@ -44,18 +44,20 @@ const createApp = (context, { before, appFolder }) => {
   return app.use(pages(context, appFolder), notFound, answerErrors(context.log));
 };
 
-// Node closes a CONNECT by the same way.
+// Node closes a CONNECT request only if it counts as an upgrade.
 const leavesHttp = ({ method, url, headers }) =>
   method === 'CONNECT' || (/^\/ws(\?|$)/.test(url) && /^websocket$/i.test(headers.upgrade));
 
-/** Of the `options`, `before` is middleware that sees each request first, and `appFolder` a build. */
+/**
+ * Of the `options`, `before` is middleware that sees each request first, and `appFolder` a build.
+ */
 export const createHttpServer = (context, options = {}) => {
   const app = createApp(context, options);
-  // Express swaps the prototype of each request and response, which makes V8 treat them as new
-  // shapes and triples the cost of a lookup. Made with its prototypes, they need no swap.
+  // Express replaces the prototype of each request and response, which triples the cost of a lookup.
+  // These classes already have Express's prototypes, so there is nothing to replace.
   class Request extends IncomingMessage {
-    // Node hands over every request whose `upgrade` is true, such as curl's offer of HTTP/2, and
-    // stops reading its body. So it is true for our socket alone.
+    // Node stops reading the body of any request whose `upgrade` is true, and curl's offer of HTTP/2
+    // would set it. So it is true only for a request that opens our socket.
     get upgrade() {
       return this.offersUpgrade && leavesHttp(this);
     }

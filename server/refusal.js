@@ -48,7 +48,10 @@ export const REFUSALS = {
 };
 
 export class Refusal extends Error {
-  /** `fields` maps a field to its problem's code; `reason` is a person's words; `retryAfter` is in seconds. */
+  /**
+   * `fields` maps a field to its problem's code; `reason` is a person's words; `retryAfter` is in
+   * seconds.
+   */
   constructor(code, { message, fields, limits, reason, retryAfter } = {}) {
     const [status, sentence] = REFUSALS[code];
     super(message ?? sentence);

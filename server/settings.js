@@ -9,7 +9,7 @@ const whole = (least, most) => z.coerce.number().int().min(least).max(most);
 const folder = z.string().transform((path) => resolve(path));
 const list = z.string().transform((text) => text.split(',').map((part) => part.trim()));
 
-// Express's own reader of these, which spares every command the loading of Express.
+// This is the library that Express reads the setting with, so no command needs to load Express.
 const proxies = list.refine((addresses) => {
   try {
     return proxyAddr.compile(addresses);
@@ -82,7 +82,9 @@ export const SETTING_NAMES = Object.keys(SETTINGS);
 /** Where the recipe that `setup` prints puts the service's settings. */
 export const INSTALLED_SETTINGS = '/etc/vehicle-owners-directory/settings.env';
 
-/** A command that names no data folder is about the club that is installed here, if there is one. */
+/**
+ * A command that names no data folder is about the club that is installed here, if there is one.
+ */
 export const withInstalledSettings = (environment) => {
   const file = environment.SETTINGS_FILE ?? (existsSync(INSTALLED_SETTINGS) && INSTALLED_SETTINGS);
   if (environment.DATA_DIR || !file) return environment;

@@ -12,7 +12,10 @@ import { reportSale } from '../services/updates.js';
 
 export const show = ({ db }, { session }) => currentMember(db, session);
 
-/** Saves `changesTo(member, trx)` over the record as it is by now, and tells the member's other devices. */
+/**
+ * Saves `changesTo(member, trx)` over the record as it is by now, and tells the member's other
+ * devices.
+ */
 const changeOwnRecord = (context, session, changesTo) =>
   context.write(async (trx, notify) => {
     const member = await currentMember(trx, session);
@@ -22,7 +25,8 @@ const changeOwnRecord = (context, session, changesTo) =>
 
 export const edit = (context, { session, body: { preferences = {}, ...details } }) =>
   changeOwnRecord(context, session, async (member, trx) => {
-    // A reset code goes by one of these, so the office must be able to see that they changed.
+    // The office sends a reset code by e-mail or phone, so it must be able to see that these
+    // changed.
     const ways = Object.entries(details).filter(([field]) => WAYS_TO_REACH.includes(field));
     const entry = { action: 'edit_member', member_id: member.id };
     await history.recordChange(trx, history.THE_MEMBER, member, Object.fromEntries(ways), entry);
@@ -34,7 +38,7 @@ export const editReleased = async (context, { session, body }) => {
     notify(session.member_id, { type: 'member.changed' });
     return changeReleased(trx, await currentMember(trx, session), body);
   });
-  // Only now, so that a withdrawal in the same call is saved.
+  // The refusal comes after the transaction, so that a withdrawal in the same call is saved.
   if (outdated) throw new Refusal('withdrawn_since');
   return member;
 };
@@ -49,7 +53,7 @@ export const giveUpCar = (context, { session, params: { vin_number }, body }) =>
     return { vins };
   });
 
-/** For changes that a borrowed phone must not be enough for. */
+/** Asks for the password again, so that a borrowed phone is not enough to make the change. */
 const confirmPassword = async (context, { session, address }, password) => {
   const right = await context.throttles.passwords.attempt(session.member_id, address, async () =>
     passwordMatches(await credentials.find(context.db, session.member_id), password),

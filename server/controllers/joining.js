@@ -9,7 +9,7 @@ import { findByCode } from '../services/invitations.js';
 import { earlierRequests, join } from '../services/joining.js';
 import { findByPassword, hashChosenPassword, passwordMatches } from '../services/passwords.js';
 
-// So that each request sees the one before it. Passwords are hashed one at a time anyway.
+// Requests take turns, so that each sees the one before. Passwords are hashed in turn anyway.
 const inTurn = pLimit(1);
 
 const requireInvitation = async ({ db, throttles }, code, address) => {
@@ -32,7 +32,8 @@ const store = async (context, retry, { password, address }) => {
   const invitation = code && (await requireInvitation(context, code, address));
   const password_hash = await hashChosenPassword(password);
   const requests = await earlierRequests(context.db, details, invitation);
-  // The answer tells whether the password fitted one of them, so a miss counts as a wrong password.
+  // The answer shows whether the password fits an earlier request, so a miss counts as a wrong
+  // guess.
   const earlier =
     requests.length > 0 &&
     (await context.throttles.passwords.attempt(

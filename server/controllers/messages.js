@@ -53,7 +53,7 @@ export const send = (context, { session, body, key }) =>
     const sender = await vettedMember(trx, session);
     const id = await sendMessage(trx, notify, sender, body, key);
     const message = await messages.findFor(trx, sender.id, id);
-    // A retry of one that was stored, and has been deleted since.
+    // This is a retry of a message that was stored and has since been withdrawn.
     if (!message) throw new Refusal('withdrawn');
     return message;
   });

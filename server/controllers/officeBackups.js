@@ -8,7 +8,7 @@ import { backUpToFolder } from '../storage/backups.js';
 import { updateBackupState } from '../storage/backupState.js';
 import { randomId } from '../tokens.js';
 
-/** It holds every private message, so none leaves without the password and a line in History. */
+/** A backup holds every private message, so a download needs the password and goes into History. */
 export const download = async (
   context,
   { body: { password }, administrator: { login_id }, address },

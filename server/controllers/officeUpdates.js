@@ -26,7 +26,7 @@ const deciding =
       return updates.find(trx, id);
     });
 
-// A second administrator who resolves it with no reply leaves the first one's.
+// When a second administrator resolves the update with no reply, the first reply stays.
 export const resolve = deciding('resolve_update', (update, { reply }) => ({
   status: 'resolved',
   reply: reply ?? update.reply,

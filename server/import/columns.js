@@ -6,14 +6,15 @@ import { cleanCell } from './reading/rows.js';
 import { headingKey } from './reading/table.js';
 import { VERSION } from './versions.js';
 
-// Headings that may as well stand over a count of the rows, and ones that may stand over a car's number.
+// Headings that may as well stand over a count of the rows, and ones that may stand over a car's
+// number.
 const ANY_NUMBER = 'number, no, nr, n°, #, serial, serial number, serial no, nummer, numéro';
 const ANY_CAR = /^(car|vehicle|fahrzeug|wagen|voiture|véhicule)\W*$|\b(vin|fin|chassis)\b/iu;
 
 /** What a column may be headed, besides its field's own name. */
 const HEADINGS = {
   vin_number: `vin number, vin no, vin nr, vin #, vehicle number, vehicle no, car number, car no, car #, chassis, chassis number, chassis no, ${ANY_NUMBER}`,
-  // Either of the two, as the other columns decide.
+  // This heading can mean the number or the full VIN. The other columns decide which.
   vin: 'vin, fin',
   full_vin: 'full vin, complete vin, long vin, vin 17, fahrgestellnummer',
   build_date:
@@ -36,7 +37,9 @@ const isVague = (heading) => ANY_NUMBER.split(', ').map(headingKey).includes(hea
 
 const textsIn = ({ body }, column) => body.flatMap(({ cells }) => cleanCell(cells[column]) ?? []);
 
-/** 1, 2, 3 in any order, also with some rows since deleted, or counted from the top of the sheet. */
+/**
+ * 1, 2, 3 in any order, also with some rows since deleted, or counted from the top of the sheet.
+ */
 const countsRows = (table, column) => {
   const texts = textsIn(table, column).filter((text) => /^\d+(\.0?|\))?$/.test(text));
   const numbers = texts.map((text) => parseInt(text, 10));

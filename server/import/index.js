@@ -6,7 +6,7 @@ const moduleAt = (path) => String(new URL(path, import.meta.url));
 
 /** `job` is `{file, bytes, actor, choices}`, where the choices are the call's query. */
 const importing = (path) => (job, onProgress) => {
-  // Stopped while it is saving, nobody could say whether the file was saved.
+  // The time limit ends when saving starts, or nobody could say whether the file was saved.
   const options = { onProgress, limit: { seconds: LIMITS.importSeconds, until: 'saving' } };
   const input = { ...job, module: moduleAt(path) };
   return runInChildProcess(moduleAt('run.js'), 'runImport', input, options);

@@ -35,7 +35,7 @@ const readRequest = (record, stored, origin) => {
   const request = { number: record.vin_number, stored, version: record[VERSION], contested: [] };
   if (!origin) return { ...request, values: pick(record, DETAILS) };
   const { exported, deleted, imported } = origin;
-  // A cell that this file changed before, and that is as exported again, may have been changed back.
+  // If an earlier import of this file changed a cell that is now as exported, it may be an undo.
   const edited = exported
     ? withWholePlace([...changedFields(exported, record), ...imported])
     : DETAILS;

@@ -73,7 +73,7 @@ export const readRecords = (table, dateOrder) => {
   for (const row of rows) {
     const { line, cells, values: record, problems } = row;
     for (const problem of problems) {
-      // Without its number a row is nothing.
+      // A row cannot be used without its number.
       if (problem.field === 'vin_number' || problem.field === VERSION) delete problem.field;
     }
     const cause =

@@ -29,7 +29,8 @@ export const plan = async (db, table, { date_order, keep }) => {
   const dates = date_order ? { order: date_order, question: null } : decideDateOrder(table);
   let changes = await planWith(dates.order);
   if (dates.question && changes.isExport) {
-    // The order in which a spreadsheet wrote an export's dates is the one that edits fewer of them.
+    // A spreadsheet may have rewritten an export's dates. The order that changes fewer of them is
+    // right.
     const other = await planWith('mdy');
     if (other.unchanged !== changes.unchanged) dates.question = null;
     if (other.unchanged > changes.unchanged) changes = other;

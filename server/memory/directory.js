@@ -21,7 +21,9 @@ export class ListedOwner extends Listing {
     this.preferences = preferences;
   }
 
-  /** Their row with the slices that matched. Writing each row anew would cost more than the search. */
+  /**
+   * Their row with the slices that matched. Writing each row anew would cost more than the search.
+   */
   resultJson({ last, first }) {
     this.#rowJson ??= JSON.stringify(this.row).slice(1, -1);
     return `{${this.#rowJson}${sliceJson('matched', last)}${sliceJson('matched_first', first)}}`;
@@ -40,7 +42,7 @@ export class Directory {
 
   constructor(owners, findCar) {
     this.#filters = new Filters(findCar);
-    // In order, each one only joins the end of their groups.
+    // The owners are sorted first, so that each is simply added to the end of their groups.
     for (const owner of owners.toSorted((a, b) => (a.order < b.order ? -1 : 1))) this.#list(owner);
     this.#names = new NameIndex(owners);
   }
@@ -105,7 +107,9 @@ export class Directory {
     return { matches, total: matches.length, suggestions };
   }
 
-  /** Only the narrowest filter's groups are gone through, and only their heads can be on the page. */
+  /**
+   * Only the narrowest filter's groups are gone through, and only their heads can be on the page.
+   */
   #byFilters([narrowest, ...others], after) {
     const groups = narrowest.groups.map((group) =>
       others.length > 0 ? group.only(passingAll(others)) : group,

@@ -2,7 +2,7 @@ import { PLACE_LEVELS, UNKNOWN } from '#rules';
 import { townForms, townQueries } from '../services/placeNames.js';
 import { Groups, sizeOf } from './groups.js';
 
-// No name has a line break.
+// A line break joins the parts of a key, since no name has one.
 const placeKey = (path) => path.join('\n');
 
 /** The listed owners, grouped by where their cars are, by their city and by their preferences. */

@@ -66,7 +66,9 @@ export class Memory extends EventEmitter {
     if (this.#behind) throw new Refusal('unavailable');
   }
 
-  /** The way in to all that is private, so it is shut while memory may hold what was withdrawn. */
+  /**
+   * Every private answer needs a session, so none is given while memory may hold withdrawn details.
+   */
   async findSession(tokenHash) {
     await this.requireCurrent();
     return this.#sessions.find(tokenHash);

@@ -70,7 +70,10 @@ export class Register {
     return this.#listsAsJson.get(items);
   }
 
-  /** A page of the cars that have every word of `text` somewhere in their record, folded as names are. */
+  /**
+   * A page of the cars that have every word of `text` somewhere in their record, folded as names
+   * are.
+   */
   search(text, after = 0) {
     const words = text.split(/[\s,]+/).map(fold);
     const folded = new Map();

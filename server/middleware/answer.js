@@ -63,10 +63,10 @@ const asRefusal = (error) => {
 
 export const answerErrors = (log) => (error, request, response, _next) => {
   const { status, code, message, fields, limits, reason, retryAfter } = asRefusal(error);
-  // Memory logs the cause of a 503 once, where this would for every call.
+  // A 503 is not logged here for every call, since memory logs its cause once.
   if (status === 500) log.error(error, `${request.method} ${request.route?.path ?? 'page'} failed`);
   if (response.headersSent) return void response.destroy();
-  // Set by now if a compressed file failed part-way.
+  // This header is already set if a compressed file failed part-way.
   response.removeHeader('Content-Encoding');
   if (retryAfter) response.setHeader('Retry-After', retryAfter);
   sendJson(response, status, { error: { code, message, fields, limits, reason } });

@@ -51,7 +51,9 @@ export const recordAll = async (db, actor, entries, insert = insertAll) => {
 
 export const record = (db, actor, entry) => recordAll(db, actor, [entry]);
 
-/** Records `entry` with what `changes` alter in `before`. A save that alters nothing leaves none. */
+/**
+ * Records `entry` with what `changes` alter in `before`. A save that alters nothing leaves none.
+ */
 export const recordChange = async (db, actor, before, changes, entry) => {
   const changed = difference(before, changes);
   if (Object.keys(changed.after).length > 0) await record(db, actor, { ...entry, ...changed });
@@ -65,7 +67,10 @@ export const eraseMember = (db, member_id) =>
 
 const SLICE = 5000;
 
-/** Yields lists of `{vin_number, action, before, note}`, for each of `actions`, from the newest back. */
+/**
+ * Yields lists of `{vin_number, action, before, note}`, for each of `actions`, from the newest
+ * back.
+ */
 export async function* changesToCars(db, actions) {
   const last = await lastEntry(db);
   for (let upTo = last; upTo > 0; upTo -= SLICE) {

@@ -67,7 +67,9 @@ export const roll = async (db) => {
   return [...members.values()];
 };
 
-/** The pending members with this address, or a claim to one of these cars. The latest come first. */
+/**
+ * The pending members with this address, or a claim to one of these cars. The latest come first.
+ */
 export const pendingLike = async (db, { email, vins }) => {
   const claimants = db('member_vins').select('member_id').whereIn('vin_number', vins);
   const ids = await db('members')
@@ -151,7 +153,7 @@ export const withNumbers = (db, numbers) =>
     .whereIn('vin_number', numbers)
     .select('vin_number', 'id', 'first_name', 'last_name', 'status');
 
-// Filtered here: given a status, SQLite would walk every member who has it.
+// The status is checked here, since SQLite would otherwise walk every member who has it.
 
 export const holdersOf = async (db, numbers) =>
   (await withNumbers(db, numbers)).filter(({ status }) => status !== 'pending');
@@ -184,7 +186,8 @@ export const list = async (db, { cursor, ...filter }) => {
   const readWith = (named) => readPage(matching(db, filter, named), { column, cursor });
   let named;
   if (filter.search && column === 'sort_key') {
-    // A single letter names thousands. Only those up to where the addresses fill the page can be on it.
+    // One letter fits thousands of names. If the matching addresses fill the page, later names are
+    // skipped.
     const { next: end } = await readWith([]);
     named = filter.search.idsNamed((key) => key > (cursor ?? '') && (!end || key <= end));
   }

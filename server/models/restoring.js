@@ -6,7 +6,7 @@ import * as members from './members.js';
 import { lastArrival } from './messages.js';
 import { inBatches, insertAll } from './queries.js';
 
-/** Any of them may have been ended or used since the backup. */
+/** Ends every session and code, since any of them may have been ended or used since the backup. */
 export const endSessionsAndCodes = async (db) => {
   await db('sessions').delete();
   await db('administrator_sessions').delete();

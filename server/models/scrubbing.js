@@ -1,4 +1,5 @@
-// secure_delete overwrites a deleted row, but copies of it can stay in two places: in the log, until
+// secure_delete overwrites a deleted row, but copies of it can stay in two places: in the log,
+// until
 // that is emptied, and in the unused part of a page that was once rearranged, until a rewrite.
 import Database from 'better-sqlite3';
 
@@ -38,7 +39,7 @@ export const rewriteFile = (file) => {
   try {
     database.pragma('synchronous = FULL');
     const erasures = database.prepare('select erasures from club').pluck().get();
-    // Written anew, a damaged file could lose rows and still pass every later check.
+    // The file is checked first, since rewriting a damaged one could lose rows without a trace.
     if (database.pragma('quick_check(1)', { simple: true }) !== 'ok') {
       throw new Error('The database is damaged.');
     }

@@ -46,7 +46,7 @@ ${script && markup`<link rel="preload" as="script" href="${script}">`}
 <meta property="og:description" content="${description}">`;
   const record = vehicle && Object.fromEntries(VEHICLE_FIELDS.map((name) => [name, vehicle[name]]));
   const known = JSON.stringify({ club, vehicle: record });
-  // Through functions, since a "$" in a replacing string has a meaning.
+  // The replacements are functions, since a "$" in a replacing string has a meaning.
   return shell
     .replace(/<html lang="\w*"/, `<html lang="${language}"`)
     .replace(/<title>.*<\/title>/, () => `${head}<style>${PAGE_STYLE}</style>`)

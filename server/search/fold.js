@@ -11,7 +11,7 @@ const ACCENT = /[\p{Script=Inherited}\p{Cf}]|[\u0591-\u05c7]/gu;
 const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
 const LATIN = /\p{Script=Latin}/u;
 const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
-// Each such letter doubles a name's spellings, so from the fourth on they go together.
+// Each such letter doubles a name's spellings, so the fourth and later ones all vary together.
 const FREE_CHOICES = 4;
 
 const foldLetter = (letter) => {

@@ -21,7 +21,9 @@ const formsOfLastName = (name) => {
   return formsOf(bare).concat(formsOf(name).filter(({ start }) => start < bare.length));
 };
 
-/** A member as the index holds them: their `row`, their place in the order, and their names' forms. */
+/**
+ * A member as the index holds them: their `row`, their place in the order, and their names' forms.
+ */
 export class Listing {
   constructor(row) {
     this.row = row;
@@ -42,11 +44,11 @@ export class Listing {
   }
 
   #file(person, { first_name, last_name }) {
-    // A copy has no room to grow, which is most of the size of so short a list.
+    // The list is copied to drop its spare capacity, which is most of a short list's memory.
     person.first = formsOf(first_name).slice();
     const firstInitials = initialsOf(person.first.map(({ key }) => key));
     const isOnly = !partnerIn(this.row.first_name);
-    // A search goes through thousands of these, and each holds enough to spare it the listing.
+    // A search goes through thousands of these, so each holds what it needs without the listing.
     person.last = formsOfLastName(last_name).map(({ key, part, start, ends }, _, { length }) => ({
       key,
       part,
@@ -62,7 +64,9 @@ export class Listing {
   }
 }
 
-/** The slices of `last_name` and `first_name` that a match covers. A partner is all in the first. */
+/**
+ * The slices of `last_name` and `first_name` that a match covers. A partner is all in the first.
+ */
 export const slicesOf = ({ listing, person, last, first }) => {
   if (person !== listing.partner || !last) return { last, first };
   const [start, end] = last.map((at) => person.start + at);

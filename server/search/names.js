@@ -16,7 +16,9 @@ export const isInitial = (word) => /^(\p{L}\.?|(\p{L}\.-?)+)$/u.test(word);
 /** "Brandt" for "Brandt Jr.". */
 export const withoutGeneration = (name) => name.replace(GENERATION, '');
 
-/** Where the last name begins among two or more `words`. Al and Ben are names unless written small. */
+/**
+ * Where the last name begins among two or more `words`. Al and Ben are names unless written small.
+ */
 export const lastNameStart = (words) => {
   const isParticle = (word) => PARTICLE.test(word) && !/^(Al|Ben|O|In|El)$/.test(word);
   const at = words.findIndex((word, index) => index > 0 && isParticle(word));

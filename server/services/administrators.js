@@ -33,7 +33,7 @@ export const startAdministratorSession = async (trx, administrator_id) => {
   return { access_token, expires_at };
 };
 
-/** Someone who has shown that they can sign in must remain. */
+/** At least one administrator who has signed in before must remain. */
 export const removeAdministrator = async (trx, actor, id) => {
   const all = await administrators.all(trx);
   const { login_id } = orNotFound(all.find((one) => one.id === id));
@@ -51,7 +51,7 @@ export const findAdministratorByPassword = (db, guesses, { login_id, password, a
     return (await passwordMatches(administrator, password)) && administrator;
   });
 
-/** For what an unattended browser or a stolen token must not be enough for. */
+/** Asks for the password again, so that an unattended browser or a stolen token is not enough. */
 export const confirmAdministrator = async (db, guesses, attempt) => {
   if (!(await findAdministratorByPassword(db, guesses, attempt)))
     throw new Refusal('wrong_password');

@@ -76,7 +76,7 @@ const store = async (trx, notify, sender, content) => {
 
 /** Gives the message's id. `sender` must be vetted in this transaction. */
 export const sendMessage = async (trx, notify, sender, request, key) => {
-  // A condition, not content: a retry is the same message whoever has the car by then.
+  // The expected owner is left out of the retry's fingerprint, since the car may change hands.
   const { expected_recipient, ...content } = request;
   const retry = { scope: `message ${sender.id}`, key, content };
   return (await runIdempotently(trx, retry, () => store(trx, notify, sender, request))).id;
@@ -93,7 +93,7 @@ export const releaseHeld = async (trx, notify, numbers) => {
     const theirs = owned.filter(({ id }) => id === ownerId).map(({ vin_number }) => vin_number);
     const before = await messages.countUnread(trx, ownerId);
     await heldMessages.deliver(trx, theirs, ownerId);
-    // Counted by the badge, so that messages from a blocked sender pass unannounced.
+    // The count is the change in unread messages, so a blocked sender's are not announced.
     const unread = await messages.countUnread(trx, ownerId);
     if (unread > before)
       notify(ownerId, { type: 'message.released', count: unread - before, unread });

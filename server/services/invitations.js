@@ -83,7 +83,9 @@ export const endInvitationsOf = async (trx, member, cars) => {
   }
 };
 
-/** The administrator has given `member` these cars, or refused them. No earlier word stands. */
+/**
+ * The administrator has given `member` these cars, or refused them, which overrules any invitation.
+ */
 export const supersedeInvitations = async (trx, member, cars) => {
   if (cars.length === 0) return;
   await endInvitationsOf(trx, member, cars);

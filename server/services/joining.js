@@ -69,7 +69,7 @@ const saveApplicant = async (trx, details, earlier) => {
   if (same && same.status !== 'pending') return same;
   if (same) {
     const { first_name, last_name, vins, password_hash, ...optional } = details;
-    // What they have entered since stands, since they may have released it.
+    // Details that the applicant has entered since are kept, since they may have released them.
     const added = Object.entries(optional).filter(
       ([field, value]) => value && (field === 'proof' || !same[field]),
     );

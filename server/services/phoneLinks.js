@@ -3,7 +3,8 @@ import { findPhoneNumbersInText, parseDigits } from 'libphonenumber-js/min';
 // Where numbers vary in length, the library would take the hours in "123456 9-17" for more digits.
 const ENDS_IN_HOURS = /\d{3} +[01]?\d *[-–] *[12]?\d$/;
 
-// The ways to dial abroad. North America's 011 is an area code elsewhere, so it needs a long number.
+// The ways to dial abroad. North America's 011 is an area code elsewhere, so it needs a long
+// number.
 const WAY_OUT = /^(\D*)(00|011(?=(\D*\d){11}))/;
 
 // Enough digits for one number, and too few for two.

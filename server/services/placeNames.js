@@ -99,7 +99,9 @@ export const placeKey = (level, name, country) =>
     .toLowerCase()
     .replace(/[\s\p{Pd}.,'’]/gu, '');
 
-/** The folded spellings of a town from each of its words on, so that "London" finds North London. */
+/**
+ * The folded spellings of a town from each of its words on, so that "London" finds North London.
+ */
 export const townForms = (town) =>
   [...new Set([town, shorten(town)])].flatMap(formsOf).map(({ key }) => key);
 

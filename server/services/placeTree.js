@@ -52,7 +52,9 @@ class Place {
     return { name, place, listed, nation: listed ? homeNation(typed) : undefined };
   }
 
-  /** The same, after any merge. A place that has cars again is no longer gone. */
+  /**
+   * What `typed` means here after any merge. A merge is ignored once the old place has cars again.
+   */
   read(typed) {
     return obtain(this.#readings, typed, () => {
       const meant = this.meaning(typed);

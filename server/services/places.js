@@ -11,7 +11,9 @@ import { loadPlaces, settlePlaces } from './placeTree.js';
 const firstParts = (place, count) =>
   Object.fromEntries(PLACE_LEVELS.slice(0, count).map((level) => [level, place[level]]));
 
-/** The known places at `depth` as they are spelled, each `{parent, name, cars}`, the fullest first. */
+/**
+ * The known places at `depth` as they are spelled, each `{parent, name, cars}`, the fullest first.
+ */
 const placesAt = (inUse, depth) => {
   const found = new Map();
   for (const row of inUse) {

@@ -18,7 +18,9 @@ const networkOf = (address) => {
   return parsed.kind() === 'ipv6' ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
 };
 
-/** Counts wrong guesses at one kind of secret, and stops an ID or an address that makes too many. */
+/**
+ * Counts wrong guesses at one kind of secret, and stops an ID or an address that makes too many.
+ */
 class GuessLimit {
   #perIdAndAddress = limiter(10, 15 * 60);
   #perAddress = limiter(100, 15 * 60);
@@ -30,7 +32,7 @@ class GuessLimit {
 
   /** Runs `check`, and counts it as a failure unless it gives something. */
   async attempt(id, address, check) {
-    // Also before the queue, so that whoever is stopped keeps nobody waiting.
+    // The limit is also checked before the queue, so that a stopped caller keeps nobody waiting.
     await this.#refuseIfStopped(id, address);
     return this.#inTurn(async () => {
       await this.#refuseIfStopped(id, address);

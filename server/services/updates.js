@@ -17,7 +17,7 @@ const enqueue = async (trx, member_id, content) => {
   return store(trx, member_id, content);
 };
 
-/** Outside the day's limit, since giving a car up is never refused. */
+/** A sale does not count towards the day's limit, since giving a car up is never refused. */
 export const reportSale = (trx, member, vin_number, wentTo) =>
   store(trx, member.id, { type: SALE, vin_number, text: wentTo ?? '' });
 

@@ -35,7 +35,7 @@ export const saveVehicle = async (trx, actor, given, seenVersion) => {
   const vehicle = { ...typed, ...(await settlePlace(trx, stored, typed)) };
   const changes = history.difference(stored ?? blankVehicle(vin_number), vehicle);
   if (stored && Object.keys(changes.after).length === 0) return stored;
-  // Only now, so that a save whose answer was lost can be sent again.
+  // The stamp is checked only if something changes, so that a save can be sent twice.
   requireVersion(stored, seenVersion);
   vehicle.updated_at = nextStamp(stored?.updated_at);
   await vehicles.saveAll(trx, [vehicle]);

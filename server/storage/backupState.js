@@ -8,10 +8,13 @@ import { writeWhole } from './wholeFile.js';
 
 const stateFile = (file) => join(dirname(file), 'backup-state.json');
 
-// By database: what a full disk would not take.
+// This keeps, for each database, a record that a full disk would not take.
 const unsaved = new Map();
 
-/** Gives `{name?, failure?, copied_at?, copy_failure?, downloaded_at?}`. With no readable record, the next round makes a backup and a record. */
+/**
+ * Gives `{name?, failure?, copied_at?, copy_failure?, downloaded_at?}`. With no readable record,
+ * the next round makes a backup and a record.
+ */
 export const readBackupState = async (file) =>
   unsaved.get(file) ??
   readFile(stateFile(file), 'utf8')

@@ -10,7 +10,7 @@ import { writeWhole } from './wholeFile.js';
 const DAYS_KEPT = 14;
 const RECENT_KEPT = 6;
 const NAME = /^(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d)(\d{3})Z-(.+)\.sqlite$/;
-// By our own form of name, since the folder for copies may hold other people's files.
+// Only names of our own form count, since the folder for copies may hold other people's files.
 const LEFTOVER = /^[\dT-]+Z-.*(\.unfinished|-download\.sqlite$)/;
 
 export const backupFolder = (file) => join(dirname(file), 'backups');

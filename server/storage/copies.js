@@ -12,7 +12,8 @@ const PATIENCE_MS = 10 * 60_000;
 
 /** Runs in a process of its own, since any call on a folder that hangs may never return. */
 export const copyInto = async ({ paths, folder }) => {
-  // It is never created: with its volume unmounted, that would fill the server's own disk.
+  // The folder is never created here: if its volume is unmounted, copies would fill the server's
+  // disk.
   if (!existsSync(folder)) throw new Error(`The folder ${folder} is missing.`);
   clearLeftovers(folder);
   for (const path of paths.filter((one) => !existsSync(join(folder, basename(one))))) {

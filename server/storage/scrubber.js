@@ -6,7 +6,9 @@ import { claimRewrite, countErasures, emptyLog, withoutCheckpoints } from '../mo
 
 const SCRUBBING = new URL('../models/scrubbing.js', import.meta.url);
 
-/** Gives a function to call now and then. It empties the log if anyone was erased since it last did. */
+/**
+ * Gives a function to call now and then. It empties the log if anyone was erased since it last did.
+ */
 export const logEmptier = (db) => {
   let emptiedAt = 0;
   return async () => {

@@ -10,7 +10,10 @@ const pathOf = (car) =>
     .join('/')
     .replace(/\/+$/, '');
 
-/** A club whose cars 1, 2, 3… are stored in exactly these places, each written "country/region/city". */
+/**
+ * A club whose cars 1, 2, 3… are stored in exactly these places, each written
+ * "country/region/city".
+ */
 const clubWith = async (t, ...stored) => {
   const club = await clubFor(t);
   await club.addCars(stored.map((text, at) => ({ vin_number: at + 1, ...placeIn(text) })));

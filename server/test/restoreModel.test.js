@@ -100,7 +100,8 @@ test('a restore gives nobody more than they had just before it, nor does a secon
             const [name, who, fields] = one;
             const person = model.people[who % model.people.length];
             if (!OWN_STEPS[name]) await model.run(one);
-            // The model expects an applicant to use their link with the details that they applied with.
+            // The model expects an applicant to use their link with the details that they applied
+            // with.
             else if (!person.invitation || person.invitation.ended)
               await OWN_STEPS[name]({ standIn, office, model, person, fields, serial: ++serial });
             if (person?.status === 'verified') person.client ??= await standIn.signIn(person);

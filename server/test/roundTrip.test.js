@@ -91,7 +91,8 @@ test('export, edit on both sides, import: exactly those two sets of changes stan
         if (clash) conflicts.push(vin_number);
         const both = fileWins ? { ...inOffice, ...inFile } : { ...inFile, ...inOffice };
         if (deleted && !(clash && fileWins)) continue;
-        // A car that is brought back has the values of the missing columns that it was deleted with.
+        // A car that is brought back has the values of the missing columns that it was deleted
+        // with.
         const last = Object.assign({}, start, ...sides.office);
         const kept = deleted ? Object.fromEntries(removed.map((key) => [key, last[key]])) : {};
         expected.push({ ...blankVehicle(vin_number), ...flat({ ...start, ...both, ...kept }) });

@@ -11,7 +11,7 @@ export const failure = (code, details) => Object.assign(new Error(code), { code,
 export const client = axios.create({ baseURL: serverAddress, timeout: TIMEOUT_MS });
 
 client.interceptors.request.use((config) => {
-  // A call that is made on the way out names its own token.
+  // A call that is made while signing out brings its own token.
   const { token = currentToken() } = config;
   if (token) config.headers.Authorization = `Bearer ${token}`;
   return { ...config, token };

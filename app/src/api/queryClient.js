@@ -13,7 +13,7 @@ export const queryClient = new QueryClient({
 export const viewerOf = ({ session }) =>
   session ? `${session.member_id} ${session.status}` : 'visitor';
 
-/** In the viewer's place, for what is the same whoever looks. */
+/** This ends the key instead of the viewer, for an answer that is the same for everyone. */
 export const EVERYONE = 'everyone';
 
 useSession.subscribe((state) => {

@@ -30,7 +30,7 @@ export const keepSocket = ({ token, onEvent, onDrop, onSessionEnded }) => {
   const dropped = ({ code } = {}) => {
     close();
     if (code === SESSION_ENDED) return onSessionEnded();
-    // Coming straight back would only push out the member's next oldest.
+    // Reconnecting at once would only close another of the member's sockets.
     if (code === SOCKET_REPLACED) return undefined;
     after(backoff(failures++), connect);
     return onDrop();

@@ -21,7 +21,7 @@ const announce = (line) => {
  * the web, so a phone is told, unless the line's screen is covered.
  */
 export const Announced = ({ as: Line = Hint, children, ...more }) => {
-  // Missing for a toast, which is over every screen.
+  // A toast has no navigation, since it lies over every screen.
   const navigation = useContext(NavigationContext);
   const isInView = useEffectEvent(() => navigation?.isFocused() !== false);
   useEffect(() => {

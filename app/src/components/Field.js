@@ -96,7 +96,9 @@ export const PasswordField = ({ isNew, ...field }) => {
   );
 };
 
-/** Takes a number or VIN, or `several`, and says what it will use when that is not what was typed. */
+/**
+ * Takes a number or VIN, or `several`, and says what it will use when that is not what was typed.
+ */
 export const NumberField = ({ hint, several, usesKey = 'form.usesNumber', ...field }) => {
   const { t } = useTranslation();
   const number = several ? readNumbers(field.value).join(' + ') : readNumber(field.value);

@@ -50,7 +50,10 @@ export const Failure = ({ error, onRetry }) => {
   );
 };
 
-/** The same for a refresh behind what is shown. The strip already says when there is no connection. */
+/**
+ * Says why data that is on the screen could not be refreshed, unless the offline strip already
+ * does.
+ */
 export const RefreshFailure = ({ query: { error } }) =>
   error?.code === 'no_connection' ? null : <Failure error={error} onRetry={retryFailed} />;
 

@@ -23,7 +23,7 @@ const FailedChange = ({ subject, label, retry }) => {
   );
 };
 
-/** After a restore that could not know what the member had withdrawn. */
+/** Asks the member to confirm their details, after a restore that had to hide them. */
 const EarlierChoices = ({ fields }) => {
   const { t } = useTranslation();
   const me = useMe().data;

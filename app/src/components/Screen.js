@@ -28,7 +28,10 @@ const Body = ({ scrolling, children }) => (
   </ScrollView>
 );
 
-/** The red header over a column, with `scrolling` as its props. With `scrolls` off, `children` bring their own list. */
+/**
+ * The red header over a column, with `scrolling` as its props. With `scrolls` off, `children` bring
+ * their own list.
+ */
 export const Screen = ({
   title,
   actions,

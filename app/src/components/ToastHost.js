@@ -22,7 +22,7 @@ const config = {
 export const ToastHost = () => {
   useEffect(() => {
     const show = ({ text }) => text && Toast.show({ text1: text });
-    // One may have been asked for while this file was on its way.
+    // A toast may have been asked for while this file was still loading.
     show(useToast.getState());
     return useToast.subscribe(show);
   }, []);

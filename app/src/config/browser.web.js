@@ -1,4 +1,7 @@
-/** Safari on iOS does so, unless the site is on the Home Screen. No other browser has `standalone`. */
+/**
+ * Safari on iOS erases an unused site's storage, unless the site is on the Home Screen. No other
+ * browser has `standalone`.
+ */
 export const erasesUnusedSites = navigator.standalone === false;
 
 /** The number of `unread` messages goes before the title, and on an installed app's icon. */

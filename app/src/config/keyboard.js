@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
-/** How much of the screen's foot the keyboard covers. On iOS the toast library sees to that itself. */
+/**
+ * How much of the screen's foot the keyboard covers. On iOS the toast library sees to that itself.
+ */
 export const useKeyboardHeight = () => {
   const [height, setHeight] = useState(0);
   useEffect(() => {

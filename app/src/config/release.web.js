@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { useOnline } from '../stores/connection';
 
 const ADDRESS_LAG_MS = 200;
-// The browser's own record of it will not do: WebKit gives the worker's file there.
+// The browser's own record of the opened address is no use: WebKit gives the worker's file.
 const OPENED_AT = location.href;
 
 /** Whether the app would start with no server. */
@@ -19,7 +19,7 @@ const isTyping = () => Boolean(document.activeElement?.value);
  * been touched, otherwise when `atRest` holds. `onChange(look)` says when that is worth asking.
  */
 export const watchReleases = ({ atRest, onChange }) => {
-  // Missing over plain HTTP, but for localhost.
+  // Browsers offer no service worker over plain HTTP, except on localhost.
   const workers = navigator.serviceWorker;
   if (!workers) return () => {};
 
@@ -33,11 +33,11 @@ export const watchReleases = ({ atRest, onChange }) => {
   const losesNothing = () => atRest() && location.pathname === '/' && !isTyping();
   const takeOver = () => {
     if (!outdated || (touched && !losesNothing())) return;
-    // As it was opened, since the app may have moved on by itself, such as to Sign In.
+    // The restart uses the address that was opened, since the app may have moved on to Sign In.
     if (!touched) history.replaceState(null, '', OPENED_AT);
     restart();
   };
-  // Refused in some private windows, and failing with no connection. The app works without.
+  // This fails in some private windows and with no connection. The app works without a worker.
   const check = async () => (await workers.register('/sw.js')).update();
   const checkIf = (back) => back && check().catch(() => {});
 

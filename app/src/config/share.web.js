@@ -1,4 +1,6 @@
-/** Gives "offered" to the system's share sheet, else "copied"; fails where a browser allows neither. */
+/**
+ * Gives "offered" to the system's share sheet, else "copied"; fails where a browser allows neither.
+ */
 export const shareLink = async ({ title, url }) => {
   if (!navigator.share) return navigator.clipboard.writeText(url).then(() => 'copied');
   await navigator.share({ title, url }).catch((error) => {

@@ -11,7 +11,7 @@ const ASK_AGAIN_MS = 2000;
 /** Works with no connection too: without its token, the server's session is of use to nobody. */
 export const signOutNow = () => {
   const { access_token, member_id } = useSession.getState().session;
-  // The server's session must last until these have had their try.
+  // The waiting withdrawals need the session, so they are tried before it ends.
   sendWithdrawals()
     .then(() => signOut(access_token))
     .catch(() => {});
@@ -51,7 +51,7 @@ const refusalOf = (call) =>
   );
 
 export const changePasswordSurely = (passwords) => {
-  // Changing it to itself succeeds only if it is the password by now.
+  // Changing the new password to itself succeeds only if the first change went through.
   const again = { ...passwords, current_password: passwords.password };
   return makingSure(
     () => changePassword(passwords),
@@ -62,7 +62,7 @@ export const changePasswordSurely = (passwords) => {
 
 /** Deletes the account, and leaves nothing of the member on the device. */
 export const deleteAccountSurely = async ({ password }, onDeleted) => {
-  // Noted first: the socket may report the end of the session before the call answers.
+  // This is noted first, since the socket may report the session's end before the call answers.
   const { session } = useSession.getState();
   const isGone = async () =>
     (await refusalOf(fetchMe(undefined, session.access_token))) === 'session_expired';

@@ -36,7 +36,7 @@ export const useCompose = (params) => {
   const ownerId = owner?.id;
   const blocked = useIsBlocked(ownerId);
 
-  // The text is for the first owner that the screen names beside it, whichever was typed first.
+  // The text is meant for the first owner who is shown beside it, even if it was typed earlier.
   const ownerIsNew = Boolean(ownerId && draft.body) && !draft.writtenFor;
   useEffect(() => {
     if (ownerIsNew) annotateDraft(draft.slot, { writtenFor: ownerId });
@@ -46,7 +46,8 @@ export const useCompose = (params) => {
     body: draft.body,
     // A draft can outlast the car it was to be sent from.
     sender_vin: me && !ownVins.includes(draft.from) ? null : draft.from,
-    // Whom the screen names or, until it can, whom the text was written for.
+    // The recipient is the owner on the screen or, until one is shown, the one the text was written
+    // for.
     expected_recipient: target ? ownerId : draft.writtenFor,
   });
 

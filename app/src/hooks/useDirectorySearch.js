@@ -11,7 +11,7 @@ import { searchDirectory } from '../api/calls';
 import { useDebounced } from './useDebounced';
 import { useServerList } from './useServerData';
 
-// Rows may stay until the next arrive. "Nobody", and a number's owner, answer one query only.
+// Old rows may stay while new ones load. "Nobody found" and a number's owner must go at once.
 const keepRows = (earlier) => {
   const [first] = earlier?.pages ?? [];
   return first?.total > 0 && !('has_record' in first) ? earlier : undefined;

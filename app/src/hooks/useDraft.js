@@ -15,7 +15,7 @@ export const useDraft = ({ kind, numberField, textField, blank }, number, chosen
   const withoutText = ({ key, savedAt, ...fields }) => ({ ...fields, [textField]: '' });
   const fresh = withoutText({ ...blank, [numberField]: String(number ?? '') });
 
-  // The form as it stands without its text, with the `slot` that it has made its own, if any.
+  // This is the form without its text. It has a `slot` once it is editing a stored draft.
   const [opened] = useState(
     number ? draftFor(number) : drafts.find(({ slot }) => slot === (chosenSlot ?? slot)),
   );
@@ -34,7 +34,10 @@ export const useDraft = ({ kind, numberField, textField, blank }, number, chosen
   return {
     draft,
     edit,
-    /** Set while it shows a draft that nobody asked for by number. Keeps that, and starts another. */
+    /**
+     * This is offered while the form shows a resumed draft. It keeps that draft and starts a new
+     * one.
+     */
     startAnother: !number && own && own.slot === opened?.slot ? () => setForm(fresh) : undefined,
   };
 };

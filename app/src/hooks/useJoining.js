@@ -51,7 +51,7 @@ export const useJoinForm = ({ invitee, code }, number) => {
       if (!currentMemberId()) rememberLoginId(login_id);
       if (code) forgetLink();
       if (status === 'verified') {
-        // Should this fail, they are members all the same, and are offered Sign In.
+        // If signing in fails, the applicant has still joined, and is offered Sign In.
         await signIn({ login_id, password: details.password }).then(
           (session) => startSession(session, login_id),
           () => {},

@@ -36,7 +36,7 @@ export const useLookup = () => {
     forget: reset,
     busy: isPending,
     noRecord,
-    // If the device's copy could answer, the offline strip is warning enough.
+    // When the device's copy says "no record", a lost connection is not shown as an error too.
     error: noRecord && noConnection ? null : error,
     staleSince: noRecord && (error || !online) ? known.at : undefined,
   };

@@ -16,7 +16,7 @@ export const useMe = () => {
   const id = useMemberId();
   return useServerData(['me'], fetchWithStatus, {
     enabled: Boolean(id),
-    // Being verified fetches it anew, which must not take away a half-filled form.
+    // The record is fetched again on verification, which must not take away a half-filled form.
     placeholderData: (earlier) => (earlier?.id === id ? earlier : undefined),
   });
 };

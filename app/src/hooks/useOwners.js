@@ -41,7 +41,9 @@ export const useOwnersAt = (place, wanted) => {
   return { owners: data, error };
 };
 
-/** A number's owner; null if the directory says it has none, and undefined while that is not known. */
+/**
+ * A number's owner; null if the directory says it has none, and undefined while that is not known.
+ */
 export const useOwnerOf = (vin, wanted) => {
   const enabled = useMayAsk() && wanted;
   const fetch = (signal) => searchDirectory({ vin }, signal);

@@ -72,7 +72,9 @@ export const lookUpVehicle = (number) =>
     queryKey: ['vehicle', number, viewerOf(useSession.getState())],
   });
 
-/** Every level is counted from the one copy, so they add up. Until there is one, the server counts. */
+/**
+ * Every level is counted from the one copy, so they add up. Until there is one, the server counts.
+ */
 export const useLocations = (place) => {
   const path = pathTo(place);
   const copy = useCopy();

@@ -9,7 +9,7 @@ const RETRY_MS = 30_000;
 const queryKey = ['register', EVERYONE];
 
 const check = async ({ signal }) => {
-  // From before the question, so that a car's own answer that came meanwhile counts as newer.
+  // The time is taken before the call, so that a lookup that is answered meanwhile counts as newer.
   const at = Date.now();
   try {
     const answer = await fetchRegister(useRegisterCopy.getState().copy?.download.etag, signal);
@@ -34,6 +34,6 @@ export const useRegisterCheck = () => {
   }).error;
 };
 
-/** For when the server has said something else than the copy does. */
+/** Checks the copy at once. Call this when an answer from the server contradicts it. */
 export const checkRegisterNow = () =>
   queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });

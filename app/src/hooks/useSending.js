@@ -7,7 +7,9 @@ import { annotateDraft, discardSent } from '../stores/drafts';
 import { useAction } from './useAction';
 import { useMessageBox } from './useMessages';
 
-/** Sends a `draft` as `request`: whether it can go, how it went, and what the day's limit allows. */
+/**
+ * Sends a `draft` as `request`: whether it can go, how it went, and what the day's limit allows.
+ */
 export const useSending = (draft, request) => {
   const online = useOnline();
   const allowance = useMessageBox('inbox');
@@ -15,7 +17,8 @@ export const useSending = (draft, request) => {
     (sent) =>
       sendMessage(sent.request, sent.key)
         .catch(async (error) => {
-          // First, so that the refusal is never shown beside the old owner's name.
+          // The owner is fetched first, so that the refusal is never shown beside the old owner's
+          // name.
           if (error.code === 'recipient_changed')
             await queryClient.resetQueries({ queryKey: ['recipient'] });
           // Its key is used up, and sending the text again must make a new message.

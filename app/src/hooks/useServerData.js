@@ -4,9 +4,11 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 import { queryClient, viewerOf } from '../api/queryClient';
 import { useSession } from '../stores/session';
 
-/** Fetches a query again whenever the caller's screen comes back into view, if `predicate` allows. */
+/**
+ * Fetches a query again whenever the caller's screen comes back into view, if `predicate` allows.
+ */
 export const useRefetchOnReturn = (queryKey, predicate) => {
-  // Missing outside a screen.
+  // There is no navigation outside a screen.
   const navigation = useContext(NavigationContext);
   const refetch = useEffectEvent(() =>
     queryClient.invalidateQueries({ queryKey, exact: true, predicate }, { cancelRefetch: false }),

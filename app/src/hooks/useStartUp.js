@@ -12,7 +12,7 @@ const followLanguage = () => applyLanguage(useLanguage.getState().chosen).catch(
 export const useStartUp = () => {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    // Settled, not fulfilled: the app is usable in the system's font.
+    // A font that fails to load is no obstacle, since the app works in the system's font.
     Promise.allSettled([loadStores().then(followLanguage), loadFonts()]).then(() => setReady(true));
     const stops = [useLanguage.subscribe(followLanguage), useOnline.subscribe(followLanguage)];
     return () => stops.forEach((stop) => stop());

@@ -40,7 +40,7 @@ export const saveChange = async (details, memberId = currentMemberId()) => {
   dropChange(change.subject);
   setState(({ waiting }) => ({ waiting: [...waiting, change] }));
   let failed = memberId !== currentMemberId();
-  // It must not be made for whoever has signed in since.
+  // The change must not be saved for another member who has signed in since.
   if (!failed) await change.save(isLatest).catch(() => (failed = true));
   if (!isLatest()) return;
   dropChange(change.subject);

@@ -5,7 +5,7 @@ import { useRegisterCopy } from './registerCopy';
 import { useSession } from './session';
 import { useAllWithdrawals } from './withdrawals';
 
-// Named one by one: a module runs only when first used, so a store cannot sign itself up in time.
+// The stores are listed here because a module runs only when first used, too late to add itself.
 export const loadStores = () =>
   Promise.all(
     [useSession, useAllDrafts, useAllWithdrawals, useCache, useRegisterCopy, useLanguage].map(

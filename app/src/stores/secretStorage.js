@@ -5,7 +5,7 @@ import * as keychain from 'expo-secure-store';
 
 const THIS_DEVICE = { keychainAccessible: keychain.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
-// Under a name of its own, since iOS cannot change who may read an entry that exists.
+// The entry has a new name, since iOS cannot change who may read one that exists.
 const entryFor = (name) => `${name}.device`;
 const markFor = (name) => `${name}-in-keychain`;
 const mark = (name, isCurrent) => AsyncStorage.setItem(markFor(name), String(isCurrent));

@@ -17,7 +17,7 @@ export const useImport = (path, onSaved) => {
   const [uploaded, setUploaded] = useState(0);
   const [lastReport, setLastReport] = useState(null);
   const sending = useMutation({
-    // One after another, since the server runs one import at a time.
+    // The calls go one after another, since the server runs one import at a time.
     scope: { id: 'import' },
     mutationFn: async ({ file, choices, step }) => {
       if (!file.bytes) throw new Error(`The file is larger than ${MOST_MB} MB.`);
@@ -61,7 +61,7 @@ export const useImport = (path, onSaved) => {
     // What was agreed for one reading of the file does not hold for another.
     reread: (changes) => choose({ skip_bad: undefined, keep: undefined, ...changes }),
     save() {
-      // No choice may follow now: its preview would hide that the file was saved.
+      // This hides the choices, since a new preview would hide that the file was saved.
       setLastReport(null);
       send({ step: { plan: sending.data.plan } });
     },

@@ -76,7 +76,9 @@ export const ResultDialog = ({ title, wide, onClose, showResult, ...form }) => {
 const useOpenDialog = create(() => ({ opener: null, element: null }));
 const closeDialog = () => useOpenDialog.setState({ opener: null, element: null });
 
-/** Shows the open dialog. Here, and not in its row, a form and its refusal outlast that row. */
+/**
+ * Shows the open dialog outside the row that opened it, so that the dialog stays if the row goes.
+ */
 export const DialogHost = () => {
   const { pathname } = useLocation();
   useEffect(() => closeDialog, [pathname]);
@@ -100,7 +102,9 @@ export const DialogButton = ({ dialog: Opened, label, main, ...props }) => {
   );
 };
 
-/** For a dialog that needs fresh data: calls `children` with it, or says why it could not be had. */
+/**
+ * For a dialog that needs fresh data: calls `children` with it, or says why it could not be had.
+ */
 export const DialogLoader = ({ query, title, onClose, children }) => {
   if (query.data) return children(query.data);
   return (

@@ -70,7 +70,10 @@ export const EncodingChoice = ({ importing: { lastReport, choices, reread } }) =
   );
 };
 
-/** Saves what is previewed. While it cannot, it says why: the first of `obstacles`, or one of its own. */
+/**
+ * Saves what is previewed. While it cannot, it says why: the first of `obstacles`, or one of its
+ * own.
+ */
 export const SaveButton = ({
   importing: { report, lastReport, choices, save },
   obstacles,

@@ -97,7 +97,7 @@ const Preview = ({ importing }) => {
 
 export const MemberListImport = () => {
   const club = useClub();
-  // Also if the page has been left by then: the codes cannot be had again.
+  // The file is saved even if the page has been left, since the codes cannot be fetched again.
   const importing = useImport('/admin/invitations/import', ({ invitations }) =>
     saveMailMerge(invitations, club),
   );

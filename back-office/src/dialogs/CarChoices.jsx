@@ -45,7 +45,7 @@ const TransferChoice = ({ taken }) => {
 
 export const Transfer = ({ cars }) => {
   const taken = cars.filter(({ holder }) => holder);
-  // Keyed, since a tick is consent for the holdings that it named.
+  // The key clears the tick when the holdings change, since it was given for the earlier ones.
   const key = String(taken.map(({ holdings }) => holdings[0].id));
   return taken.length > 0 && <TransferChoice key={key} taken={taken} />;
 };

@@ -68,9 +68,10 @@ const NewerRecord = ({ number, opened, record, deleted }) => {
 const findVehicle = (number) => client.get('/admin/vehicles', { params: { search: `#${number}` } });
 
 const VehicleForm = ({ number, vehicle: current, children, ...dialog }) => {
-  // The version that was opened, whatever is fetched later: the server refuses a save over a newer one.
+  // The version that was opened, whatever is fetched later: the server refuses a save over a newer
+  // one.
   const [opened] = useState(current);
-  // After such a refusal, `{number, record, deleted}`: the next save is over what was then shown.
+  // After such a refusal this is `{number, record, deleted}`, which the next save may replace.
   const [refused, setRefused] = useState(null);
   const [typedNumber, setTypedNumber] = useState(String(number ?? ''));
   const [typedVin, setTypedVin] = useState(null);

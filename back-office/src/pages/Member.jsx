@@ -37,7 +37,7 @@ const Details = ({ member }) => {
   );
   const leaving = {
     onSuccess: () => {
-      // There is nobody left to refetch.
+      // The member is gone, so the page is left before anything is fetched again.
       queryClient.removeQueries({ queryKey: [`/admin/members/${member.id}`] });
       navigate('/members', { replace: true });
     },

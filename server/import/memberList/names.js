@@ -11,7 +11,7 @@ import { BadCell, checked } from '../reading/rows.js';
 
 const TITLE =
   /^(mr|mrs|ms|miss|mx|dr|dr\.-ing|prof|sir|dame|rev|revd|hon|capt|col|maj|lt|sgt|herr|frau|dipl\.?-ing|ing|mme|mlle)\.?$/i;
-// In these capitals only, since Do and Ma are last names.
+// These count as degrees only in these capitals, since Do and Ma are last names.
 const DEGREE = /[\s,]+(M\.?D|Ph\.?\s?D|D\.?D\.?S|DVM|Esq|CPA|MBA|OBE|MBE|CBE|[BM]Sc|P\.E|RN)\.?$/;
 // A nickname stands between the names, and a remark before or after them.
 const REMARK =

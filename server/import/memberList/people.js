@@ -44,7 +44,7 @@ export const MEMBER_LIST_LAYOUT = {
   },
 };
 
-// The first, where a cell has several, or has it as "Alex <alex@example.org>".
+// Takes the first address in a cell, which may have several, or read "Alex <alex@example.org>".
 const readEmail = (text) =>
   checked(rules.checkEmail, text.match(/(?:^|[\s<:])([^\s<>:;,/@]+@[^\s<>;,/]+)/)?.[1] ?? text);
 
@@ -70,7 +70,8 @@ const READERS = {
 
 const readPerson = (row) => {
   const { values, problems } = row;
-  // Only contact details can be left out. Anything else is who is vouched for, or for what.
+  // A bad contact detail can be left out. A bad name or car spoils the row, since those are vouched
+  // for.
   for (const problem of problems) if (!OPTIONAL.includes(problem.field)) delete problem.field;
   const { first_name, last_name, unsure = false } = { ...values.name, ...values };
   if (!isLost(row) && !(first_name && last_name)) {
@@ -87,7 +88,9 @@ const readPerson = (row) => {
   };
 };
 
-/** Without an address, only a row right below that contradicts nothing is the same person's. */
+/**
+ * A row with no address continues the one above if it has the same name and contradicts nothing.
+ */
 const continues = (table, person, above) =>
   above &&
   !person.email &&
@@ -120,7 +123,9 @@ const joinRows = (table, rowPeople) => {
   return [...people.values()];
 };
 
-/** A car has one listed owner, so two who share it, and an address or a last name, share a listing. */
+/**
+ * A car has one listed owner, so two who share it, and an address or a last name, share a listing.
+ */
 const joinCouples = (people) => {
   const byCarAndTie = new Map();
   return people.filter((person) => {

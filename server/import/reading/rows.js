@@ -12,7 +12,10 @@ export const FORMULA = /^'*[=+\-@\t\r]/;
 // #REF! and its kin in any language, a column too narrow for its number, and LibreOffice's own.
 const SPREADSHEET_ERROR = /^(#+#|#\p{Lu}[\p{Lu}/0_]+ ?[!?]|Err ?:\d{3})$/u;
 
-/** What a cell's reader throws. It is not an Error: a file can have thousands, and none needs a stack. */
+/**
+ * What a cell's reader throws. It is not an Error: a file can have thousands, and none needs a
+ * stack.
+ */
 export class BadCell {
   constructor(cause) {
     this.cause = cause;
@@ -35,7 +38,9 @@ export const withoutApostrophe = (text) =>
 export const unwrapped = (cell = '') =>
   withoutApostrophe(tidyLine(cell).replace(/^="([^"]*)"$/, '$1'));
 
-/** A cell as one line of text, or undefined when it says nothing. What fits `literal` always counts. */
+/**
+ * A cell as one line of text, or undefined when it says nothing. What fits `literal` always counts.
+ */
 export const cleanCell = (cell, literal) => {
   const text = unwrapped(cell).replace(/\s+/g, (gap) => (/[\t\n\r]/.test(gap) ? ' ' : gap));
   return meansUnknown(text) && !literal?.test(text) ? undefined : text;

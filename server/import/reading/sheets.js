@@ -1,4 +1,5 @@
-// From a file's bytes to its sheets, each `{name?, hidden?, read(onlyFirst)}`. `read` gives the rows
+// From a file's bytes to its sheets, each `{name?, hidden?, read(onlyFirst)}`. `read` gives the
+// rows
 // that are not empty, as `{line, cells}`, with every cell as trimmed text.
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
@@ -16,7 +17,9 @@ const SEPARATORS = [',', ';', '\t', '|'];
 
 const startsWith = (bytes, hex) => bytes.toString('hex', 0, hex.length / 2) === hex;
 
-/** Title rows mislead the library's guess at the separator, so each reading is offered as a sheet. */
+/**
+ * Title rows mislead the library's guess at the separator, so each reading is offered as a sheet.
+ */
 const sheetOf = (text, delimiter) => ({
   read(onlyFirst) {
     const rows = [];

@@ -75,7 +75,8 @@ const carryMember = async (step, { password_hash, ...member }, { ofMember, ofCar
     tally('deleted');
     return null;
   }
-  // The office may have deleted them by mistake, so they return, with the cars nobody has had since.
+  // The office may have deleted them by mistake, so they return, with the cars nobody has had
+  // since.
   await deletions.forget(trx, member.id);
   tally('returned');
   const vins = [];

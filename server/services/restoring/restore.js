@@ -34,7 +34,10 @@ const ifReadable = (file, look) => {
   }
 };
 
-/** Before its log can go. A lock or a failing disk stops the restore; damage must not. */
+/**
+ * Moves the log into the file before it is removed. A lock or a bad disk stops this; damage must
+ * not.
+ */
 const foldUnlessDamaged = (file) => {
   try {
     if (hasBytes(file)) foldLog(file);
@@ -56,7 +59,10 @@ const withMigratedCopy = async (file, copy, migrations, work) => {
   }
 };
 
-/** What the database in `file` knows of the time since `backupDb`. Nothing, if it is lost or damaged. */
+/**
+ * What the database in `file` knows of the time since `backupDb`. Nothing, if it is lost or
+ * damaged.
+ */
 const readReplaced = async (file, backupDb, migrations) => {
   if (!ifReadable(file, () => !examine(file, { migrations }).empty)) return {};
   const copy = `${file}.replaced.unfinished`;
@@ -75,7 +81,7 @@ const readReplaced = async (file, backupDb, migrations) => {
   }
 };
 
-/** Where the database is lost, a later daily than the backup may still know more. */
+/** If the database is lost, a later daily backup may show that more references were issued. */
 const highestReference = (file) => {
   const dailies = listBackups(file).filter(({ reason }) => reason === 'daily');
   const files = [file, ...dailies.map(({ path }) => path)];

@@ -65,7 +65,7 @@ export const SignInForm = () => {
   const { loginId, expired } = useSession();
   const [afterExpiry] = useState(expired);
   const focused = useIsFocused();
-  // From here on it is the user's choice: backing out leaves them a visitor.
+  // The user has now been told that the session ended, so going back leaves them a visitor.
   useEffect(() => {
     if (focused) dismissExpiry();
   }, [expired, focused]);

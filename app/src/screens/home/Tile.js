@@ -13,7 +13,7 @@ export const Tile = ({ screen, params, icon: Icon, red, locked, badge = 0 }) => 
   const { width, fontScale } = useWindowDimensions();
   // Large text on a phone, or a zoomed browser, leaves no room for two titles side by side.
   const largeText = width / fontScale < 300;
-  // By the screen, since the window shrinks when the keyboard opens.
+  // This measures the screen and not the window, which shrinks when the keyboard opens.
   const roomy = Dimensions.get('screen').height >= TALL_SCREEN;
   const [ground, pressedGround] = red
     ? [palette.red, palette.redPressed]

@@ -42,7 +42,7 @@ const Exchange = ({ opened, thread, other, reading }) => {
   const navigation = useNavigation();
   const { items } = thread.data;
 
-  // The thread is found by the opened message, so another of it must take that one's place.
+  // The thread is found by the opened message. If that one is withdrawn, another takes its place.
   const onGone = ({ id }) => {
     if (id !== opened.id || !navigation.isFocused()) return;
     const next = items.find((one) => one.id !== id);

@@ -7,7 +7,9 @@ import { useSending } from '../../hooks/useSending';
 import { discardDraft, saveDraft, useDrafts } from '../../stores/drafts';
 import { SendButton } from './SendButton';
 
-/** Writes to the other member of `message`. The draft is for that person, whichever message is open. */
+/**
+ * Writes to the other member of `message`. The draft is for that person, whichever message is open.
+ */
 export const ReplyForm = ({ message }) => {
   const { t } = useTranslation();
   const slot = `reply ${message.other_party.id}`;

@@ -18,7 +18,7 @@ const ReportForm = ({ received, onClose }) => {
   const { t } = useTranslation();
   const { items } = received.data;
   const form = useForm({
-    // Among several, a guess would be reported unread.
+    // With several messages none is chosen at first, or the wrong one could be reported unread.
     initial: { id: items.length === 1 ? items[0].id : '', reason: '' },
     checks: { id: (id) => (id ? null : 'choose_message'), reason: optional(checkUpdate) },
     perform: ({ id, reason }) => reportMessage(id, { reason }),
@@ -65,7 +65,7 @@ const ReportForm = ({ received, onClose }) => {
 /** Offers all that `member` has sent, whether or not they are blocked. */
 export const ReportDialog = ({ member, onClose }) => {
   const { t } = useTranslation();
-  // Not under "messages", so that one that arrives meanwhile moves nothing under the finger.
+  // The key is not under "messages", so that a new arrival does not move the list under the finger.
   const received = useServerList(['reportable'], fetchMessages, { from: member.id }, { gcTime: 0 });
   if (received.data?.items.length) return <ReportForm received={received} onClose={onClose} />;
   return (

@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/useAction';
 
 const withdraw = (id) =>
   withdrawMessage(id).catch((error) => {
-    // Gone already: an earlier try got through, or another device's.
+    // The message is already gone if an earlier try, or another device, withdrew it.
     if (error.code !== 'not_found') throw error;
   });
 

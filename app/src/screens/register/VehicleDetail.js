@@ -17,7 +17,9 @@ import { useStatus } from '../../stores/session';
 import { NextSteps, Owner } from './OwnerSection';
 import { ShareButton } from './ShareButton';
 
-/** The stamp while the server is being asked. It stands where its going moves nothing. */
+/**
+ * Shows the copy's age while the server is asked. It is placed so that nothing moves when it goes.
+ */
 const Checking = ({ since }) => {
   const { t } = useTranslation();
   if (!since) return null;
@@ -88,7 +90,7 @@ const NothingHere = ({ problem }) => {
 const Vehicle = ({ number, typedVin }) => {
   const query = useVehicle(number);
   const { data, answer, checkingSince } = query;
-  // That the copy lacks a car is worth saying only when the server cannot be asked.
+  // The copy may lack a new car, so "no record" waits for the server while that can be asked.
   const shown =
     data === null && answer !== null && checkingSince ? { ...query, data: undefined } : query;
   const isVerified = useStatus() === 'verified';
@@ -123,7 +125,7 @@ export const VehicleDetail = ({ route: { params }, navigation }) => {
       <IconButton icon={Search} label={t('titles.VinSearch')} onPress={search} />
     </>
   );
-  // The key starts another car, looked up from this screen, at the top.
+  // The key scrolls the screen back to the top when another car is looked up from it.
   return (
     <Screen key={number} actions={actions}>
       {number ? (

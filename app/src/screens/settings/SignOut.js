@@ -9,7 +9,9 @@ import { useDrafts } from '../../stores/drafts';
 import { rememberLoginId } from '../../stores/session';
 import { useWaitingFields } from '../../stores/withdrawals';
 
-/** Asks first if anything is not sent yet. `onLeave` is called just before the member is signed out. */
+/**
+ * Asks first if anything is not sent yet. `onLeave` is called just before the member is signed out.
+ */
 export const SignOut = ({ label, onLeave, nextLoginId }) => {
   const { t } = useTranslation();
   const hasDrafts = Object.values(useDrafts()).some(({ body, text }) => body || text);

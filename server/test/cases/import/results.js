@@ -1,4 +1,5 @@
-// What each file comes to in an empty club: the cause of its refusal, or the values of some `fields`
+// What each file comes to in an empty club: the cause of its refusal, or the values of some
+// `fields`
 // with how many cars have them. `encoding` is the one that a person would pick.
 
 const CLEAN = {

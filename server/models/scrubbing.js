@@ -1,6 +1,6 @@
 // secure_delete overwrites a deleted row, but copies of it can stay in two places: in the log,
-// until
-// that is emptied, and in the unused part of a page that was once rearranged, until a rewrite.
+// until that is emptied, and in the unused part of a page that was once rearranged, until a
+// rewrite.
 import Database from 'better-sqlite3';
 
 /** Call in the transaction that erases a person's details. */

@@ -1,6 +1,5 @@
 // From a file's bytes to its sheets, each `{name?, hidden?, read(onlyFirst)}`. `read` gives the
-// rows
-// that are not empty, as `{line, cells}`, with every cell as trimmed text.
+// rows that are not empty, as `{line, cells}`, with every cell as trimmed text.
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';

@@ -1,6 +1,5 @@
 // What each file comes to in an empty club: the cause of its refusal, or the values of some
-// `fields`
-// with how many cars have them. `encoding` is the one that a person would pick.
+// `fields` with how many cars have them. `encoding` is the one that a person would pick.
 
 const CLEAN = {
   fields: ['vin_number', 'build_date', 'transmission', 'options', 'country', 'region', 'last_seen'],

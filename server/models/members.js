@@ -180,18 +180,26 @@ const matching = (db, { status, search, vin_number, without_car }, named = searc
 export const idsMatching = (db, filter) =>
   matching(db, filter).clearSelect().orderBy('sort_key').pluck('id');
 
+/**
+ * A page of a search, in name order. One letter fits thousands of names, so the matching addresses
+ * are read first, and only the names that sort before the last of those are added.
+ */
+const searchPage = async (db, { search, ...filter }, paging) => {
+  const byAddress = await readPage(matching(db, { search, ...filter }, []), paging);
+  const [from, to] = [paging.cursor ?? '', byAddress.next];
+  const named = search.idsNamed((key) => key > from && (!to || key <= to));
+  const ids = [...byAddress.rows.map(({ id }) => id), ...named];
+  const { rows, next } = await readPage(matching(db, filter).whereIn('id', ids), paging);
+  return { rows, next: next ?? to };
+};
+
 /** The back office's list: waiting requests oldest first, anyone else by name. */
 export const list = async (db, { cursor, ...filter }) => {
-  const column = filter.status === 'pending' ? 'seq' : 'sort_key';
-  const readWith = (named) => readPage(matching(db, filter, named), { column, cursor });
-  let named;
-  if (filter.search && column === 'sort_key') {
-    // One letter fits thousands of names. If the matching addresses fill the page, later names are
-    // skipped.
-    const { next: end } = await readWith([]);
-    named = filter.search.idsNamed((key) => key > (cursor ?? '') && (!end || key <= end));
-  }
-  const { rows, next } = await readWith(named);
+  const paging = { column: filter.status === 'pending' ? 'seq' : 'sort_key', cursor };
+  const { rows, next } =
+    filter.search && paging.column === 'sort_key'
+      ? await searchPage(db, filter, paging)
+      : await readPage(matching(db, filter), paging);
   return {
     items: await findAll(
       db,

@@ -178,3 +178,22 @@ test('the back office finds cars and members, a page at a time', async (t) => {
   assert.deepEqual((await office.read('/admin/members?search=%25')).items, []);
   assert.equal((await readAll(office, '/admin/members?without_car=true')).length, 40);
 });
+
+test('a search that fits names and addresses lists each member once, in order', async (t) => {
+  const { office, addMembers } = await clubFor(t);
+  const added = await addMembers(
+    Array.from({ length: 160 }, (_, at) => ({
+      last_name: `Owner ${String(at).padStart(3, '0')}`,
+      first_name: at % 3 ? 'Kim' : 'Quentin',
+      email: `${at % 4 || at > 120 ? 'car' : 'liquid'}${at}@example.org`,
+      status: at % 5 ? 'verified' : 'suspended',
+    })),
+  );
+  const fitting = added.filter(({ first_name, email }) => /qu/i.test(first_name + email));
+  const idsOf = (members) => members.map(({ id }) => id);
+  assert.deepEqual(idsOf(await readAll(office, '/admin/members?search=qu')), idsOf(fitting));
+  assert.deepEqual(
+    idsOf(await readAll(office, '/admin/members?search=qu&status=verified')),
+    idsOf(fitting.filter(({ status }) => status === 'verified')),
+  );
+});

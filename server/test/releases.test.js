@@ -9,7 +9,7 @@ import { casePath, clientFor, joinRequest, PASSWORD, placesHolding } from './sup
 
 const folderOf = (release) => fixtureFolder('', casePath(`release-${release}.sqlite`));
 
-for (const release of ['1.0.0', '1.1.0']) {
+for (const release of ['1.0.0', '1.1.0', '1.2.0']) {
   test(`migrating release ${release} keeps every value`, async () => {
     const file = databaseIn(folderOf(release));
     const before = new Database(file);
@@ -90,6 +90,18 @@ test('a database of release 1.1.0 opens whole', async (t) => {
   );
   assert.equal((await signIn('declined@example.org')).body.error.reason, 'No proof');
   assert.equal((await office.read('/admin/places/merges')).items[0].city, 'Cologne');
+});
+
+test('a database of release 1.2.0 opens whole', async (t) => {
+  const { address, office } = await openOffice(t, folderOf('1.2.0'));
+  const login = { login_id: 'harper', password: PASSWORD };
+  const { body } = await clientFor(address).post('/auth/login', login);
+  const [update] = (await clientFor(address, body.access_token).read('/updates')).items;
+  assert.deepEqual([update.text, update.reply], ['A question', 'An answer']);
+  assert.equal((await office.read(`/admin/members/${body.member_id}`)).notes, 'Pays by cheque');
+  assert.equal((await office.read('/admin/vehicles/525')).notes, 'Owner: Alex');
+  const { items } = await office.read('/admin/members');
+  assert.equal(items.filter(({ left_at }) => left_at).length, 1);
 });
 
 const SALES = '1.1.0-sales';

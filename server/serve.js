@@ -22,10 +22,18 @@ const listen = async (server, { PORT, HOST }) => {
   return localAddress(HOST, server.address().port);
 };
 
+const trackConnections = (server) => {
+  const connections = new Set();
+  server.on('connection', (one) => connections.add(one.on('close', () => connections.delete(one))));
+  return connections;
+};
+
 /** Stops taking requests, and waits for the open ones. */
-const drain = async (server, context) => {
+const drain = async (server, connections, context) => {
   const closed = new Promise((resolve) => server.close(resolve));
   context.sockets.close();
+  // Browsers connect ahead of need, and Node does not count such a connection as idle.
+  for (const one of connections) if (one.bytesRead === 0) one.destroy();
   // A kept-alive connection would otherwise go on bringing new requests.
   server.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
   const sweep = setInterval(() => server.closeIdleConnections(), 50);
@@ -49,12 +57,13 @@ export const serve = async (settings, { demo, prepare } = {}) => {
   const setupToken = (await administrators.all(db)).length === 0 && randomToken();
   if (setupToken) context.setupTokenHash = digest(setupToken);
   const server = createHttpServer(context);
+  const connections = trackConnections(server);
   const address = await listen(server, settings);
   const stopUpkeep = startUpkeep(context);
 
   let stopping;
   const stop = async () => {
-    await drain(server, context);
+    await drain(server, connections, context);
     await stopUpkeep();
     await context.close();
     release();

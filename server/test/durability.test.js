@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { existsSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { dirname, join } from 'node:path';
 import test from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -110,14 +111,17 @@ test('a write waits for another process’s lock, while lookups answer', async (
   assert.equal((await saving).status, 200);
 });
 
-test('SIGTERM finishes an open request, then exits cleanly', async (t) => {
+test('SIGTERM drops an unused connection, finishes an open request, then exits cleanly', async (t) => {
   const { address, stop } = await openOffice(t, fixtureFolder());
+  const unused = connect(new URL(address).port, '127.0.0.1').resume();
+  await once(unused, 'connect');
   const open = request(`${address}/admin/login`, {
     method: 'POST',
     headers: { Expect: '100-continue' },
   });
   await once(open, 'continue');
   const exited = stop();
+  await once(unused, 'close');
   while (await fetch(`${address}/health`).catch(() => false)) await sleep(20);
   const [response] = await once(open.end(JSON.stringify(ADMINISTRATOR)), 'response');
   assert.deepEqual([response.resume().statusCode, await exited], [200, 0]);

@@ -21,6 +21,7 @@ for (const [opener, name] of [
   test(`after "${opener}", a late answer discards only what was sent`, async ({ open, club }) => {
     const page = await open(club, '/car/4410', { member: club.alex });
     await page.route(/\/(messages|updates)$/, async (route) => {
+      if (route.request().method() !== 'POST') return route.fallback();
       const response = await route.fetch();
       await expect(field(page, name)).toHaveValue('Something new');
       await route.fulfill({ response });

@@ -221,7 +221,9 @@ test('the recipe takes a tarball to a live club', async (t) => {
   await t.test('a new machine is restored from the downloaded file', async () => {
     rmSync(DATA_DIR, { recursive: true });
     await (await startService(t)).stop();
-    command(['restore', download]);
+    const incoming = join(DATA_DIR, 'incoming.sqlite');
+    run('install', ['-o', String(statSync(DATA_DIR).uid), '-m', '600', download, incoming]);
+    command(['restore', incoming]);
     assert.equal(statSync(join(DATA_DIR, 'club.sqlite')).uid, statSync(DATA_DIR).uid);
     service = await startService(t);
     await office.reload();

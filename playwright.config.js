@@ -3,7 +3,7 @@ import { findBrowser } from './scripts/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
-  timeout: 240_000,
+  timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
   workers: '100%',

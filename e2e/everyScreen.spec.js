@@ -22,7 +22,8 @@ const wordsIn = (locale) => {
 
 for (const [locale, width] of [
   ['en-US', 390],
-  // German has the longest words, so what fits here fits in English and on wider screens.
+  ['en-US', 320],
+  ['de-DE', 390],
   ['de-DE', 320],
 ]) {
   test(`every screen of the app, in ${locale} at ${width} pt`, async ({ open, club }) => {

@@ -38,6 +38,8 @@ test('each person on a list of 800 gets in, and is found by last name and whole 
   open,
   club,
 }) => {
+  // Hundreds of people join, and each one's password is hashed.
+  test.slow();
   const { buffer, sought } = makeList();
   const office = await openOffice(open, club, 'invitations');
   await office

@@ -28,19 +28,18 @@ export const useReading = ({ data, dataUpdatedAt }) => {
   const [bubbles, placed, marked] = [useRef(new Map()), useRef(new Set()), useRef(new Set())];
   const [moved, setMoved] = useState(false);
 
-  const isOnScreen = async (id) => {
-    const views = [scroller.current, bubbles.current.get(id)];
-    return (
-      views.every(Boolean) && overlap(...(await Promise.all(views.map(measure)))) >= SEEN_HEIGHT
-    );
+  /** Those of `ids` whose bubbles are on the screen. */
+  const onScreen = async (ids) => {
+    const drawn = ids.filter((id) => bubbles.current.get(id));
+    if (!scroller.current || drawn.length === 0) return [];
+    const views = [scroller.current, ...drawn.map((id) => bubbles.current.get(id))];
+    const [screen, ...places] = await Promise.all(views.map(measure));
+    return drawn.filter((_, at) => overlap(screen, places[at]) >= SEEN_HEIGHT);
   };
 
   const look = useEffectEvent(async () => {
-    const unread = data?.items.filter(({ received, read_at }) => received && !read_at) ?? [];
-    const ids = [];
-    for (const { id } of unread) {
-      if (!marked.current.has(id) && (await isOnScreen(id))) ids.push(id);
-    }
+    const isNew = ({ id, received, read_at }) => received && !read_at && !marked.current.has(id);
+    const ids = await onScreen(data?.items.filter(isNew).map(({ id }) => id) ?? []);
     if (ids.length === 0) return;
     for (const id of ids) marked.current.add(id);
     // What fails is tried again at the next look.
@@ -62,7 +61,7 @@ export const useReading = ({ data, dataUpdatedAt }) => {
   const place = async ({ id }, { y }) => {
     if (placed.current.has(id)) return;
     placed.current.add(id);
-    if (id === data.startId || (id === data.arrivedId && (await isOnScreen(id))))
+    if (id === data.startId || (id === data.arrivedId && (await onScreen([id])).length > 0))
       scroller.current?.scrollTo({ y: y - ROOM_ABOVE, animated: false });
     setMoved(true);
   };

@@ -154,7 +154,6 @@ export const withNumbers = (db, numbers) =>
     .select('vin_number', 'id', 'first_name', 'last_name', 'status');
 
 // The status is checked here, since SQLite would otherwise walk every member who has it.
-
 export const holdersOf = async (db, numbers) =>
   (await withNumbers(db, numbers)).filter(({ status }) => status !== 'pending');
 

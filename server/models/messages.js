@@ -72,13 +72,8 @@ const newestFirst = async (db, memberId, filter, { column = 'messages.seq', curs
 
 export const listFor = (db, memberId, { box, from, cursor }) => {
   if (box === 'sent') return newestFirst(db, memberId, { sender_member_id: memberId }, { cursor });
-  if (from)
-    return newestFirst(
-      db,
-      memberId,
-      { sender_member_id: from, recipient_member_id: memberId },
-      { cursor },
-    );
+  const fromOne = { sender_member_id: from, recipient_member_id: memberId };
+  if (from) return newestFirst(db, memberId, fromOne, { cursor });
   return newestFirst(db, memberId, inInboxOf(db, memberId), { column: 'arrival', cursor });
 };
 

@@ -101,7 +101,7 @@ export class NameIndex {
     return matches.concat([...others.values()]);
   }
 
-  /** The ids of those whom `query` matches, or whose first name alone it fits, by their `order`. */
+  /** The ids of those whom `query` matches or whose first name it fits, if their order `isInRange`. */
   idsNamed(query, isInRange) {
     const words = readWords(query);
     const initials = initialsOf(words[0]?.spellings ?? []);

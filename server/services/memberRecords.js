@@ -1,5 +1,5 @@
-// What the back office keeps about members, beside its decisions. `scope` is `{trx, notify,
-// actor}`.
+// What the back office keeps about members, beside its decisions.
+// `scope` is `{trx, notify, actor}`.
 import { fullName, standingOf, TYPED_FIELDS } from '#rules';
 import * as history from '../models/history.js';
 import * as members from '../models/members.js';

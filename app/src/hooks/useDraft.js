@@ -15,10 +15,10 @@ export const useDraft = ({ kind, numberField, textField, blank }, number, chosen
   const withoutText = ({ key, savedAt, ...fields }) => ({ ...fields, [textField]: '' });
   const fresh = withoutText({ ...blank, [numberField]: String(number ?? '') });
 
-  // This is the form without its text. It has a `slot` once it is editing a stored draft.
   const [opened] = useState(
     number ? draftFor(number) : drafts.find(({ slot }) => slot === (chosenSlot ?? slot)),
   );
+  // This is the form without its text. It has a `slot` once it is editing a stored draft.
   const [form, setForm] = useState(withoutText(opened ?? fresh));
   const own = drafts.find(({ slot }) => slot === form.slot);
   const found = !form.slot && draftFor(readNumber(form[numberField]));

@@ -1,6 +1,5 @@
 // Releasing and withdrawing a detail. A withdrawal waits on the device until the server confirms
-// it.
-// A release names the version that it was made on, so that it cannot undo a later withdrawal.
+// it. A release names the version that it was made on, so that it cannot undo a later withdrawal.
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { changeReleased } from '../api/calls';
